@@ -1,0 +1,3 @@
+// The only host globals that this package may use: Hermes and Node both have them.
+declare function setTimeout(callback: () => void, delayMs: number): unknown;
+declare function clearTimeout(handle: unknown): void;
