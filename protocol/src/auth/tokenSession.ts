@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { type HttpClient, type HttpRequest, RequestError } from './httpClient';
+
+const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  accountId: z.string(),
+});
+
+/** `rotationId` is present from just before a refresh until its response is stored. */
+export const storedTokensSchema = tokensSchema.extend({ rotationId: z.string().optional() });
+
+export type StoredTokens = z.infer<typeof storedTokensSchema>;
+
+export interface TokenStorage {
+  load(): Promise<StoredTokens | null>;
+  save(tokens: StoredTokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface TokenSessionOptions {
+  http: Pick<HttpClient, 'send'>;
+  storage: TokenStorage;
+  createRotationId(): string;
+  /** The relay refused the refresh token. The tokens are already cleared. */
+  onRefused(): void;
+}
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof RequestError && error.status === 401;
+}
+
+function createSignedOutError(): RequestError {
+  return new RequestError('signed_out', 'The session has ended.');
+}
+
+/** Holds one session's tokens. Only the relay's refusal ends it, never a network failure. */
+export class TokenSession {
+  private tokens: StoredTokens | null = null;
+  private pendingRefresh: Promise<void> | null = null;
+
+  constructor(private readonly options: TokenSessionOptions) {}
+
+  get accessToken(): string | null {
+    return this.tokens?.accessToken ?? null;
+  }
+
+  /** Resolves true if the storage held a session. */
+  async restore(): Promise<boolean> {
+    this.tokens = await this.options.storage.load();
+    return this.tokens !== null;
+  }
+
+  async start(tokens: StoredTokens): Promise<void> {
+    await this.store(tokensSchema.parse(tokens));
+  }
+
+  /** Forgets the tokens without telling the relay. */
+  async end(): Promise<void> {
+    this.tokens = null;
+    await this.options.storage.clear();
+  }
+
+  /** Sends an authorized request, and repeats it once after a 401 and a refresh. */
+  async send<Response = void>(request: HttpRequest): Promise<Response> {
+    const { accessToken } = this.requireTokens();
+    try {
+      return await this.options.http.send<Response>(request, accessToken);
+    } catch (error) {
+      if (!isUnauthorized(error)) {
+        throw error;
+      }
+    }
+    await this.refresh(accessToken);
+    return this.options.http.send<Response>(request, this.requireTokens().accessToken);
+  }
+
+  /** Replaces `rejectedAccessToken`. Concurrent callers share one request: a second would count as reuse. */
+  async refresh(rejectedAccessToken: string): Promise<void> {
+    const tokens = this.requireTokens();
+    if (tokens.accessToken === rejectedAccessToken) {
+      this.pendingRefresh ??= this.rotate(tokens).finally(() => {
+        this.pendingRefresh = null;
+      });
+      await this.pendingRefresh;
+    }
+  }
+
+  private async rotate(tokens: StoredTokens): Promise<void> {
+    const { refreshToken, rotationId = this.options.createRotationId() } = tokens;
+    const isSameSession = (): boolean => this.tokens?.refreshToken === refreshToken;
+    // Stored first, so that a lost response can be requested again, even after a restart.
+    await this.store({ ...tokens, rotationId });
+    try {
+      const successor = await this.options.http.send<StoredTokens>({
+        method: 'POST',
+        path: '/auth/refresh',
+        body: { refreshToken, rotationId },
+      });
+      if (isSameSession()) {
+        await this.start(successor);
+      }
+    } catch (error) {
+      if (isUnauthorized(error) && isSameSession()) {
+        await this.end();
+        this.options.onRefused();
+      }
+      throw error;
+    }
+  }
+
+  private async store(tokens: StoredTokens): Promise<void> {
+    this.tokens = tokens;
+    await this.options.storage.save(tokens);
+  }
+
+  private requireTokens(): StoredTokens {
+    if (!this.tokens) {
+      throw createSignedOutError();
+    }
+    return this.tokens;
+  }
+}

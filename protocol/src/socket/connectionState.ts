@@ -1,0 +1,53 @@
+const BACKOFF_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
+const MAX_BACKOFF_DELAY_MS = 30_000;
+
+export type ConnectionStatus =
+  'idle' | 'connecting' | 'live' | 'reconnecting' | 'offline' | 'unauthorised' | 'incompatible';
+
+export interface ConnectionState {
+  readonly status: ConnectionStatus;
+  /** Failures since a connection last stayed up; the number of the next attempt. */
+  readonly attempt: number;
+}
+
+export type ConnectionEvent =
+  | 'started'
+  | 'acknowledged'
+  | 'stayed_up'
+  | 'closed'
+  | 'token_rejected'
+  | 'token_refreshed'
+  | 'version_rejected'
+  | 'gave_up'
+  | 'stopped';
+
+export const IDLE_CONNECTION: ConnectionState = { status: 'idle', attempt: 0 };
+
+export function reduceConnection(state: ConnectionState, event: ConnectionEvent): ConnectionState {
+  switch (event) {
+    case 'started':
+      return { status: 'connecting', attempt: 0 };
+    case 'acknowledged':
+      // The count survives, so that a connection which drops at once keeps backing off.
+      return { ...state, status: 'live' };
+    case 'stayed_up':
+      return { ...state, attempt: 0 };
+    case 'closed':
+      return { status: 'reconnecting', attempt: state.attempt + 1 };
+    case 'token_rejected':
+      return { ...state, status: 'unauthorised' };
+    case 'token_refreshed':
+      return { ...state, status: state.attempt === 0 ? 'connecting' : 'reconnecting' };
+    case 'version_rejected':
+      return { ...state, status: 'incompatible' };
+    case 'gave_up':
+      return { ...state, status: 'offline' };
+    case 'stopped':
+      return IDLE_CONNECTION;
+  }
+}
+
+/** `attempt` counts from 1. */
+export function getBackoffDelayMs(attempt: number): number {
+  return BACKOFF_DELAYS_MS[attempt - 1] ?? MAX_BACKOFF_DELAY_MS;
+}

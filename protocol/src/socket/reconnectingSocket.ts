@@ -1,0 +1,208 @@
+import { buildSocketUrl } from '../auth/relayUrl';
+import type { TokenSession } from '../auth/tokenSession';
+import { Timer } from '../timer';
+import {
+  type ConnectionEvent,
+  type ConnectionState,
+  getBackoffDelayMs,
+  IDLE_CONNECTION,
+  reduceConnection,
+} from './connectionState';
+import { Heartbeat } from './heartbeat';
+
+export const PROTOCOL_VERSION = 1;
+export const CloseCode = { invalidToken: 4401, revoked: 4403, versionMismatch: 4426 } as const;
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const STABLE_CONNECTION_MS = 10_000;
+const PROBE_TIMEOUT_MS = 3000;
+const PING_MESSAGE = JSON.stringify({ type: 'ping' });
+
+export type SocketData = string | Uint8Array;
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(data: SocketData): void;
+  /** Also reports a failure to connect. */
+  onClose(code: number | undefined): void;
+}
+
+export interface Socket {
+  send(data: SocketData): void;
+  close(): void;
+}
+
+export type SocketOpener = (url: string, handlers: SocketHandlers) => Socket;
+
+export interface ReconnectingSocketOptions {
+  relayUrl: string;
+  session: Pick<TokenSession, 'accessToken' | 'refresh'>;
+  openSocket: SocketOpener;
+  /** How long to retry before the state becomes `offline`. Null retries for ever. */
+  giveUpAfterMs: number | null;
+  /** The owner sends `hello` here, and calls `acknowledge` when `hello_ack` arrives. */
+  onOpen(): void;
+  onMessage(data: SocketData): void;
+  onStateChange(state: ConnectionState): void;
+}
+
+/** Keeps one socket to the relay. It queues nothing: `send` fails while there is no connection. */
+export class ReconnectingSocket {
+  private currentState = IDLE_CONNECTION;
+  private socket: Socket | null = null;
+  private isOpen = false;
+  private readonly retryTimer = new Timer(() => this.connect());
+  private readonly connectTimer = new Timer(() => this.drop());
+  private readonly stableTimer = new Timer(() => this.dispatch('stayed_up'));
+  private readonly giveUpTimer = new Timer(() => this.halt('gave_up'));
+  private readonly heartbeat = new Heartbeat(
+    () => this.send(PING_MESSAGE),
+    () => this.drop(),
+  );
+
+  constructor(private readonly options: ReconnectingSocketOptions) {}
+
+  get state(): ConnectionState {
+    return this.currentState;
+  }
+
+  /** Connects without waiting for the backoff. A live connection is probed instead. */
+  start(): void {
+    switch (this.state.status) {
+      case 'live':
+        this.heartbeat.probe(PROBE_TIMEOUT_MS);
+        break;
+      case 'reconnecting':
+        this.connect();
+        break;
+      case 'idle':
+      case 'offline':
+      case 'incompatible':
+        this.dispatch('started');
+        this.connect();
+        break;
+    }
+  }
+
+  stop(): void {
+    this.halt('stopped');
+  }
+
+  acknowledge(): void {
+    this.connectTimer.cancel();
+    this.giveUpTimer.cancel();
+    this.stableTimer.start(STABLE_CONNECTION_MS);
+    this.heartbeat.start();
+    this.dispatch('acknowledged');
+  }
+
+  /** Abandons the current socket, if there is one, and reconnects after the backoff. */
+  drop(): void {
+    if (this.socket) {
+      this.scheduleRetry();
+    }
+  }
+
+  /** Returns false if `data` was not sent. */
+  send(data: SocketData): boolean {
+    if (this.isOpen) {
+      this.socket?.send(data);
+    }
+    return this.isOpen;
+  }
+
+  private connect({ isTokenFresh = false } = {}): void {
+    this.disconnect();
+    const { accessToken } = this.options.session;
+    if (accessToken === null) {
+      this.stop();
+      return;
+    }
+    this.connectTimer.start(CONNECT_TIMEOUT_MS);
+    // A replaced socket can still fire events, so each handler checks that its socket is current.
+    const socket = this.options.openSocket(buildSocketUrl(this.options.relayUrl, accessToken), {
+      onOpen: () => {
+        if (this.socket === socket) {
+          this.isOpen = true;
+          this.options.onOpen();
+        }
+      },
+      onMessage: data => {
+        if (this.socket === socket) {
+          this.heartbeat.recordActivity();
+          this.options.onMessage(data);
+        }
+      },
+      onClose: code => {
+        if (this.socket === socket) {
+          this.handleClose(code, accessToken, isTokenFresh);
+        }
+      },
+    });
+    this.socket = socket;
+  }
+
+  private handleClose(code: number | undefined, accessToken: string, isTokenFresh: boolean): void {
+    const isTokenRejected = code === CloseCode.invalidToken || code === CloseCode.revoked;
+    if (code === CloseCode.versionMismatch) {
+      this.halt('version_rejected');
+    } else if (isTokenRejected && (!isTokenFresh || this.state.status === 'live')) {
+      void this.refreshAndConnect(accessToken);
+    } else {
+      this.scheduleRetry();
+    }
+  }
+
+  private async refreshAndConnect(rejectedAccessToken: string): Promise<void> {
+    this.disconnect();
+    this.dispatch('token_rejected');
+    const stateDuringRefresh = this.state;
+    const isRefreshed = await this.options.session.refresh(rejectedAccessToken).then(
+      () => true,
+      () => false,
+    );
+    if (this.state !== stateDuringRefresh) {
+      return;
+    }
+    if (isRefreshed) {
+      this.dispatch('token_refreshed');
+      this.connect({ isTokenFresh: true });
+    } else if (this.options.session.accessToken === null) {
+      this.stop();
+    } else {
+      this.scheduleRetry();
+    }
+  }
+
+  private scheduleRetry(): void {
+    this.disconnect();
+    const { giveUpAfterMs } = this.options;
+    if (giveUpAfterMs !== null && !this.giveUpTimer.isRunning) {
+      this.giveUpTimer.start(giveUpAfterMs);
+    }
+    this.retryTimer.start(getBackoffDelayMs(this.state.attempt + 1));
+    this.dispatch('closed');
+  }
+
+  private halt(event: ConnectionEvent): void {
+    this.disconnect();
+    this.giveUpTimer.cancel();
+    this.dispatch(event);
+  }
+
+  private disconnect(): void {
+    const { socket } = this;
+    this.socket = null;
+    this.isOpen = false;
+    this.retryTimer.cancel();
+    this.connectTimer.cancel();
+    this.stableTimer.cancel();
+    this.heartbeat.stop();
+    socket?.close();
+  }
+
+  private dispatch(event: ConnectionEvent): void {
+    this.currentState = reduceConnection(this.currentState, event);
+    this.options.onStateChange(this.currentState);
+  }
+}

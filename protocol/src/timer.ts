@@ -1,0 +1,25 @@
+/** A one-shot timer that can be restarted and cancelled. */
+export class Timer {
+  private handle: ReturnType<typeof setTimeout> | null = null;
+
+  constructor(private readonly callback: () => void) {}
+
+  get isRunning(): boolean {
+    return this.handle !== null;
+  }
+
+  start(delayMs: number): void {
+    this.cancel();
+    this.handle = setTimeout(() => {
+      this.handle = null;
+      this.callback();
+    }, delayMs);
+  }
+
+  cancel(): void {
+    if (this.handle !== null) {
+      clearTimeout(this.handle);
+      this.handle = null;
+    }
+  }
+}
