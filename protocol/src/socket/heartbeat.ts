@@ -5,7 +5,7 @@ const REPLY_TIMEOUT_MS = 10_000;
 
 /** Pings periodically and reports a peer that stops answering. A half-open socket fires no event of its own. */
 export class Heartbeat {
-  private readonly pingTimer = new Timer(() => this.probe(REPLY_TIMEOUT_MS));
+  private readonly pingTimer = new Timer(() => this.ping());
   private readonly replyTimer: Timer;
 
   constructor(
@@ -26,8 +26,7 @@ export class Heartbeat {
   /** Pings now. Any sign of life within `timeoutMs` counts as the reply. */
   probe(timeoutMs: number): void {
     this.replyTimer.start(timeoutMs);
-    this.pingTimer.start(PING_INTERVAL_MS);
-    this.sendPing();
+    this.ping();
   }
 
   recordActivity(): void {
@@ -37,5 +36,13 @@ export class Heartbeat {
   stop(): void {
     this.pingTimer.cancel();
     this.replyTimer.cancel();
+  }
+
+  private ping(): void {
+    if (!this.replyTimer.isRunning) {
+      this.replyTimer.start(REPLY_TIMEOUT_MS);
+    }
+    this.pingTimer.start(PING_INTERVAL_MS);
+    this.sendPing();
   }
 }

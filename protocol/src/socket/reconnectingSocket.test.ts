@@ -1,0 +1,147 @@
+import { CloseCode, ReconnectingSocket } from './reconnectingSocket';
+
+function startSocket() {
+  const connections = [];
+  const session = {
+    accessToken: 'first',
+    refresh: jest.fn(async () => void (session.accessToken = 'second')),
+  };
+  const onMessage = jest.fn();
+  const socket = new ReconnectingSocket({
+    relayUrl: 'https://relay.example.com',
+    session,
+    giveUpAfterMs: 300_000,
+    openSocket(url, handlers) {
+      const connection = { url, ...handlers, send: jest.fn(), close: jest.fn() };
+      connections.push(connection);
+      return connection;
+    },
+    onOpen: () => socket.acknowledge(),
+    onMessage,
+    onStateChange() {},
+  });
+  socket.start();
+  return { socket, connections, session, onMessage };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a closed socket is reopened after the backoff', () => {
+  const { connections } = startSocket();
+
+  connections[0].onClose(1006);
+  jest.advanceTimersByTime(999);
+  expect(connections).toHaveLength(1);
+  jest.advanceTimersByTime(1);
+  expect(connections).toHaveLength(2);
+});
+
+test('a handshake that hangs is abandoned', () => {
+  const { socket, connections } = startSocket();
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(connections[0].close).toHaveBeenCalled();
+  expect(socket.state).toEqual({ status: 'reconnecting', attempt: 1 });
+});
+
+test('a half-open socket stops being live when its ping goes unanswered', () => {
+  const { socket, connections } = startSocket();
+  connections[0].onOpen();
+
+  jest.advanceTimersByTime(20_000);
+
+  expect(socket.state.status).toBe('reconnecting');
+});
+
+test('a socket whose pings are answered stays live', () => {
+  const { socket, connections } = startSocket();
+  connections[0].send.mockImplementation(() => connections[0].onMessage('{"type":"pong"}'));
+  connections[0].onOpen();
+
+  jest.advanceTimersByTime(600_000);
+
+  expect(socket.state.status).toBe('live');
+});
+
+test('five minutes without success end in offline, with no further attempt', () => {
+  const { socket, connections } = startSocket();
+  connections[0].onClose(1006);
+
+  jest.advanceTimersByTime(300_000);
+
+  expect(socket.state.status).toBe('offline');
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('start skips the remaining backoff', () => {
+  const { socket, connections } = startSocket();
+  connections[0].onClose(1006);
+
+  socket.start();
+
+  expect(connections).toHaveLength(2);
+});
+
+test('nothing is queued while disconnected', () => {
+  const { socket, connections } = startSocket();
+
+  expect(socket.send('rm -rf build')).toBe(false);
+  connections[0].onOpen();
+  expect(connections[0].send).not.toHaveBeenCalled();
+});
+
+test('events of a replaced socket are ignored', () => {
+  const { socket, connections, onMessage } = startSocket();
+  jest.advanceTimersByTime(11_000);
+  connections[1].onOpen();
+
+  connections[0].onMessage('late');
+  connections[0].onClose(1006);
+
+  expect(onMessage).not.toHaveBeenCalled();
+  expect(socket.state.status).toBe('live');
+});
+
+test('a rejected token is refreshed and used at once', async () => {
+  const { connections } = startSocket();
+
+  connections[0].onClose(CloseCode.invalidToken);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(connections[1].url).toMatch(/token=second$/);
+});
+
+test('a token rejected right after its refresh backs off instead of looping', async () => {
+  const { socket, connections, session } = startSocket();
+  connections[0].onClose(CloseCode.invalidToken);
+  await jest.advanceTimersByTimeAsync(0);
+
+  connections[1].onClose(CloseCode.invalidToken);
+
+  expect(session.refresh).toHaveBeenCalledTimes(1);
+  expect(socket.state.status).toBe('reconnecting');
+});
+
+test('a refused refresh stops the socket', async () => {
+  const { socket, connections, session } = startSocket();
+  session.refresh.mockImplementation(async () => {
+    session.accessToken = null;
+    throw new Error('refused');
+  });
+
+  connections[0].onClose(CloseCode.invalidToken);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(socket.state.status).toBe('idle');
+});
+
+test('another protocol version is not retried', () => {
+  const { socket, connections } = startSocket();
+
+  connections[0].onClose(CloseCode.versionMismatch);
+
+  expect(socket.state.status).toBe('incompatible');
+  expect(jest.getTimerCount()).toBe(0);
+});
