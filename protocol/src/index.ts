@@ -7,3 +7,4 @@ export * from './socket/connectionState';
 export * from './socket/heartbeat';
 export * from './socket/reconnectingSocket';
 export * from './timer';
+export * from './image';
