@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, maxFontScale, sizes, spacing } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { IconButton } from '../shared/IconButton';
+
+export interface TopBarProps {
+  title: string;
+  caption?: string;
+  onBack?(): void;
+  actions?: ReactNode;
+}
+
+export function TopBar({ title, caption, onBack, actions }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.compact };
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.content}>
+        {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
+        <View style={styles.titles}>
+          <AppText role="heading" variant="headline" {...textProps}>
+            {title}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" tone="textSecondary" {...textProps}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    backgroundColor: colors.topBar,
+    borderBottomColor: colors.cardBorder,
+    borderBottomWidth: sizes.border,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    minHeight: sizes.topBar,
+    paddingHorizontal: spacing.card,
+  },
+  titles: { flex: 1, padding: spacing.xs },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { maxFontScale, type TextVariant, type Tone, typography, useTheme } from '../../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale.content}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[tone] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

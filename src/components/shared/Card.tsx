@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+
+interface CardProps extends ViewProps {
+  /** False for a card whose rows bring their own padding. */
+  isPadded?: boolean;
+}
+
+export function Card({ isPadded = true, style, ...viewProps }: CardProps): ReactElement {
+  const styles = useStyles();
+  return <View {...viewProps} style={[styles.card, isPadded && styles.padded, style]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+    overflow: 'hidden',
+  },
+  padded: { padding: spacing.card, gap: spacing.card },
+}));

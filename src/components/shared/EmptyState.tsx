@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconGlyph } from './Icon';
+import { IconBadge } from './IconBadge';
+
+interface EmptyStateProps {
+  icon: IconGlyph;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; icon?: IconGlyph; onPress(): void };
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} tone={tone} size={sizes.badgeHero} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="titleLarge" isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText tone="textMuted" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children}
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+  texts: { gap: spacing.sm, maxWidth: sizes.messageMaxWidth, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,10 @@
+import auth from './auth.json';
+import common from './common.json';
+import computers from './computers.json';
+import directories from './directories.json';
+import grid from './grid.json';
+import settings from './settings.json';
+import tabs from './tabs.json';
+import terminal from './terminal.json';
+
+export const en = { auth, common, computers, directories, grid, settings, tabs, terminal };

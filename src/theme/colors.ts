@@ -1,0 +1,70 @@
+export const darkColors = {
+  page: '#1E1E1E',
+  containerLow: '#252526',
+  container: '#2D2D2D',
+  containerHigh: '#333333',
+  containerHighest: '#3C3C3C',
+  card: '#FFFFFF0A',
+  cardBorder: '#FFFFFF14',
+  input: '#1E1E1E',
+  topBar: '#0B0E11E6',
+  bottomBar: '#111417F5',
+  sheet: '#333333',
+  scrim: '#020508BD',
+  text: '#CCCCCC',
+  textSecondary: '#9CDCFE',
+  textMuted: '#9D9D9D',
+  primary: '#569CD6',
+  onPrimary: '#1E1E1E',
+  /** Primary as text: `primary` itself is under 4.5:1 on a dark sheet. */
+  accent: '#4FC1FF',
+  waiting: '#E5C36B',
+  success: '#73C991',
+  error: '#F48771',
+  outline: '#6E6E6E',
+  divider: '#454545',
+  switchThumb: '#FFFFFF',
+  transparent: '#00000000',
+};
+
+export type Colors = typeof darkColors;
+
+export const lightColors: Colors = {
+  page: '#F7F9FF',
+  containerLow: '#F1F4FA',
+  container: '#EBEEF5',
+  containerHigh: '#E5E8EF',
+  containerHighest: '#E0E2E9',
+  card: '#F1F4FA',
+  cardBorder: '#C2C6D6',
+  input: '#FFFFFF',
+  topBar: '#F7F9FF',
+  bottomBar: '#F7F9FF',
+  sheet: '#FFFFFF',
+  scrim: '#0C121C66',
+  text: '#181C21',
+  textSecondary: '#424753',
+  textMuted: '#424753',
+  primary: '#0051AE',
+  onPrimary: '#FFFFFF',
+  accent: '#0051AE',
+  waiting: '#7A5C00',
+  success: '#1E7A47',
+  error: '#BA1A1A',
+  outline: '#727785',
+  divider: '#C2C6D6',
+  switchThumb: '#FFFFFF',
+  transparent: '#00000000',
+};
+
+/** The colours that text and icons may take. */
+export type Tone = Extract<
+  keyof Colors,
+  'text' | 'textSecondary' | 'textMuted' | 'accent' | 'waiting' | 'success' | 'error' | 'onPrimary'
+>;
+
+/** Returns the six-digit `color` at `opacity`, from 0 to 1. */
+export function applyOpacity(color: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return `${color}${alpha.toString(16).padStart(2, '0')}`;
+}

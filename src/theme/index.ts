@@ -1,0 +1,5 @@
+export { applyOpacity, type Colors, type Tone } from './colors';
+export * from './metrics';
+export * from './terminalPalette';
+export * from './theme';
+export * from './typography';
