@@ -1,0 +1,23 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { RELAY_PATH } from '../relayPath';
+import { createPreviewDevice } from './createPreviewDevice';
+import { loadInterfaceFonts } from './fonts';
+import './phone.css';
+
+const deviceServices = createPreviewDevice();
+window.device = deviceServices;
+window.parent.configureDevice?.(deviceServices);
+
+await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), loadInterfaceFonts()]);
+// Skia reads the CanvasKit global when its module loads.
+const { App } = await import('../../../src/app/App');
+
+const relayUrl = location.origin + RELAY_PATH;
+AppRegistry.registerComponent(
+  'Roamtab',
+  () => () => createElement(App, { deviceServices, relayUrl }),
+);
+AppRegistry.runApplication('Roamtab', { rootTag: document.getElementById('root') });
