@@ -1,0 +1,75 @@
+"""The connection to PostgreSQL, and the base of every table."""
+
+from datetime import datetime
+from functools import partial
+from typing import Any, ClassVar
+
+import asyncpg
+from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+# Both are below the clients' request timeout of 15 s, so that an outage is answered with 503.
+CONNECT_TIMEOUT_SECONDS = 5
+COMMAND_TIMEOUT_SECONDS = 8
+
+# What a query raises while PostgreSQL is down, restarting or overloaded.
+DATABASE_ERRORS = (
+    OSError,
+    DBAPIError,
+    PoolTimeoutError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+)
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text(),
+    }
+
+
+def create_engine(
+    database_url: str,
+    *,
+    pool_size: int = 1,
+    command_timeout_seconds: float | None = COMMAND_TIMEOUT_SECONDS,
+) -> AsyncEngine:
+    # asyncpg parses the URL, because it accepts libpq's parameters, such as sslmode.
+    connect = partial(
+        asyncpg.connect,
+        database_url,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=command_timeout_seconds,
+    )
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=connect,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)

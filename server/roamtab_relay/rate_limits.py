@@ -1,0 +1,50 @@
+"""Rate limits, counted in this process or, with REDIS_URL, across all of them."""
+
+import hashlib
+import math
+import time
+from dataclasses import dataclass
+
+from limits import parse_many
+from limits.aio.storage import MemoryStorage, RedisStorage
+from limits.aio.strategies import FixedWindowRateLimiter
+
+from roamtab_relay.errors import ApiError, ErrorCode
+from roamtab_relay.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    rates: str
+    """In the notation of the limits package, such as "10/minute; 100/day"."""
+
+
+class RateLimiter:
+    def __init__(self, settings: Settings) -> None:
+        storage = (
+            RedisStorage(
+                f"async+{settings.redis_url}",
+                implementation="redispy",
+                wrap_exceptions=True,
+                socket_timeout=REDIS_TIMEOUT_SECONDS,
+                socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            )
+            if settings.redis_url
+            else MemoryStorage()
+        )
+        self._strategy = FixedWindowRateLimiter(storage)
+        self._multiplier = settings.rate_limit_multiplier
+
+    async def check(self, limit: RateLimit, key: object) -> None:
+        """Counts one use of `limit` by `key`, and raises `rate_limited` past any of its rates."""
+        # Hashed, so that Redis holds no e-mail or network address as text.
+        identifiers = (limit.name, hashlib.sha256(str(key).encode()).hexdigest())
+        for base_rate in parse_many(limit.rates):
+            rate = type(base_rate)(base_rate.amount * self._multiplier, base_rate.multiples)
+            if not await self._strategy.hit(rate, *identifiers):
+                window = await self._strategy.get_window_stats(rate, *identifiers)
+                delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
+                raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})

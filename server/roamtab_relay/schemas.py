@@ -1,0 +1,37 @@
+"""The base of every wire model, and the text rules that they share."""
+
+import re
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
+UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
+SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+
+
+class CamelModel(BaseModel):
+    """Uses snake_case in Python and camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        hide_input_in_errors=True,
+    )
+
+
+def constrain_line(*, min_length: int, max_length: int) -> StringConstraints:
+    """Trims a string, then refuses control characters and lone surrogates in it."""
+    return StringConstraints(
+        strip_whitespace=True,
+        min_length=min_length,
+        max_length=max_length,
+        pattern=SINGLE_LINE_PATTERN,
+    )
+
+
+def sanitize_text(text: str) -> str:
+    """Replaces unstorable characters with U+FFFD, for text that must not be refused."""
+    return UNSTORABLE_CHARACTERS.sub("\ufffd", text)
