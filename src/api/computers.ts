@@ -1,0 +1,81 @@
+import type { Computer, DirectoryListingMessage, PendingComputer } from '@roamtab/protocol';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '../services/services';
+import { createLiveQueryOptions, queryKeys } from './queryClient';
+
+export function useComputers(): UseQueryResult<Computer[]> {
+  const { session } = useServices();
+  return useQuery(
+    createLiveQueryOptions(queryKeys.computers, () =>
+      session.send<Computer[]>({ method: 'GET', path: '/computers' }),
+    ),
+  );
+}
+
+export function useComputer(computerId: string | undefined): Computer | undefined {
+  return useComputers().data?.find(computer => computer.id === computerId);
+}
+
+export function useRenameComputer(): UseMutationResult<
+  Computer,
+  Error,
+  Pick<Computer, 'id' | 'name'>
+> {
+  const { session } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id, name }) =>
+      session.send<Computer>({ method: 'PATCH', path: `/computers/${id}`, body: { name } }),
+    onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.computers }),
+  });
+}
+
+/** Takes the computer's id. */
+export function useRemoveComputer(): UseMutationResult<void, Error, string> {
+  const { session } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: id => session.send({ method: 'DELETE', path: `/computers/${id}` }),
+    // Its tabs and saved directories go with it.
+    onSuccess: () => client.invalidateQueries(),
+  });
+}
+
+/** Takes the short code that `roamtab login` shows. */
+export function useLookUpDeviceCode(): UseMutationResult<PendingComputer, Error, string> {
+  const { session } = useServices();
+  return useMutation({
+    mutationFn: userCode =>
+      session.send<PendingComputer>({
+        method: 'POST',
+        path: '/auth/device/lookup',
+        body: { userCode },
+      }),
+  });
+}
+
+export function useApproveDeviceCode(): UseMutationResult<void, Error, string> {
+  const { session } = useServices();
+  return useMutation({
+    mutationFn: userCode =>
+      session.send({ method: 'POST', path: '/auth/device/approve', body: { userCode } }),
+  });
+}
+
+export function useDirectoryListing(
+  computerId: string,
+  path: string,
+): UseQueryResult<DirectoryListingMessage> {
+  const { relay } = useServices();
+  return useQuery({
+    queryKey: ['directoryListing', computerId, path],
+    queryFn: () => relay.request({ type: 'list_directory', computerId, path }),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,75 @@
+import type { AnswerMessage, OpenTabMessage, Tab } from '@roamtab/protocol';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '../services/services';
+import { createLiveQueryOptions, queryKeys } from './queryClient';
+import { updateTabs } from './relayEvents';
+
+/** A component renders again only when the result of `select` changes. */
+export function useSelectedTabs<Selection>(
+  select?: (tabs: Tab[]) => Selection,
+): UseQueryResult<Selection> {
+  const { session } = useServices();
+  return useQuery({
+    ...createLiveQueryOptions(queryKeys.tabs, () =>
+      session.send<Tab[]>({ method: 'GET', path: '/tabs' }),
+    ),
+    select,
+  });
+}
+
+/** The tabs of all computers. */
+export function useTabs(): UseQueryResult<Tab[]> {
+  return useSelectedTabs();
+}
+
+/** `data` is null if the tab does not exist. */
+export function useTab(tabId: string): UseQueryResult<Tab | null> {
+  return useSelectedTabs(tabs => tabs.find(tab => tab.id === tabId) ?? null);
+}
+
+/** Resolves to the new tab's id. */
+export function useOpenTab(): UseMutationResult<
+  string,
+  Error,
+  Pick<OpenTabMessage, 'computerId' | 'cwd' | 'command'>
+> {
+  const { relay, screens } = useServices();
+  return useMutation({
+    async mutationFn(request) {
+      const reply = await relay.request({ type: 'open_tab', ...request, ...screens.lastGridSize });
+      return reply.tabId;
+    },
+  });
+}
+
+/** Takes the tab's id. */
+export function useCloseTab(): UseMutationResult<unknown, Error, string> {
+  const { relay } = useServices();
+  return useMutation({ mutationFn: tabId => relay.request({ type: 'close_tab', tabId }) });
+}
+
+export function useAnswerPrompt(): UseMutationResult<
+  unknown,
+  Error,
+  Pick<AnswerMessage, 'tabId' | 'expectedPromptId' | 'optionIndex'>
+> {
+  const { relay } = useServices();
+  return useMutation({ mutationFn: answer => relay.request({ type: 'answer', ...answer }) });
+}
+
+export function useMuteTab(): UseMutationResult<void, Error, Pick<Tab, 'id' | 'isMuted'>> {
+  const { session } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id, isMuted }) =>
+      session.send({ method: 'PATCH', path: `/tabs/${id}`, body: { isMuted } }),
+    onSuccess: (_response, { id, isMuted }) =>
+      updateTabs(client, tabs => tabs.map(tab => (tab.id === id ? { ...tab, isMuted } : tab))),
+  });
+}
