@@ -8,3 +8,4 @@ export * from './socket/heartbeat';
 export * from './socket/reconnectingSocket';
 export * from './timer';
 export * from './image';
+export * from './requestError';

@@ -1,5 +1,6 @@
 import axios, { type AxiosInstance, isAxiosError } from 'axios';
 import { z } from 'zod';
+import { RequestError } from '../requestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -10,18 +11,6 @@ export interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   body?: unknown;
-}
-
-/** A failed HTTP or socket request. `code` is the relay's or the agent's, or describes a local failure. */
-export class RequestError extends Error {
-  constructor(
-    readonly code: string,
-    message: string,
-    /** The HTTP status of the relay's own refusal. */
-    readonly status: number | null = null,
-  ) {
-    super(message);
-  }
 }
 
 function convertError(error: unknown): unknown {

@@ -1,4 +1,4 @@
-import { RequestError } from './httpClient';
+import { RequestError } from '../requestError';
 import { TokenSession } from './tokenSession';
 
 const firstTokens = { accessToken: 'access-1', refreshToken: 'refresh-1', accountId: 'account' };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { type HttpClient, type HttpRequest, RequestError } from './httpClient';
+import { RequestError } from '../requestError';
+import type { HttpClient, HttpRequest } from './httpClient';
 
 const tokensSchema = z.object({
   accessToken: z.string(),
