@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 interface OverlayProps {
   children: ReactNode;
-  /** Called for Android's back gesture and by `dismissOverlays`. */
+  /** Called for Android's back gesture and a screen reader's escape gesture. */
   onDismiss(): void;
   /** False while the overlay animates out: the content under it is usable again. */
   isModal?: boolean;
@@ -18,10 +18,6 @@ function updateOverlays(update: (overlays: Map<string, OverlayProps>) => void): 
   const overlays = new Map(useOverlays.getState().overlays);
   update(overlays);
   useOverlays.setState({ overlays });
-}
-
-export function dismissOverlays(): void {
-  useOverlays.getState().overlays.forEach(overlay => overlay.onDismiss());
 }
 
 /**

@@ -12,7 +12,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 
-/** Keeps the keyboard from capitalizing or correcting text, and iOS from curling quotes and dashes. */
+/** Keeps the keyboard from capitalizing or correcting commands, paths and credentials. */
 export const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
