@@ -9,3 +9,5 @@ export * from './socket/reconnectingSocket';
 export * from './timer';
 export * from './image';
 export * from './requestError';
+export type * from './generated/types.gen';
+export * from './generated/zod.gen';

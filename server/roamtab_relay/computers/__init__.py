@@ -1,0 +1,1 @@
+"""Computers and their tabs, as stored and as shown to phones."""

@@ -1,0 +1,1 @@
+"""Push tokens, and delivery through the operator's gateway."""

@@ -1,0 +1,1 @@
+"""The WebSocket relay between phones and desktop agents."""
