@@ -1,10 +1,2 @@
-/** A refused request. The phone or the command line receives `code` and shows `message`. */
-export class RequestError extends Error {
-  constructor(
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-    this.name = 'RequestError';
-  }
-}
+// Not through the package's index, which would make the command load axios and zod at every start.
+export { RequestError } from '@roamtab/protocol/src/requestError';

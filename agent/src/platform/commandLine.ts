@@ -1,0 +1,31 @@
+const POSIX_LITERAL_PATTERN = /^[\p{L}\p{N}_@%+:,./-][\p{L}\p{N}_@%+=:,./-]*$/u;
+const POWERSHELL_LITERAL_PATTERN = /^[\p{L}\p{N}_+=:./\\-]+$/u;
+
+/** Backslashes stay outside the quotes, because fish treats them as escapes inside. */
+function quotePosixArgument(argument: string): string {
+  return POSIX_LITERAL_PATTERN.test(argument)
+    ? argument
+    : `'${argument.replace(/['\\]/g, "'\\$&'")}'`;
+}
+
+/** PowerShell also ends a string at a typographic single quote. */
+function quotePowerShellArgument(argument: string): string {
+  return POWERSHELL_LITERAL_PATTERN.test(argument)
+    ? argument
+    : `'${argument.replace(/['‘’‚‛]/g, '$&$&')}'`;
+}
+
+/**
+ * The line to type into a shell to run `args`. A single argument is taken as a whole command line,
+ * as in `roamtab run 'make && make test'`; several are quoted so that each arrives unchanged.
+ */
+export function formatCommandLine(args: string[], platform = process.platform): string {
+  if (args.length === 1) {
+    return args.join('');
+  }
+  if (platform !== 'win32') {
+    return args.map(quotePosixArgument).join(' ');
+  }
+  const line = args.map(quotePowerShellArgument).join(' ');
+  return line.startsWith("'") ? `& ${line}` : line;
+}
