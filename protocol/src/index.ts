@@ -11,3 +11,12 @@ export * from './image';
 export * from './requestError';
 export type * from './generated/types.gen';
 export * from './generated/zod.gen';
+export * from './screen/decoder';
+export * from './screen/encoder';
+export {
+  ACK_THRESHOLD_BYTE_COUNT,
+  DEFLATE_FLUSH_TRAILER,
+  MAX_BODY_BYTE_COUNT,
+  ScreenDecodeError,
+} from './screen/format';
+export * from './screen/rows';

@@ -4,6 +4,9 @@ export const DEFAULT_COLOR = -1;
 export const RGB_COLOR_OFFSET = 256;
 
 export const MAX_HISTORY_LINE_COUNT = 5000;
+export const MAX_HISTORY_PAGE_LINE_COUNT = 500;
+export const MAX_COLUMN_COUNT = 1000;
+export const MAX_ROW_COUNT = 500;
 
 export const Attribute = {
   bold: 1,
@@ -23,6 +26,13 @@ export interface CellStyle {
   /** The OSC 8 target, unvalidated. */
   readonly link: string | null;
 }
+
+export const DEFAULT_STYLE: CellStyle = {
+  foreground: DEFAULT_COLOR,
+  background: DEFAULT_COLOR,
+  attributes: 0,
+  link: null,
+};
 
 /** Adjacent cells of one style and width. The agent decides widths, so the phone needs no Unicode tables. */
 export interface Span {

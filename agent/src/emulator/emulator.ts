@@ -1,0 +1,140 @@
+import { EventEmitter } from 'node:events';
+import { type HistoryPage, MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Screen } from '@roamtab/protocol';
+import type { Terminal } from '@xterm/headless';
+import { createTerminal } from './createTerminal';
+import { ModeTracker, type TerminalModes } from './modeTracker';
+import { observeProgramReports, type ProgramStatus } from './programReports';
+import { removeQueries, SequenceAligner } from './queryFilter';
+import { QueryResponder, type TerminalColors } from './queryResponder';
+import { ScreenReader } from './screenReader';
+import { WindowSerializer } from './windowSerializer';
+import { XtermInternals } from './xtermInternals';
+
+/** All events are emitted synchronously, during `write` or `resize`. */
+export interface EmulatorEvents {
+  /** The screen or the modes may have changed. */
+  change: [];
+  /** The replies to the queries of one write, in order. Write them to the PTY. */
+  reply: [data: string];
+  /** The output for attached windows: whole escape sequences, without queries. */
+  windowOutput: [data: string];
+  title: [title: string];
+  /** OSC 7501. */
+  status: [status: ProgramStatus];
+  /** OSC 7, as sent: usually `file://host/path`. */
+  directory: [url: string];
+  /** OSC 133: `A` prompt start, `B` prompt end, `C` command start, `D` command end. */
+  shellMark: [mark: string];
+}
+
+function clampSize(cols: number, rows: number): [cols: number, rows: number] {
+  return [
+    Math.min(Math.max(cols, 2), MAX_COLUMN_COUNT),
+    Math.min(Math.max(rows, 1), MAX_ROW_COUNT),
+  ];
+}
+
+/**
+ * The terminal of one tab. It parses synchronously, so it has no backlog: the PTY is read no faster
+ * than it is parsed, and the kernel blocks a program that writes faster.
+ */
+export class Emulator extends EventEmitter<EmulatorEvents> {
+  private readonly terminal: Terminal;
+  private readonly internals: XtermInternals;
+  private readonly modeTracker: ModeTracker;
+  private readonly queryResponder: QueryResponder;
+  private readonly screenReader: ScreenReader;
+  private readonly windowSerializer: WindowSerializer;
+  private readonly sequenceAligner = new SequenceAligner();
+  private pendingReplies = '';
+  /** Emitted after parsing, so that a listener sees a consistent terminal and its errors propagate. */
+  private readonly pendingReports: (() => void)[] = [];
+  private title = '';
+
+  constructor(cols: number, rows: number) {
+    super();
+    this.terminal = createTerminal(...clampSize(cols, rows));
+    this.internals = new XtermInternals(this.terminal);
+    this.modeTracker = new ModeTracker(this.terminal, this.internals);
+    this.screenReader = new ScreenReader(this.terminal, this.internals);
+    this.windowSerializer = new WindowSerializer(this.terminal, this.internals, this.modeTracker);
+    this.queryResponder = new QueryResponder(this.terminal, this.modeTracker, reply => {
+      this.pendingReplies += reply;
+    });
+    observeProgramReports(this.terminal, {
+      onTitle: title => {
+        this.title = title;
+        this.pendingReports.push(() => this.emit('title', title));
+      },
+      onStatus: status => this.pendingReports.push(() => this.emit('status', status)),
+      onDirectory: url => this.pendingReports.push(() => this.emit('directory', url)),
+      onShellMark: mark => this.pendingReports.push(() => this.emit('shellMark', mark)),
+    });
+  }
+
+  get cols(): number {
+    return this.terminal.cols;
+  }
+
+  get rows(): number {
+    return this.terminal.rows;
+  }
+
+  write(output: string): void {
+    this.internals.parseOutput(output);
+    this.screenReader.markStale();
+
+    const alignedOutput = this.sequenceAligner.alignChunk(output);
+    const windowOutput = this.listenerCount('windowOutput') > 0 && removeQueries(alignedOutput);
+    if (windowOutput) {
+      this.emit('windowOutput', windowOutput);
+    }
+    const replies = this.pendingReplies;
+    this.pendingReplies = '';
+    if (replies) {
+      this.emit('reply', replies);
+    }
+    this.pendingReports.splice(0).forEach(emitReport => emitReport());
+    this.emit('change');
+  }
+
+  /** The size is clamped to the protocol's limits: give the PTY the resulting `cols` and `rows`. */
+  resize(cols: number, rows: number): void {
+    this.terminal.resize(...clampSize(cols, rows));
+    this.screenReader.markStale();
+    this.emit('change');
+  }
+
+  /** Returns the same object until the screen changes. Unchanged rows keep their identity. */
+  getScreen(): Screen {
+    return this.screenReader.getScreen();
+  }
+
+  /** Returns the part of the requested lines that the normal screen's scrollback holds. */
+  getHistoryPage(startIndex: number, lineCount: number): HistoryPage {
+    return this.screenReader.getHistoryPage(startIndex, lineCount);
+  }
+
+  getModes(): TerminalModes {
+    return this.modeTracker.getModes();
+  }
+
+  /** Sets the colours that OSC 10 and 11 report, such as those of an attached window. */
+  setColors(colors: TerminalColors): void {
+    this.queryResponder.colors = colors;
+  }
+
+  /**
+   * Returns the output that restores text, links, cursor, modes and title in a window of this size.
+   * `windowOutput` continues from exactly this state. Omit the scrollback to redraw a window.
+   */
+  serializeForWindow({ includesScrollback }: { includesScrollback: boolean }): string {
+    const title = this.title && `\x1b]2;${this.title}\x1b\\`;
+    return this.windowSerializer.serializeState(includesScrollback) + title;
+  }
+
+  dispose(): void {
+    this.removeAllListeners();
+    this.terminal.dispose();
+  }
+}

@@ -1,0 +1,107 @@
+import {
+  appendSpan,
+  Attribute,
+  type CellStyle,
+  DEFAULT_COLOR,
+  DEFAULT_STYLE,
+  isSameStyle,
+  RGB_COLOR_OFFSET,
+  type Row,
+  type Span,
+} from '@roamtab/protocol';
+import type { IBufferCell, IBufferLine } from '@xterm/headless';
+import type { XtermInternals } from './xtermInternals';
+
+/** The longest emoji sequence has 15 UTF-16 units. */
+const MAX_CLUSTER_LENGTH = 32;
+const ATTRIBUTES_VISIBLE_ON_BLANK =
+  Attribute.underline | Attribute.strikethrough | Attribute.inverse;
+const UNSENDABLE_CHARACTER_PATTERN = /[\x00-\x1f\p{Surrogate}]/gu;
+
+export function readStyle(cell: IBufferCell, internals: XtermInternals): CellStyle {
+  if (cell.isAttributeDefault()) {
+    return DEFAULT_STYLE;
+  }
+  return {
+    foreground: cell.isFgDefault()
+      ? DEFAULT_COLOR
+      : cell.getFgColor() + (cell.isFgRGB() ? RGB_COLOR_OFFSET : 0),
+    background: cell.isBgDefault()
+      ? DEFAULT_COLOR
+      : cell.getBgColor() + (cell.isBgRGB() ? RGB_COLOR_OFFSET : 0),
+    attributes:
+      (cell.isBold() ? Attribute.bold : 0) |
+      (cell.isDim() ? Attribute.dim : 0) |
+      (cell.isItalic() ? Attribute.italic : 0) |
+      (internals.isUnderlined(cell) ? Attribute.underline : 0) |
+      (cell.isStrikethrough() ? Attribute.strikethrough : 0) |
+      (cell.isInverse() ? Attribute.inverse : 0) |
+      (cell.isInvisible() ? Attribute.invisible : 0),
+    link: internals.getLink(cell),
+  };
+}
+
+function isUndecorated(style: CellStyle): boolean {
+  return (style.attributes & ATTRIBUTES_VISIBLE_ON_BLANK) === 0 && style.link === null;
+}
+
+/** A blank shows only its background, so it takes the style that needs no new span. */
+function normalizeBlankStyle(style: CellStyle, precedingStyle: CellStyle): CellStyle {
+  if (!isUndecorated(style)) {
+    return style;
+  }
+  return isUndecorated(precedingStyle) && precedingStyle.background === style.background
+    ? precedingStyle
+    : { ...DEFAULT_STYLE, background: style.background };
+}
+
+function readCellText(cell: IBufferCell): string {
+  const text = cell.getChars();
+  if (text.length === 1 && text >= ' ' && text < '\ud800') {
+    return text;
+  }
+  return text.slice(0, MAX_CLUSTER_LENGTH).replace(UNSENDABLE_CHARACTER_PATTERN, '\ufffd') || ' ';
+}
+
+function trimTrailingBlanks(spans: Span[]): void {
+  for (let last = spans.at(-1); last; last = spans.at(-1)) {
+    if (last.isCluster || last.style.background !== DEFAULT_COLOR || !isUndecorated(last.style)) {
+      return;
+    }
+    let length = last.text.length;
+    while (last.text[length - 1] === ' ') {
+      length -= 1;
+    }
+    if (length > 0) {
+      spans[spans.length - 1] = { ...last, text: last.text.slice(0, length) };
+      return;
+    }
+    spans.pop();
+  }
+}
+
+export function readRow(line: IBufferLine, cols: number, internals: XtermInternals): Row {
+  const spans: Span[] = [];
+  const columnCount = Math.min(cols, line.length);
+  let cell: IBufferCell | undefined;
+  let style = DEFAULT_STYLE;
+  let column = 0;
+  while (column < columnCount) {
+    cell = line.getCell(column, cell)!;
+    // Editing can leave half of a wide cell behind, which reads as a blank.
+    const isCutOff = cell.getWidth() === 2 && column === columnCount - 1;
+    const text = isCutOff ? ' ' : readCellText(cell);
+    const cellWidth = cell.getWidth() === 2 && text !== ' ' ? 2 : 1;
+    const cellStyle = readStyle(cell, internals);
+    if (text === ' ') {
+      style = normalizeBlankStyle(cellStyle, style);
+    } else if (!isSameStyle(cellStyle, style)) {
+      style = cellStyle;
+    }
+    const isCluster = text.length > (text.codePointAt(0)! > 0xffff ? 2 : 1);
+    appendSpan(spans, { text, cellWidth, isCluster, style });
+    column += cellWidth;
+  }
+  trimTrailingBlanks(spans);
+  return { spans, isWrapped: line.isWrapped };
+}

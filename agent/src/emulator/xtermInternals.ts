@@ -1,0 +1,160 @@
+// Every use of the private API of @xterm/headless 6.0 is in this file.
+import type { IBufferCell, IBufferLine, IDisposable, Terminal } from '@xterm/headless';
+import { LinkTable } from './linkTable';
+
+const WORDS_PER_CELL = 3;
+const COMBINED_CONTENT_FLAG = 0x200000;
+const UNDERLINE_FOREGROUND_FLAG = 0x10000000;
+const EXTENDED_BACKGROUND_FLAG = 0x10000000;
+
+/** Control sequences that xterm runs once per count, which may be 2^31: IL, DL, SU, SD, CHT, CBT, REP. */
+const REPEATED_SEQUENCE_FINALS = ['L', 'M', 'S', 'T', 'I', 'Z', 'b'];
+const MAX_REPEAT_COUNT = 1000;
+
+interface PrivateAttributes {
+  fg: number;
+  bg: number;
+  extended: { urlId: number };
+}
+
+interface PrivateBuffer {
+  lines: { onTrim(listener: (lineCount: number) => void): IDisposable };
+  scrollTop: number;
+  scrollBottom: number;
+  savedX: number;
+  savedY: number;
+  ybase: number;
+}
+
+interface PrivateCore {
+  buffers: {
+    active: PrivateBuffer;
+    normal: PrivateBuffer;
+    onBufferActivate(listener: () => void): IDisposable;
+  };
+  coreService: { isCursorHidden: boolean };
+  coreMouseService: { activeEncoding: 'DEFAULT' | 'SGR' | 'SGR_PIXELS' };
+  registerCsiHandler(
+    id: { final: string },
+    handler: (params: { params: Int32Array }) => boolean,
+  ): IDisposable;
+  _inputHandler: {
+    parse(data: string): void;
+    _curAttrData: PrivateAttributes;
+    _parser: { reset(): void };
+  };
+  _oscLinkService: {
+    registerLink(link: { uri: string }): number;
+    addLineToLink(): void;
+  };
+}
+
+export interface CursorPosition {
+  readonly row: number;
+  readonly col: number;
+}
+
+export class XtermInternals {
+  /** How many lines have been dropped from the top of the normal buffer. */
+  trimmedLineCount = 0;
+
+  private readonly core: PrivateCore;
+  private readonly links = new LinkTable();
+
+  constructor(terminal: Terminal) {
+    this.core = (terminal as unknown as { _core: PrivateCore })._core;
+    this.countTrimmedLines();
+    this.limitRepeatCounts();
+    // xterm keeps a marker per printed link, without limit, and updates all of them on each scroll.
+    this.core._oscLinkService.registerLink = ({ uri }) => this.links.addLink(uri);
+    this.core._oscLinkService.addLineToLink = () => {};
+  }
+
+  /**
+   * Parses at once, where the public `write` queues behind a timer. If a handler throws, as xterm's
+   * does for ED 1 in the last cell of a new screen, the rest of `data` is skipped.
+   */
+  parseOutput(data: string): void {
+    try {
+      this.core._inputHandler.parse(data);
+    } catch {
+      this.core._inputHandler._parser.reset();
+    }
+  }
+
+  isCursorVisible(): boolean {
+    return !this.core.coreService.isCursorHidden;
+  }
+
+  /** A full reset in xterm leaves the cursor hidden, unlike in other terminals. */
+  showCursor(): void {
+    this.core.coreService.isCursorHidden = false;
+  }
+
+  getMouseEncoding(): PrivateCore['coreMouseService']['activeEncoding'] {
+    return this.core.coreMouseService.activeEncoding;
+  }
+
+  /** Zero-based and inclusive. */
+  getScrollRegion(): { top: number; bottom: number } {
+    const { scrollTop, scrollBottom } = this.core.buffers.active;
+    return { top: scrollTop, bottom: scrollBottom };
+  }
+
+  getSavedCursor(bufferName: 'active' | 'normal'): CursorPosition {
+    const { savedX, savedY, ybase } = this.core.buffers[bufferName];
+    return { row: Math.max(savedY - ybase, 0), col: savedX };
+  }
+
+  /** Returns a value that has the attribute getters of a cell, for the text printed next. */
+  getCurrentAttributes(): IBufferCell {
+    return this.core._inputHandler._curAttrData as unknown as IBufferCell;
+  }
+
+  getLink(cell: IBufferCell): string | null {
+    const { bg, extended } = cell as unknown as PrivateAttributes;
+    return bg & EXTENDED_BACKGROUND_FLAG ? this.links.getLink(extended.urlId) : null;
+  }
+
+  /** The public getter also reports every link as underlined. */
+  isUnderlined(cell: IBufferCell): boolean {
+    return ((cell as unknown as PrivateAttributes).fg & UNDERLINE_FOREGROUND_FLAG) !== 0;
+  }
+
+  /**
+   * Returns the line's live cell storage. Its identity follows the line as it scrolls, and equal
+   * contents mean equal cells. Returns null if the line has clusters or links, which are stored apart.
+   */
+  getCellWords(line: IBufferLine): Uint32Array | null {
+    const words = (line as unknown as { _line: { _data: Uint32Array } })._line._data;
+    for (let index = 0; index < words.length; index += WORDS_PER_CELL) {
+      if (words[index]! & COMBINED_CONTENT_FLAG || words[index + 2]! & EXTENDED_BACKGROUND_FLAG) {
+        return null;
+      }
+    }
+    return words;
+  }
+
+  private countTrimmedLines(): void {
+    const { buffers } = this.core;
+    const subscribe = (): IDisposable =>
+      buffers.normal.lines.onTrim(lineCount => {
+        this.trimmedLineCount += lineCount;
+      });
+    let subscription = subscribe();
+    // A full reset replaces the normal buffer.
+    buffers.onBufferActivate(() => {
+      subscription.dispose();
+      subscription = subscribe();
+    });
+  }
+
+  private limitRepeatCounts(): void {
+    for (const final of REPEATED_SEQUENCE_FINALS) {
+      this.core.registerCsiHandler({ final }, ({ params }) => {
+        params[0] = Math.min(params[0]!, MAX_REPEAT_COUNT);
+        return false;
+      });
+    }
+  }
+}

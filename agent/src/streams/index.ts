@@ -1,0 +1,3 @@
+export { ScreenPublisher } from './screenPublisher';
+export { ScreenStream } from './screenStream';
+export { StreamManager } from './streamManager';
