@@ -48,3 +48,6 @@ class RateLimiter:
                 window = await self._strategy.get_window_stats(rate, *identifiers)
                 delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
                 raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})
+
+    async def is_storage_reachable(self) -> bool:
+        return await self._strategy.storage.check()

@@ -14,7 +14,7 @@ PLACEHOLDER_WORDS = ("changeme", "changethis", "placeholder", "replaceme", "your
 
 def split_on_commas(value: str | list[str]) -> list[str]:
     items = value.split(",") if isinstance(value, str) else value
-    return [item.strip().rstrip("/").lower() for item in items if item.strip()]
+    return [item.strip().lower() for item in items if item.strip()]
 
 
 HostList = Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)]
@@ -25,7 +25,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(default="postgresql://localhost/roamtab", repr=False)
+    database_url: str = Field(default="postgresql:///roamtab", repr=False)
 
     @field_validator("database_url")
     @classmethod
@@ -43,7 +43,6 @@ class Settings(DatabaseSettings):
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
 
     allowed_hosts: HostList = []
-    allowed_origins: HostList = []
     trusted_proxies: str = "127.0.0.1,::1"
     rate_limit_multiplier: int = Field(default=1, gt=0)
 
@@ -61,7 +60,7 @@ class Settings(DatabaseSettings):
     apple_base_url: str = "https://appleid.apple.com"
 
     push_gateway_url: str | None = Field(default=None, repr=False)
-    push_topic: str = "com.roamtab.app"
+    push_topic: str = "app.roamtab"
 
     metrics_token: SecretStr | None = None
     log_level: Annotated[

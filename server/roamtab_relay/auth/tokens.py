@@ -72,7 +72,7 @@ def get_refresh_family(refresh_token: str) -> str:
 
 
 def derive_successor(settings: Settings, refresh_token: str, rotation_id: str | None) -> str:
-    """Returns the next refresh token: the same one for the same `rotation_id`, else a random one."""
+    """Returns the next token: the same one for the same `rotation_id`, else a random one."""
     rotation = f"{refresh_token} {rotation_id or generate_secret()}"
     secret = compute_keyed_hash(settings, "refresh-token", rotation).hex()
     return f"{get_refresh_family(refresh_token)}.{secret}"

@@ -1,0 +1,71 @@
+"""Runs the app on uvicorn."""
+
+import os
+import socket
+from tempfile import TemporaryDirectory
+
+import uvicorn
+from fastapi import FastAPI
+from uvicorn.supervisors import Multiprocess
+
+from roamtab_relay.app import create_app
+from roamtab_relay.operations.logs import configure_logging
+from roamtab_relay.operations.metrics import MULTIPROCESS_DIRECTORY_VARIABLE
+from roamtab_relay.settings import Settings
+
+MAX_MESSAGE_BYTES = 4 * 1024 * 1024
+# A silent peer is dropped within the sum of these, inside the 30 s for showing it as offline.
+PING_INTERVAL_SECONDS = 10
+PING_TIMEOUT_SECONDS = 10
+# Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first.
+KEEP_ALIVE_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+def create_worker_app() -> FastAPI:
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_app(settings)
+
+
+def create_server_config(
+    app: FastAPI | str, settings: Settings, worker_count: int = 1
+) -> uvicorn.Config:
+    """`app` is the application, or the import path of its factory."""
+    return uvicorn.Config(
+        app,
+        factory=isinstance(app, str),
+        workers=worker_count,
+        lifespan="on",
+        loop="uvloop",
+        http="httptools",
+        ws="websockets-sansio",
+        # Frames are compressed end to end already, and inflation would bypass ws_max_size.
+        ws_per_message_deflate=False,
+        ws_max_size=MAX_MESSAGE_BYTES,
+        ws_ping_interval=PING_INTERVAL_SECONDS,
+        ws_ping_timeout=PING_TIMEOUT_SECONDS,
+        forwarded_allow_ips=settings.trusted_proxies,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=30,
+        server_header=False,
+        access_log=False,
+        log_config=None,
+    )
+
+
+def open_listener(host: str, port: int) -> socket.socket:
+    family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    return socket.create_server((host, port), family=family)
+
+
+def run_server(settings: Settings, listener: socket.socket, worker_count: int) -> None:
+    """Returns after SIGINT or SIGTERM, once requests have finished and sockets are closed."""
+    config = create_server_config(f"{__name__}:create_worker_app", settings, worker_count)
+    if worker_count == 1:
+        uvicorn.Server(config).run([listener])
+        return
+    with TemporaryDirectory(prefix="roamtab-metrics-") as metrics_directory:
+        os.environ[MULTIPROCESS_DIRECTORY_VARIABLE] = metrics_directory
+        Multiprocess(config, sockets=[listener]).run()
