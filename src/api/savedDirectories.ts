@@ -47,7 +47,29 @@ export function useDeleteSavedDirectory(): UseMutationResult<unknown, Error, str
   return useListChange(id => ({ method: 'DELETE', path: `${PATH}/${id}` }));
 }
 
-/** Takes the ids in their new order. */
-export function useReorderSavedDirectories(): UseMutationResult<unknown, Error, string[]> {
-  return useListChange(ids => ({ method: 'PUT', path: `${PATH}/order`, body: { ids } }));
+/** Takes the whole list in its new order, and shows that order at once. */
+export function useReorderSavedDirectories(): UseMutationResult<void, Error, SavedDirectory[]> {
+  const { session } = useServices();
+  const client = useQueryClient();
+  const queryKey = queryKeys.savedDirectories;
+  return useMutation({
+    // Quick taps reach the relay in order.
+    scope: { id: 'savedDirectoryOrder' },
+    mutationFn: directories =>
+      session.send({
+        method: 'PUT',
+        path: `${PATH}/order`,
+        body: { ids: directories.map(({ id }) => id) },
+      }),
+    async onMutate(directories) {
+      await client.cancelQueries({ queryKey });
+      const previousDirectories = client.getQueryData<SavedDirectory[]>(queryKey);
+      client.setQueryData(queryKey, directories);
+      return previousDirectories;
+    },
+    onError(_error, _directories, previousDirectories) {
+      client.setQueryData(queryKey, previousDirectories);
+      void client.invalidateQueries({ queryKey });
+    },
+  });
 }

@@ -17,7 +17,7 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 export function getPromptText(prompt: Prompt): PromptText {
-  return { question: prompt.question ?? '', context: prompt.contextLines.join('\n') };
+  return { question: prompt.question, context: prompt.contextLines.join('\n') };
 }
 
 /**

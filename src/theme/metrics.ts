@@ -32,6 +32,8 @@ export const sizes = {
   messageMaxWidth: 320,
   contentMaxWidth: 720,
   swipeAction: 88,
+  choiceMaxWidth: 220,
+  directoryListHeight: 320,
   shimmerLine: 12,
   shimmerTitleWidth: 140,
   shimmerDetailWidth: 200,

@@ -14,6 +14,7 @@ interface ButtonProps {
   icon?: IconGlyph;
   isBusy?: boolean;
   isDisabled?: boolean;
+  isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +32,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isSingleLine = false,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -47,7 +49,13 @@ export function Button({
       {/* The label keeps its space under the spinner, so the button keeps its size. */}
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon glyph={icon} tone={tone} />}
-        <AppText variant="label" tone={tone} isCentered style={styles.label}>
+        <AppText
+          variant="label"
+          tone={tone}
+          isCentered
+          numberOfLines={isSingleLine ? 1 : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmationSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> {
+export interface ConfirmationSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -23,6 +23,9 @@ function updateOverlays(update: (overlays: Map<string, OverlayProps>) => void): 
 /**
  * Renders `children` full-screen in the `OverlayHost`, with the host's React contexts. A native
  * `Modal` would cover toasts and the privacy cover, and iOS drops one presented while another closes.
+ *
+ * `children` arrive one commit late, so keep a text input's value in a component inside them:
+ * a stale `value` would be written back to the native field and end an input method's composition.
  */
 export function Overlay({ children, onDismiss, isModal = true }: OverlayProps): null {
   const id = useId();

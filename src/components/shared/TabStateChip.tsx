@@ -1,14 +1,24 @@
+import type { TabState } from '@roamtab/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from './Chip';
 
-const APPEARANCES = {
+export const TAB_STATE_APPEARANCES = {
   waiting: { tone: 'waiting', marker: 'dot' },
   running: { tone: 'accent', marker: 'ring' },
   exited: { tone: 'textMuted', marker: 'dash' },
 } as const;
 
-export function TabStateChip({ state }: { state: keyof typeof APPEARANCES }): ReactElement {
+interface TabStateChipProps {
+  state: TabState;
+  /** For a last known state. */
+  isGreyed?: boolean;
+}
+
+export function TabStateChip({ state, isGreyed = false }: TabStateChipProps): ReactElement {
   const { t } = useTranslation();
-  return <Chip label={t(`tabState.${state}`)} {...APPEARANCES[state]} />;
+  const { tone, marker } = TAB_STATE_APPEARANCES[state];
+  return (
+    <Chip label={t(`tabState.${state}`)} tone={isGreyed ? 'textMuted' : tone} marker={marker} />
+  );
 }

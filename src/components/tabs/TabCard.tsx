@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { applyOpacity, createThemedStyles, opacities, spacing } from '../../theme';
+import { Card } from '../shared/Card';
+import { Touchable } from '../shared/Touchable';
+import { PromptDetails } from './PromptDetails';
+import { TabSummary, type TabSummaryProps } from './TabSummary';
+
+export interface TabCardProps extends TabSummaryProps {
+  onOpen(): void;
+  /** Marks the tab that is open beside the list. Its terminal already shows the prompt. */
+  isSelected?: boolean;
+  accessory?: ReactNode;
+}
+
+/** The card of an offline computer's tab is greyed and has no controls. */
+export function TabCard({
+  onOpen,
+  isSelected = false,
+  accessory,
+  ...summaryProps
+}: TabCardProps): ReactElement {
+  const styles = useStyles();
+  const { tab, computer } = summaryProps;
+  if (!computer.online) {
+    return (
+      <Card accessible isPadded={false} style={styles.offline}>
+        <TabSummary {...summaryProps} />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      isPadded={false}
+      style={[tab.state === 'waiting' && styles.waiting, isSelected && styles.selected]}
+    >
+      <View style={styles.header}>
+        <Touchable aria-selected={isSelected} onPress={onOpen} style={styles.summary}>
+          <TabSummary {...summaryProps} />
+        </Touchable>
+        <View style={styles.accessory}>{accessory}</View>
+      </View>
+      {tab.prompt && !isSelected && (
+        <PromptDetails key={tab.prompt.id} tabId={tab.id} prompt={tab.prompt} onOpen={onOpen} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { flexDirection: 'row' },
+  summary: { flex: 1 },
+  accessory: { minWidth: spacing.card, paddingTop: spacing.xs },
+  waiting: { borderColor: applyOpacity(colors.waiting, opacities.tintBorder) },
+  selected: { borderColor: colors.primary },
+  offline: { paddingRight: spacing.card, backgroundColor: colors.transparent },
+}));
