@@ -1,0 +1,57 @@
+import { connectClient } from '../../../test/fakeRelay/connectClient';
+import { TAB_ID } from '../../../test/fakeRelay/records';
+import { InputSender, MAX_INPUT_LENGTH } from './inputSender';
+
+const enter = { kind: 'key', data: 'enter' };
+
+async function createSender() {
+  const { client, fakeRelay } = await connectClient();
+  return { sender: new InputSender(client), fakeRelay };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a tab's inputs are numbered, and only the first starts a run", async () => {
+  const { sender, fakeRelay } = await createSender();
+
+  sender.send(TAB_ID, enter);
+  sender.send(TAB_ID, enter);
+
+  expect(fakeRelay.getMessages('input').map(input => [input.inputIndex, input.isRunStart])).toEqual(
+    [
+      [0, true],
+      [1, undefined],
+    ],
+  );
+});
+
+test('the input after a reported gap starts a new run', async () => {
+  const { sender, fakeRelay } = await createSender();
+  sender.send(TAB_ID, enter);
+
+  fakeRelay.send({ type: 'error', code: 'input_gap', message: 'Input 0 is missing.' });
+  sender.send(TAB_ID, enter);
+
+  expect(fakeRelay.getLastMessage('input').isRunStart).toBe(true);
+});
+
+test('a keystroke while disconnected is refused and never sent later', async () => {
+  const { sender, fakeRelay } = await createSender();
+  fakeRelay.dropSocket();
+
+  expect(sender.send(TAB_ID, enter)).toBe(false);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(fakeRelay.getMessages('input')).toEqual([]);
+});
+
+test('text over the limit is refused before it can close the socket', async () => {
+  const { sender, fakeRelay } = await createSender();
+  const paste = { kind: 'paste', data: 'x'.repeat(MAX_INPUT_LENGTH + 1) };
+
+  await expect(sender.sendAcknowledged(TAB_ID, paste)).rejects.toMatchObject({
+    code: 'input_too_long',
+  });
+  expect(fakeRelay.getMessages('input')).toEqual([]);
+});

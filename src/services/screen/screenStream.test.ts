@@ -1,0 +1,143 @@
+import { FrameKind, getRowText, MAX_BODY_BYTE_COUNT } from '@roamtab/protocol';
+import { randomBytes } from 'node:crypto';
+import { connectClient } from '../../../test/fakeRelay/connectClient';
+import {
+  createRow,
+  createScreen,
+  FakeScreenStream,
+} from '../../../test/fakeRelay/FakeScreenStream';
+import { TAB_ID } from '../../../test/fakeRelay/records';
+import { ScreenStream } from './screenStream';
+
+const firstScreen = createScreen(['$ make', ''], { historyEndIndex: 5000 });
+const secondScreen = createScreen(['$ make', 'done'], { historyEndIndex: 5000, seq: 2 });
+
+// react-zlib-js keeps a reference to the real `setTimeout`, so inflating needs real time.
+const realSetTimeout = setTimeout;
+
+async function openStream() {
+  const { client, fakeRelay } = await connectClient();
+  const stream = new ScreenStream(client, TAB_ID);
+  stream.open();
+  const answerResume = () => new FakeScreenStream(fakeRelay.getLastMessage('resume').streamId);
+  async function deliver(frame) {
+    const previousState = stream.store.getState();
+    fakeRelay.sendFrame(frame);
+    while (stream.store.getState() === previousState) {
+      await new Promise(resolve => realSetTimeout(resolve, 0));
+    }
+    await jest.advanceTimersByTimeAsync(0);
+  }
+  const script = answerResume();
+  await deliver(script.createSnapshot(firstScreen));
+  return { stream, fakeRelay, script, deliver, answerResume };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a delta is applied to the snapshot', async () => {
+  const { stream, script, deliver } = await openStream();
+
+  await deliver(script.createDelta(firstScreen, secondScreen));
+
+  expect(stream.store.getState()).toEqual({ screen: secondScreen, isCurrent: true });
+});
+
+test('opening a tab fetches no history before the current screen needs it', async () => {
+  const { fakeRelay } = await openStream();
+
+  expect(fakeRelay.getMessages('history')).toEqual([]);
+});
+
+test('the screen is stale from a dropped socket until the first frame after the resume', async () => {
+  const { stream, fakeRelay, deliver, answerResume } = await openStream();
+
+  fakeRelay.dropSocket();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(stream.store.getState().isCurrent).toBe(false);
+  await deliver(answerResume().createDelta(firstScreen, secondScreen));
+
+  expect(stream.store.getState()).toEqual({ screen: secondScreen, isCurrent: true });
+});
+
+test('reopening resumes from the last seq on a new stream', async () => {
+  const { stream, fakeRelay } = await openStream();
+
+  stream.close();
+  stream.open();
+
+  expect(fakeRelay.getMessages('resume').map(({ streamId, seq }) => [streamId, seq])).toEqual([
+    [1, undefined],
+    [2, 1],
+  ]);
+});
+
+test('a frame after a gap is not applied, and the stream resumes', async () => {
+  const { stream, fakeRelay, script, deliver } = await openStream();
+  script.createDelta(firstScreen, firstScreen);
+
+  await deliver(script.createDelta(firstScreen, secondScreen));
+
+  expect(stream.getScreen()).toEqual(firstScreen);
+  expect(fakeRelay.getMessages('resume')).toHaveLength(2);
+});
+
+test('the heartbeat reveals a lost last frame', async () => {
+  const { fakeRelay } = await openStream();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  const { streamId } = fakeRelay.getLastMessage('stream_ping');
+  fakeRelay.send({ type: 'stream_pong', streamId, nextFrameIndex: 2 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(fakeRelay.getMessages('resume')).toHaveLength(2);
+});
+
+test('a stream that stops answering is no longer current', async () => {
+  const { stream } = await openStream();
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(stream.store.getState().isCurrent).toBe(false);
+});
+
+test('a repeated oversized frame backs off and leaves the socket open', async () => {
+  const { fakeRelay, script, deliver, answerResume } = await openStream();
+  const oversizedBody = 'x'.repeat(MAX_BODY_BYTE_COUNT + 1);
+
+  await deliver(script.createFrame(FrameKind.delta, oversizedBody));
+  await deliver(answerResume().createFrame(FrameKind.snapshot, oversizedBody));
+
+  expect(fakeRelay.getMessages('resume')).toHaveLength(2);
+  expect(fakeRelay.getMessages('hello')).toHaveLength(1);
+});
+
+test('a large frame is acknowledged', async () => {
+  const { fakeRelay, script, deliver } = await openStream();
+  const rowTexts = Array.from({ length: 200 }, () => randomBytes(20).toString('hex'));
+
+  await deliver(script.createDelta(firstScreen, createScreen(rowTexts, { seq: 2 })));
+
+  expect(fakeRelay.getLastMessage('ack').frameIndex).toBe(1);
+});
+
+test('requested history is fetched page by page, newest first', async () => {
+  const { stream, fakeRelay, script, deliver } = await openStream();
+  const rows = Array.from({ length: 500 }, (_, offset) => createRow(`line ${4500 + offset}`));
+
+  stream.requestHistory(0, 5000);
+  await deliver(script.createHistoryPage({ epoch: 0, startIndex: 4500, rows }));
+
+  expect(getRowText(stream.getHistoryRow(4999))).toBe('line 4999');
+  expect(fakeRelay.getMessages('history').map(page => page.startIndex)).toEqual([4500, 4000]);
+});
+
+test('an unchanged size is not sent again', async () => {
+  const { stream, fakeRelay } = await openStream();
+
+  stream.setSize({ cols: 44, rows: 30 });
+  stream.setSize({ cols: 44, rows: 30 });
+
+  expect(fakeRelay.getMessages('resize')).toHaveLength(1);
+});
