@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { BrowserViewProps } from '../services/deviceServices';
+
+// The library hands any address outside this list to another app without asking `shouldLoad`.
+const ALL_ORIGINS = ['*'];
+
+export function BrowserView({
+  url,
+  style,
+  shouldLoad,
+  onUrlChange,
+  onProgress,
+  onError,
+}: BrowserViewProps): ReactElement {
+  return (
+    <WebView
+      source={{ uri: url }}
+      containerStyle={style}
+      originWhitelist={ALL_ORIGINS}
+      allowsBackForwardNavigationGestures
+      // A link with target="_blank" then loads in place, where its address is checked and shown.
+      setSupportMultipleWindows={false}
+      onShouldStartLoadWithRequest={request =>
+        request.isTopFrame === false || shouldLoad(request.url)
+      }
+      onNavigationStateChange={navigation => onUrlChange(navigation.url)}
+      onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+      // The app draws its own error state.
+      renderError={() => <View />}
+    />
+  );
+}
