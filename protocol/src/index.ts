@@ -11,6 +11,7 @@ export * from './image';
 export * from './requestError';
 export type * from './generated/types.gen';
 export * from './generated/zod.gen';
+export * from './screen/bodyLimit';
 export * from './screen/decoder';
 export * from './screen/encoder';
 export {

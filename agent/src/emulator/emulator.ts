@@ -10,6 +10,9 @@ import { ScreenReader } from './screenReader';
 import { WindowSerializer } from './windowSerializer';
 import { XtermInternals } from './xtermInternals';
 
+/** Format characters, such as the byte order mark, that programs count as no column and xterm as one. */
+const ZERO_WIDTH_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
 /** All events are emitted synchronously, during `write` or `resize`. */
 export interface EmulatorEvents {
   /** The screen or the modes may have changed. */
@@ -81,7 +84,7 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
   }
 
   write(output: string): void {
-    this.internals.parseOutput(output);
+    this.internals.parseOutput(output.replace(ZERO_WIDTH_PATTERN, ''));
     this.screenReader.markStale();
 
     const alignedOutput = this.sequenceAligner.alignChunk(output);

@@ -1,5 +1,5 @@
-/** The limit of OSC 8 in VTE and iTerm2. */
-const MAX_LINK_LENGTH = 2083;
+import { MAX_LINK_LENGTH } from '@roamtab/protocol';
+
 const MAX_TOTAL_LENGTH = 1_000_000;
 /** Counted for each entry, so that short links are bounded in number too. */
 const ENTRY_OVERHEAD_LENGTH = 50;

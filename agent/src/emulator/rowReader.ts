@@ -12,8 +12,6 @@ import {
 import type { IBufferCell, IBufferLine } from '@xterm/headless';
 import type { XtermInternals } from './xtermInternals';
 
-/** The longest emoji sequence has 15 UTF-16 units. */
-const MAX_CLUSTER_LENGTH = 32;
 const ATTRIBUTES_VISIBLE_ON_BLANK =
   Attribute.underline | Attribute.strikethrough | Attribute.inverse;
 const UNSENDABLE_CHARACTER_PATTERN = /[\x00-\x1f\p{Surrogate}]/gu;
@@ -60,7 +58,7 @@ function readCellText(cell: IBufferCell): string {
   if (text.length === 1 && text >= ' ' && text < '\ud800') {
     return text;
   }
-  return text.slice(0, MAX_CLUSTER_LENGTH).replace(UNSENDABLE_CHARACTER_PATTERN, '\ufffd') || ' ';
+  return text.replace(UNSENDABLE_CHARACTER_PATTERN, '\ufffd') || ' ';
 }
 
 function trimTrailingBlanks(spans: Span[]): void {

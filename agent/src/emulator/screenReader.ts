@@ -1,4 +1,5 @@
 import {
+  fitRowsInBody,
   type HistoryPage,
   isSameRow,
   isSameScreen,
@@ -67,7 +68,7 @@ export class ScreenReader {
       const line = normal.getLine(index - this.internals.trimmedLineCount)!;
       rows.push(readRow(line, this.terminal.cols, this.internals));
     }
-    return { epoch: this.historyEpoch, startIndex: pageStart, rows };
+    return { epoch: this.historyEpoch, startIndex: pageStart, rows: fitRowsInBody(rows) };
   }
 
   /** Returns false, so that as a parser handler it lets xterm's own handler run. */
@@ -90,7 +91,7 @@ export class ScreenReader {
     return {
       seq: (this.screen?.seq ?? 0) + 1,
       cols,
-      rows: this.captureRows(),
+      rows: fitRowsInBody(this.captureRows()),
       cursorRow: Math.max(Math.min(buffer.cursorY, rows - 1), 0),
       // While a wrap is pending, xterm's cursor is one past the last column.
       cursorCol: Math.max(Math.min(buffer.cursorX, cols - 1), 0),

@@ -96,6 +96,7 @@ export class WindowSerializer {
       !modes.wraparoundMode && '\x1b[?7l',
       !this.internals.isCursorVisible() && '\x1b[?25l',
       modes.applicationKeypadMode && '\x1b=',
+      this.internals.isLineDrawing() && '\x1b(0',
       modes.insertMode && '\x1b[4h',
       cursorStyle > 0 && `\x1b[${cursorStyle} q`,
       modifyOtherKeysLevel > 0 && `\x1b[>4;${modifyOtherKeysLevel}m`,

@@ -1,4 +1,5 @@
 // Every use of the private API of @xterm/headless 6.0 is in this file.
+import { MAX_CLUSTER_LENGTH } from '@roamtab/protocol';
 import type { IBufferCell, IBufferLine, IDisposable, Terminal } from '@xterm/headless';
 import { LinkTable } from './linkTable';
 
@@ -10,6 +11,10 @@ const EXTENDED_BACKGROUND_FLAG = 0x10000000;
 /** Control sequences that xterm runs once per count, which may be 2^31: IL, DL, SU, SD, CHT, CBT, REP. */
 const REPEATED_SEQUENCE_FINALS = ['L', 'M', 'S', 'T', 'I', 'Z', 'b'];
 const MAX_REPEAT_COUNT = 1000;
+
+const MAX_CLUSTER_CODE_POINT_COUNT = MAX_CLUSTER_LENGTH / 2;
+/** In the result of `charProperties`: the character joins the preceding cell. */
+const JOIN_FLAG = 1;
 
 interface PrivateAttributes {
   fg: number;
@@ -38,6 +43,8 @@ interface PrivateCore {
     id: { final: string },
     handler: (params: { params: Int32Array }) => boolean,
   ): IDisposable;
+  unicodeService: { charProperties(codePoint: number, preceding: number): number };
+  _charsetService: { charset?: Record<string, string> };
   _inputHandler: {
     parse(data: string): void;
     _curAttrData: PrivateAttributes;
@@ -65,14 +72,16 @@ export class XtermInternals {
     this.core = (terminal as unknown as { _core: PrivateCore })._core;
     this.countTrimmedLines();
     this.limitRepeatCounts();
+    this.limitClusterLength();
+    this.fixEraseAboveLastCell(terminal);
     // xterm keeps a marker per printed link, without limit, and updates all of them on each scroll.
     this.core._oscLinkService.registerLink = ({ uri }) => this.links.addLink(uri);
     this.core._oscLinkService.addLineToLink = () => {};
   }
 
   /**
-   * Parses at once, where the public `write` queues behind a timer. If a handler throws, as xterm's
-   * does for ED 1 in the last cell of a new screen, the rest of `data` is skipped.
+   * Parses at once, where the public `write` queues behind a timer. If xterm throws, the rest of
+   * `data` is skipped: no output may end the process that holds every tab.
    */
   parseOutput(data: string): void {
     try {
@@ -93,6 +102,11 @@ export class XtermInternals {
 
   getMouseEncoding(): PrivateCore['coreMouseService']['activeEncoding'] {
     return this.core.coreMouseService.activeEncoding;
+  }
+
+  /** True while the DEC special graphics set, which curses draws boxes with, is selected. */
+  isLineDrawing(): boolean {
+    return this.core._charsetService.charset?.q === '─';
   }
 
   /** Zero-based and inclusive. */
@@ -147,6 +161,30 @@ export class XtermInternals {
       subscription.dispose();
       subscription = subscribe();
     });
+  }
+
+  /** xterm throws on ED 1 in the last cell of a new screen, where ED 2 erases the same cells. */
+  private fixEraseAboveLastCell(terminal: Terminal): void {
+    this.core.registerCsiHandler({ final: 'J' }, ({ params }) => {
+      const { cursorX, cursorY } = terminal.buffer.active;
+      if (params[0] === 1 && cursorY === terminal.rows - 1 && cursorX >= terminal.cols - 1) {
+        params[0] = 2;
+      }
+      return false;
+    });
+  }
+
+  /** xterm would append any number of combining marks to one cell. */
+  private limitClusterLength(): void {
+    const { unicodeService } = this.core;
+    const getProperties = unicodeService.charProperties.bind(unicodeService);
+    let codePointCount = 0;
+    unicodeService.charProperties = (codePoint, preceding) => {
+      const isFull = codePointCount >= MAX_CLUSTER_CODE_POINT_COUNT;
+      const properties = getProperties(codePoint, isFull ? 0 : preceding);
+      codePointCount = properties & JOIN_FLAG ? codePointCount + 1 : 1;
+      return properties;
+    };
   }
 
   private limitRepeatCounts(): void {

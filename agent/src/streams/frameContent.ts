@@ -1,11 +1,8 @@
 import { getRowText, type Screen } from '@roamtab/protocol';
 import type { FrameContent } from './framePacer';
 
-/** A timer that gains a digit or a row of dots that grows is not yet text. */
-const MIN_NEW_CHARACTER_COUNT = 4;
-
-function countCharacters(texts: readonly string[]): number {
-  return texts.reduce((sum, text) => sum + text.replace(/[^\p{L}\p{N}]/gu, '').length, 0);
+function countLetters(texts: readonly string[]): number {
+  return texts.reduce((sum, text) => sum + text.replace(/\P{L}+/gu, '').length, 0);
 }
 
 /** Tells text that grows or scrolls at a readable rate from a spinner or a flood. */
@@ -15,9 +12,8 @@ export function classifyChange(previous: Screen, screen: Screen): FrameContent {
   const previousTextSet = new Set(previousTexts);
   const newRowCount = texts.filter(text => !previousTextSet.has(text)).length;
   if (newRowCount > screen.rows.length / 3) {
-    return 'churn';
+    return 'redraw';
   }
   const hasScrolled = screen.historyEndIndex !== previous.historyEndIndex;
-  const newCharacterCount = Math.abs(countCharacters(texts) - countCharacters(previousTexts));
-  return hasScrolled || newCharacterCount >= MIN_NEW_CHARACTER_COUNT ? 'text' : 'churn';
+  return hasScrolled || countLetters(texts) !== countLetters(previousTexts) ? 'text' : 'redraw';
 }

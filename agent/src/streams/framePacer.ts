@@ -7,15 +7,19 @@ const URGENT_FRAMES_PER_INPUT = 3;
 const INPUT_RESPONSE_TIMEOUT_MS = 250;
 /** Key repeat and typing bursts are merged into frames this far apart. */
 const INPUT_BURST_INTERVAL_MS = 50;
-/** A change that comes this long after the last one is sent at once. */
+/** A change that comes this long after the last frame is sent at once. */
 const IDLE_MS = 250;
 const STREAMING_INTERVAL_MS = 100;
+/** Text counts as streaming for this long after the last frame that added some. */
+const STREAMING_TIMEOUT_MS = 300;
+/** Leaves time before `MAX_HOLD_MS` for a synchronized update to end. */
+const REDRAW_HOLD_MS = 185;
 /** Timers fire late, so this stays below the promised 200 ms. */
 const MAX_HOLD_MS = 195;
 const SYNCHRONIZED_OUTPUT_TIMEOUT_MS = 150;
 
-/** What a frame showed: nothing new, text that is worth following, or a spinner or a flood. */
-export type FrameContent = 'unchanged' | 'text' | 'churn';
+/** `text` grows or scrolls at a readable rate; `redraw` is a spinner, an animation or a flood. */
+export type FrameContent = 'unchanged' | 'text' | 'redraw';
 
 /** Decides when the screen of one tab is published. It has no timer while nothing is pending. */
 export class FramePacer {
@@ -26,7 +30,7 @@ export class FramePacer {
   private lastFrameMs = -Infinity;
   private lastInputMs = -Infinity;
   private synchronizedSinceMs: number | null = null;
-  private lastContent: FrameContent = 'text';
+  private lastTextFrameMs = -Infinity;
   private urgentFrameCount = 0;
   private isAfterIdle = false;
   private isInputBurst = false;
@@ -60,7 +64,8 @@ export class FramePacer {
   private getDueMs(pendingSinceMs: number): number {
     const synchronizedUntilMs =
       (this.synchronizedSinceMs ?? -Infinity) + SYNCHRONIZED_OUTPUT_TIMEOUT_MS;
-    return Math.max(this.getUnsynchronizedDueMs(pendingSinceMs), synchronizedUntilMs);
+    const dueMs = Math.max(this.getUnsynchronizedDueMs(pendingSinceMs), synchronizedUntilMs);
+    return Math.min(dueMs, pendingSinceMs + MAX_HOLD_MS);
   }
 
   private getUnsynchronizedDueMs(pendingSinceMs: number): number {
@@ -77,12 +82,12 @@ export class FramePacer {
         : pendingSinceMs;
       return Math.min(this.lastChangeMs + SETTLE_MS, urgentSinceMs + MAX_URGENT_DELAY_MS);
     }
-    return this.lastContent === 'text'
+    return pendingSinceMs - this.lastTextFrameMs < STREAMING_TIMEOUT_MS
       ? this.lastFrameMs + STREAMING_INTERVAL_MS
-      : pendingSinceMs + MAX_HOLD_MS;
+      : pendingSinceMs + REDRAW_HOLD_MS;
   }
 
-  /** A timer that is already set to fire earlier is left alone, so a flood does not churn timers. */
+  /** A timer that is already set to fire earlier is left alone, so a flood sets few timers. */
   private scheduleFrame(dueMs: number): void {
     if (dueMs < this.timerDueMs) {
       clearTimeout(this.timer);
@@ -102,8 +107,8 @@ export class FramePacer {
     this.pendingSinceMs = null;
     const content = this.publishFrame();
     if (content !== 'unchanged') {
-      this.lastContent = content;
       this.lastFrameMs = performance.now();
+      this.lastTextFrameMs = content === 'text' ? this.lastFrameMs : this.lastTextFrameMs;
       this.urgentFrameCount = Math.max(this.urgentFrameCount - 1, 0);
     }
   }

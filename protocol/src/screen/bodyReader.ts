@@ -80,8 +80,13 @@ export class BodyReader {
     return this.body.slice(startOffset, this.offset);
   }
 
-  readSizedText(): string {
-    const length = checkRange('text length', this.readNumber(), 0, this.body.length - this.offset);
+  readSizedText(minLength: number, maxLength: number): string {
+    const length = checkRange(
+      'text length',
+      this.readNumber(),
+      minLength,
+      Math.min(maxLength, this.body.length - this.offset),
+    );
     this.offset += length;
     return this.body.slice(this.offset - length, this.offset);
   }

@@ -7,6 +7,10 @@ export const MAX_HISTORY_LINE_COUNT = 5000;
 export const MAX_HISTORY_PAGE_LINE_COUNT = 500;
 export const MAX_COLUMN_COUNT = 1000;
 export const MAX_ROW_COUNT = 500;
+/** In UTF-16 units. The longest emoji sequence has 15. */
+export const MAX_CLUSTER_LENGTH = 32;
+/** The limit of OSC 8 in VTE and iTerm2. */
+export const MAX_LINK_LENGTH = 2083;
 
 export const Attribute = {
   bold: 1,

@@ -1,6 +1,14 @@
 import { type BodyReader, checkRange } from './bodyReader';
 import { FIRST_TEXT_CHAR_CODE, Opcode, ScreenDecodeError, STYLE_TABLE_SIZE } from './format';
-import { type CellStyle, DEFAULT_STYLE, RGB_COLOR_OFFSET, type Row, type Span } from './model';
+import {
+  type CellStyle,
+  DEFAULT_STYLE,
+  MAX_CLUSTER_LENGTH,
+  MAX_LINK_LENGTH,
+  RGB_COLOR_OFFSET,
+  type Row,
+  type Span,
+} from './model';
 import { appendSpan, getSpanColumnCount, sliceSpan } from './rows';
 
 const MAX_COLOR = RGB_COLOR_OFFSET + 0xffffff;
@@ -67,10 +75,12 @@ export class RowDecoder {
         case Opcode.toggleWide:
           cellWidth = cellWidth === 1 ? 2 : 1;
           break;
-        case Opcode.cluster:
-          spans.push({ text: reader.readSizedText(), cellWidth, isCluster: true, style });
+        case Opcode.cluster: {
+          const text = reader.readSizedText(1, MAX_CLUSTER_LENGTH);
+          spans.push({ text, cellWidth, isCluster: true, style });
           column += cellWidth;
           break;
+        }
         case Opcode.toggleWrapped:
           isWrapped = !isWrapped;
           break;
@@ -85,7 +95,7 @@ export class RowDecoder {
       foreground: checkRange('foreground', reader.readNumber() - 1, -1, MAX_COLOR),
       background: checkRange('background', reader.readNumber() - 1, -1, MAX_COLOR),
       attributes: checkRange('attributes', reader.readNumber(), 0, 0xff),
-      link: reader.readSizedText() || null,
+      link: reader.readSizedText(0, MAX_LINK_LENGTH) || null,
     };
     this.styles[this.definedStyleCount % STYLE_TABLE_SIZE] = style;
     this.definedStyleCount += 1;
