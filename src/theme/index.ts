@@ -3,3 +3,4 @@ export * from './metrics';
 export * from './terminalPalette';
 export * from './theme';
 export * from './typography';
+export * from './terminalSizes';

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, maxFontScale, sizes, spacing, terminalSizes } from '../../theme';
+import { AppText } from '../shared/AppText';
+
+interface CompactHeaderProps {
+  title: string;
+  /** Monospace, and cut in the middle. */
+  detail?: string;
+  leadingAction?: ReactNode;
+  titleAccessory?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** Has a fixed height, so that nothing in it can resize the grid below. */
+export function CompactHeader({
+  title,
+  detail,
+  leadingAction,
+  titleAccessory,
+  actions,
+}: CompactHeaderProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.compact };
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.content}>
+        {leadingAction}
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="label" style={styles.title} {...textProps}>
+              {title}
+            </AppText>
+            {titleAccessory}
+          </View>
+          {detail !== undefined && (
+            <AppText
+              variant="monospaceSmall"
+              tone="textMuted"
+              ellipsizeMode="middle"
+              {...textProps}
+            >
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    backgroundColor: colors.topBar,
+    borderBottomColor: colors.cardBorder,
+    borderBottomWidth: sizes.border,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: terminalSizes.header,
+    paddingHorizontal: spacing.xxs,
+  },
+  texts: { flex: 1, paddingHorizontal: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+}));

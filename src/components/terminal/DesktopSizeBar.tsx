@@ -1,0 +1,69 @@
+import Monitor from 'lucide-react-native/icons/monitor';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { maxFontScale, sizes, spacing } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Chip } from '../shared/Chip';
+import { Icon } from '../shared/Icon';
+import { Touchable } from '../shared/Touchable';
+
+interface DesktopSizeBarProps {
+  isWrapToFit: boolean;
+  /** False in a full-screen program, whose layout would not survive rewrapping. */
+  canWrap: boolean;
+  onWrapToggle(): void;
+  onFit(): void;
+}
+
+/** Offers the two ways to read a grid that the desktop keeps wider than this phone. */
+export function DesktopSizeBar({
+  isWrapToFit,
+  canWrap,
+  onWrapToggle,
+  onFit,
+}: DesktopSizeBarProps): ReactElement {
+  const { t } = useTranslation('terminal');
+  return (
+    <View style={styles.bar}>
+      <Icon glyph={Monitor} tone="textMuted" size={sizes.iconSmall} />
+      <AppText
+        variant="bodySmall"
+        tone="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.compact}
+        style={styles.label}
+      >
+        {t('size.desktop')}
+      </AppText>
+      {canWrap && (
+        <Touchable
+          role="switch"
+          aria-checked={isWrapToFit}
+          onPress={onWrapToggle}
+          style={styles.action}
+        >
+          <Chip
+            label={t('size.wrap')}
+            tone={isWrapToFit ? 'accent' : 'text'}
+            marker={isWrapToFit ? 'dot' : 'ring'}
+          />
+        </Touchable>
+      )}
+      <Touchable onPress={onFit} style={styles.action}>
+        <Chip label={t('size.fit')} tone="text" marker="none" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  label: { flex: 1 },
+  action: { height: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyRepeat } from '../../hooks/terminal/useKeyRepeat';
+import {
+  applyOpacity,
+  createThemedStyles,
+  maxFontScale,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  terminalSizes,
+  type Tone,
+  useTheme,
+} from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Icon, type IconGlyph } from '../shared/Icon';
+import { Touchable } from '../shared/Touchable';
+
+const REPEAT_DELAY_MS = 350;
+
+export interface KeyButtonProps {
+  /** The accessible name. */
+  label: string;
+  text?: string;
+  icon?: IconGlyph;
+  /** Tints the key. */
+  tone?: Tone;
+  /** The key's share of its row. */
+  columnCount?: number;
+  isRepeating?: boolean;
+  isDisabled?: boolean;
+  /** Returning false stops a repeating key. */
+  onPress(): boolean | void;
+}
+
+export function KeyButton({
+  label,
+  text,
+  icon,
+  tone,
+  columnCount = 1,
+  isRepeating = false,
+  isDisabled = false,
+  onPress,
+}: KeyButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const repeat = useKeyRepeat(onPress);
+  const tint = tone && {
+    backgroundColor: applyOpacity(colors[tone], opacities.tint),
+    borderColor: applyOpacity(colors[tone], opacities.tintBorder),
+  };
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      delayLongPress={REPEAT_DELAY_MS}
+      onPress={() => onPress()}
+      onLongPress={isRepeating ? repeat.start : undefined}
+      onPressOut={repeat.stop}
+      style={[styles.target, { flex: columnCount }]}
+    >
+      <View style={[styles.cap, tint]}>
+        {icon && <Icon glyph={icon} tone={tone} />}
+        {text !== undefined && (
+          <AppText
+            variant="labelSmall"
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
+            {text}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { height: sizes.touchTarget },
+  cap: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    margin: terminalSizes.keyInset,
+    backgroundColor: colors.container,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+  },
+}));

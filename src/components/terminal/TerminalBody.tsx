@@ -1,0 +1,112 @@
+import type { Computer, Tab } from '@roamtab/protocol';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useDockPosition } from '../../hooks/terminal/useDockPosition';
+import { useKeySender } from '../../hooks/terminal/useKeySender';
+import { useScreenStream } from '../../hooks/terminal/useScreenStream';
+import { useTextSender } from '../../hooks/terminal/useTextSender';
+import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { terminalPalette, terminalSizes } from '../../theme';
+import { TerminalGrid } from '../grid/TerminalGrid';
+import type { TerminalGridHandle } from '../grid/terminalGridProps';
+import { DesktopSizeBar } from './DesktopSizeBar';
+import { InAppBrowser } from './InAppBrowser';
+import { getDockRestingHeight, TerminalDock } from './TerminalDock';
+import { TerminalStatus } from './TerminalStatus';
+
+interface TerminalBodyProps {
+  tab: Tab;
+  computer: Computer;
+  width: number;
+  isSearchOpen: boolean;
+  onSearchClose(): void;
+}
+
+function setFontSize(fontSize: number): void {
+  updateSettings({ fontSize });
+}
+
+/** The grid and its controls. Nothing here renders per frame: the grid reads the stream itself. */
+export function TerminalBody({
+  tab,
+  computer,
+  width,
+  isSearchOpen,
+  onSearchClose,
+}: TerminalBodyProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const fontSize = useSettingsStore(settings => settings.fontSize);
+  const [isWrapToFit, setIsWrapToFit] = useState(false);
+  const [linkUrl, setLinkUrl] = useState<string | null>(null);
+
+  const { stream, gridSize, setGridSize } = useScreenStream(tab.id, computer.online);
+  const isDesktopSized = useStore(
+    stream.store,
+    ({ screen }) => screen !== null && gridSize !== undefined && screen.cols > gridSize.cols,
+  );
+  const isAlternate = useStore(stream.store, ({ screen }) => screen?.isAlternate ?? false);
+
+  const grid = useRef<TerminalGridHandle>(null);
+  const jumpToLive = useCallback(() => grid.current?.jumpToLive(), []);
+  const sendKey = useKeySender(tab.id, jumpToLive);
+  const textSender = useTextSender(tab.id, stream, jumpToLive);
+
+  const safeWidth = width - insets.left - insets.right;
+  const keyRowCount = safeWidth >= terminalSizes.singleKeyRowMinWidth ? 1 : 2;
+  const dockHeight = getDockRestingHeight(keyRowCount, insets.bottom);
+  const dockPosition = useDockPosition(dockHeight);
+  const gridMargins = {
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    marginBottom: dockHeight,
+  };
+
+  return (
+    <View style={styles.body}>
+      <View style={[styles.gridFrame, gridMargins]}>
+        <TerminalGrid
+          ref={grid}
+          source={stream}
+          fontSize={fontSize}
+          coveredHeight={dockPosition.coveredHeight}
+          isWrapToFit={isWrapToFit}
+          isSearchOpen={isSearchOpen}
+          onSearchClose={onSearchClose}
+          onFontSizeChange={setFontSize}
+          onGridSizeChange={setGridSize}
+          onLinkPress={setLinkUrl}
+          onProgramScroll={lineCount => sendKey({ kind: 'scroll', data: String(lineCount) })}
+          onPress={Keyboard.dismiss}
+        />
+        <TerminalStatus computer={computer} stream={stream} />
+      </View>
+      <TerminalDock
+        tab={tab}
+        keyRowCount={keyRowCount}
+        position={dockPosition}
+        isDisabled={!computer.online}
+        sendKey={sendKey}
+        textSender={textSender}
+      >
+        {isDesktopSized && (
+          <DesktopSizeBar
+            isWrapToFit={isWrapToFit}
+            canWrap={!isAlternate}
+            onWrapToggle={() => setIsWrapToFit(!isWrapToFit)}
+            onFit={() => stream.takeSize()}
+          />
+        )}
+      </TerminalDock>
+      {linkUrl !== null && (
+        <InAppBrowser url={linkUrl} computerName={computer.name} onClose={() => setLinkUrl(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: 'hidden', backgroundColor: terminalPalette.background },
+  gridFrame: { flex: 1 },
+});

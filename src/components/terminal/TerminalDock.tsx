@@ -1,0 +1,100 @@
+import type { Tab } from '@roamtab/protocol';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DockPosition } from '../../hooks/terminal/useDockPosition';
+import type { KeySender } from '../../hooks/terminal/useKeySender';
+import type { TextSender } from '../../hooks/terminal/useTextSender';
+import { createThemedStyles, sizes, spacing, terminalSizes } from '../../theme';
+import { AnswerButtons } from '../tabs/AnswerButtons';
+import { Composer } from './Composer';
+import { InputConfirmationSheet } from './InputConfirmationSheet';
+import { Keypad } from './Keypad';
+import { MoreKeysSheet } from './MoreKeysSheet';
+import { UploadList } from './UploadList';
+
+/** The dock's height with an empty draft and nothing above the keypad. */
+export function getDockRestingHeight(keyRowCount: number, bottomInset: number): number {
+  const topEdgeHeight = sizes.border + terminalSizes.keyInset;
+  return topEdgeHeight + keyRowCount * sizes.touchTarget + terminalSizes.composerRow + bottomInset;
+}
+
+interface TerminalDockProps {
+  tab: Tab;
+  keyRowCount: 1 | 2;
+  position: DockPosition;
+  isDisabled: boolean;
+  sendKey: KeySender;
+  textSender: TextSender;
+  /** Shown at the dock's top. */
+  children: ReactNode;
+}
+
+/** All of the tab's input: answers, keypad and composer, above the keyboard. */
+export function TerminalDock({
+  tab,
+  keyRowCount,
+  position,
+  isDisabled,
+  sendKey,
+  textSender,
+  children,
+}: TerminalDockProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isMoreKeysOpen, setIsMoreKeysOpen] = useState(false);
+  const { launchCommand, prompt } = tab;
+  return (
+    <Animated.View
+      onLayout={position.onDockLayout}
+      style={[
+        styles.dock,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        position.dockStyle,
+      ]}
+    >
+      {children}
+      <UploadList tabId={tab.id} />
+      {prompt && prompt.options.length > 0 && (
+        <View style={styles.answers}>
+          <AnswerButtons tabId={tab.id} prompt={prompt} isCompact />
+        </View>
+      )}
+      <Keypad
+        rowCount={keyRowCount}
+        isDisabled={isDisabled}
+        sendKey={sendKey}
+        onPaste={textSender.sendClipboard}
+        onMoreKeys={() => setIsMoreKeysOpen(true)}
+        onLaunch={launchCommand === null ? undefined : () => textSender.sendText(launchCommand)}
+      />
+      <Composer
+        tabId={tab.id}
+        isDisabled={isDisabled}
+        isSending={textSender.isSendingDraft}
+        onSend={textSender.sendDraft}
+      />
+      <MoreKeysSheet
+        isOpen={isMoreKeysOpen}
+        sendKey={sendKey}
+        onClose={() => setIsMoreKeysOpen(false)}
+      />
+      <InputConfirmationSheet sender={textSender} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: terminalSizes.keyInset,
+    backgroundColor: colors.page,
+    borderTopColor: colors.cardBorder,
+    borderTopWidth: sizes.border,
+  },
+  answers: { paddingHorizontal: 2 * terminalSizes.keyInset, paddingVertical: spacing.xs },
+}));

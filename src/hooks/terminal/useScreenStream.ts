@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { ScreenStream } from '../../services/screen/screenStream';
+import { useServices } from '../../services/services';
+import { useVisibleTabStore } from '../../store/visibleTabStore';
+import type { GridSize } from '../../terminal/layout/cellMetrics';
+import { useAppPhase } from '../useAppPhase';
+
+interface TabScreen {
+  stream: ScreenStream;
+  /** What fits this phone; undefined until the grid has been measured. */
+  gridSize: GridSize | undefined;
+  setGridSize(size: GridSize): void;
+}
+
+/** Streams the tab while the user can see it. Closing the stream returns its size to the desktop. */
+export function useScreenStream(tabId: string, isComputerOnline: boolean): TabScreen {
+  const { screens, input } = useServices();
+  const stream = useMemo(() => screens.get(tabId), [screens, tabId]);
+  const [gridSize, setMeasuredSize] = useState<GridSize>();
+  const isVisible = useAppPhase() !== 'background';
+  // Waiting for the size lets the first screen arrive at that size.
+  const isStreaming = isVisible && isComputerOnline && gridSize !== undefined;
+
+  useEffect(() => {
+    if (isStreaming) {
+      input.startRun(tabId);
+      stream.open();
+      return () => stream.close();
+    }
+  }, [isStreaming, input, stream, tabId]);
+
+  useEffect(() => {
+    if (isVisible) {
+      useVisibleTabStore.setState({ tabId });
+      return () =>
+        useVisibleTabStore.setState(state => (state.tabId === tabId ? { tabId: null } : state));
+    }
+  }, [isVisible, tabId]);
+
+  const setGridSize = useCallback(
+    (size: GridSize) => {
+      screens.lastGridSize = size;
+      stream.setSize(size);
+      setMeasuredSize(size);
+    },
+    [screens, stream],
+  );
+  return { stream, gridSize, setGridSize };
+}

@@ -1,0 +1,52 @@
+import SquareX from 'lucide-react-native/icons/square-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useComputers } from '../../api/computers';
+import { useTabs } from '../../api/tabs';
+import { TopBar } from '../../components/layout/TopBar';
+import { EmptyState } from '../../components/shared/EmptyState';
+import { ErrorState } from '../../components/shared/ErrorState';
+import { ShimmerList } from '../../components/shared/ShimmerList';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { spacing } from '../../theme';
+
+/** Takes the terminal's position while its tab is loading, failed to load, or is gone. */
+export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
+  const { t } = useTranslation(['terminal', 'common']);
+  const queries = [useComputers(), useTabs()];
+  const error = queries.find(query => query.isLoadingError)?.error;
+
+  function renderState(): ReactElement {
+    if (error) {
+      return (
+        <ErrorState
+          title={t('loadFailed')}
+          message={getErrorMessage(error)}
+          onRetry={() => queries.forEach(query => void query.refetch())}
+        />
+      );
+    }
+    if (queries.some(query => query.isPending)) {
+      return <ShimmerList />;
+    }
+    return (
+      <EmptyState
+        icon={SquareX}
+        tone="textMuted"
+        title={t('closed.title')}
+        message={t('closed.message')}
+        action={{ label: t('common:done'), onPress: onBack }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TopBar title={t('title')} onBack={onBack} />
+      <View style={styles.content}>{renderState()}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, padding: spacing.md } });
