@@ -1,0 +1,118 @@
+import { EventEmitter } from 'node:events';
+
+import type { ConnectionStatus } from '@roamtab/protocol';
+
+import type { AccountStatus, RelayStatus } from '../daemon/messages';
+import { logError, logEvent } from '../log';
+import type { AgentPaths } from '../platform/agentPaths';
+import { RelayLink } from '../relay/relayLink';
+import type { TabRegistry } from '../tabs/tabRegistry';
+import { type Account, readAccount, writeAccount } from './accountFile';
+import { restoreSession } from './accountSession';
+import { describeSignOut, getStoredAccountStatus } from './accountStatus';
+
+const RELAY_STATUSES: Record<ConnectionStatus, RelayStatus> = {
+  idle: 'connecting',
+  connecting: 'connecting',
+  unauthorised: 'connecting',
+  live: 'online',
+  reconnecting: 'reconnecting',
+  offline: 'reconnecting',
+  incompatible: 'outdated',
+};
+
+/** Keeps the background process connected to the relay for as long as it is signed in. */
+export class AccountConnection extends EventEmitter<{ revoked: [notice: string] }> {
+  private account: Account | null = null;
+  private link: RelayLink | null = null;
+  /** Tells a replaced session, whose refresh may still be in flight, from the current one. */
+  private sessionIndex = 0;
+
+  constructor(
+    private readonly paths: AgentPaths,
+    private readonly tabs: TabRegistry,
+  ) {
+    super();
+  }
+
+  async start(): Promise<void> {
+    this.account = readAccount(this.paths);
+    await this.connect();
+  }
+
+  /** Stores `account` and returns the one that it replaces. */
+  async replaceAccount(account: Account | null): Promise<Account | null> {
+    writeAccount(this.paths, account);
+    const replacedAccount = this.account;
+    this.disconnect();
+    this.account = account;
+    await this.connect();
+    return replacedAccount;
+  }
+
+  getStatus(): AccountStatus {
+    const status = getStoredAccountStatus(this.account);
+    if (!this.link) {
+      return status;
+    }
+    const connection = RELAY_STATUSES[this.link.state.status];
+    return {
+      ...status,
+      connection,
+      reason: connection === 'outdated' ? this.link.versionErrorMessage : null,
+    };
+  }
+
+  disconnect(): void {
+    this.sessionIndex += 1;
+    this.link?.stop();
+    this.link = null;
+  }
+
+  private async connect(): Promise<void> {
+    const { account, sessionIndex } = this;
+    if (!account?.tokens) {
+      return;
+    }
+    const session = await restoreSession(account, tokens => {
+      if (sessionIndex !== this.sessionIndex) {
+        return;
+      }
+      if (tokens) {
+        this.updateAccount({ tokens });
+      } else {
+        this.handleRevocation();
+      }
+    });
+    if (sessionIndex !== this.sessionIndex) {
+      return;
+    }
+    this.link = new RelayLink({
+      relayUrl: account.relayUrl,
+      session,
+      tabs: this.tabs,
+      uploadDirectory: this.paths.uploadDirectory,
+      getComputerName: () => (this.account ?? account).computerName,
+      onComputerName: computerName => this.updateAccount({ computerName }),
+      onRevoked: reason => this.handleRevocation(reason),
+    });
+  }
+
+  private handleRevocation(revocationReason?: string): void {
+    this.disconnect();
+    this.updateAccount({ tokens: null, email: null, revocationReason });
+    const notice = describeSignOut(revocationReason ?? null);
+    logEvent(notice);
+    this.emit('revoked', notice);
+  }
+
+  private updateAccount(changes: Partial<Account>): void {
+    this.account &&= { ...this.account, ...changes };
+    try {
+      writeAccount(this.paths, this.account);
+    } catch (error) {
+      // A full disk must not cost the connection: the account in memory stays valid.
+      logError('Saving the account failed', error);
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { HttpClient, type StoredTokens, TokenSession } from '@roamtab/protocol';
+
+import type { Account } from './accountFile';
+
+/** A token session for `account` that reports each rotation, and null when the relay refuses it. */
+export async function restoreSession(
+  account: Account,
+  saveTokens: (tokens: StoredTokens | null) => void,
+): Promise<TokenSession> {
+  const session = new TokenSession({
+    http: new HttpClient(account.relayUrl),
+    storage: {
+      load: async () => account.tokens,
+      save: async tokens => saveTokens(tokens),
+      clear: async () => saveTokens(null),
+    },
+    createRotationId: randomUUID,
+    onRefused() {},
+  });
+  await session.restore();
+  return session;
+}
+
+/** Ends the session on the relay. Resolves false if the relay could not be told. */
+export async function endRemoteSession(account: Account): Promise<boolean> {
+  const session = await restoreSession(account, () => {});
+  try {
+    await session.send({ method: 'POST', path: '/auth/logout' });
+    return true;
+  } catch {
+    // Without a token, the relay had ended the session already.
+    return session.accessToken === null;
+  }
+}

@@ -1,0 +1,29 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+
+import { formatCommandLine } from '../../platform/commandLine';
+import { getCurrentDirectory, openTab } from '../openTab';
+import { requireAttachableWindow, showTabs } from '../window/showTabs';
+import { getWindowSize } from '../window/windowSize';
+
+interface RunOptions {
+  detach?: boolean;
+  cwd?: string;
+}
+
+function resolveWorkingDirectory(cwd = '.'): string {
+  // Shells leave the tilde alone in `--cwd=~/project` and inside quotes.
+  const expandedPath = cwd.replace(/^~(?=$|[/\\])/, () => homedir());
+  return path.resolve(path.isAbsolute(expandedPath) ? '' : getCurrentDirectory(), expandedPath);
+}
+
+export async function runTab(command: string[], options: RunOptions): Promise<void> {
+  const cwd = resolveWorkingDirectory(options.cwd);
+  const launchCommand = formatCommandLine(command) || null;
+  if (options.detach) {
+    console.log((await openTab(cwd, launchCommand, undefined)).id);
+    return;
+  }
+  await requireAttachableWindow();
+  await showTabs((await openTab(cwd, launchCommand, getWindowSize())).id);
+}

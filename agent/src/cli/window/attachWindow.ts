@@ -1,0 +1,93 @@
+import type { DaemonMessage } from '../../daemon/messages';
+import {
+  connectToDaemon,
+  createConnectionLostError,
+  type DaemonChannel,
+  sendRequest,
+} from '../daemonClient';
+import { COLOR_QUERY, ColorReplyReader } from './colorQuery';
+import { MenuKeyScanner } from './menuKeyScanner';
+import { withRawTerminal } from './rawTerminal';
+import { getWindowSize } from './windowSize';
+
+/** A program that does not read its input must not keep a detached command from exiting. */
+const UNREAD_INPUT_TIMEOUT_MS = 1000;
+
+export interface AttachResult {
+  cause: 'menu_key' | 'tab_closed';
+  menuKey: string;
+}
+
+/** Forwards keys and resizes to the tab. Returns a function that stops it. */
+function forwardInput(channel: DaemonChannel, menuKey: string, onMenuKey: () => void): () => void {
+  const { stdin, stdout } = process;
+  const scanner = new MenuKeyScanner(menuKey);
+  const colorReader = new ColorReplyReader(colors =>
+    channel.sendMessage({ type: 'colors', colors }),
+  );
+  const sendSize = (): void => channel.sendMessage({ type: 'resize', size: getWindowSize() });
+  const handleChunk = (chunk: Buffer): void => {
+    const { input, bytesAfterKey } = scanner.scan(colorReader.removeReplies(chunk));
+    channel.sendBytes(input);
+    if (bytesAfterKey) {
+      stop();
+      stdin.unshift(bytesAfterKey);
+      onMenuKey();
+    }
+  };
+  const stop = (): void => {
+    stdin.off('data', handleChunk).pause();
+    stdout.off('resize', sendSize);
+  };
+  stdin.on('data', handleChunk).resume();
+  stdout.on('resize', sendSize);
+  return stop;
+}
+
+async function passBytes(
+  channel: DaemonChannel,
+  tabId: string,
+  initialInput: string,
+): Promise<AttachResult> {
+  const ending = new Promise<AttachResult['cause'] | 'connection_lost'>(resolve => {
+    channel.on('message', message => {
+      if ((message as DaemonMessage).type === 'tab_closed') {
+        resolve('tab_closed');
+      }
+    });
+    channel.on('close', () => resolve('connection_lost'));
+  });
+  // Writes to a terminal block, so a slow one backs up in the background process, which then skips ahead.
+  channel.on('bytes', bytes => process.stdout.write(bytes));
+  const { menuKey } = await sendRequest(channel, { type: 'attach', tabId, size: getWindowSize() });
+  process.stdout.write(COLOR_QUERY);
+  channel.sendBytes(Buffer.from(initialInput));
+
+  let stopForwarding = (): void => {};
+  const menuKeyPress = new Promise<'menu_key'>(resolve => {
+    stopForwarding = forwardInput(channel, menuKey, () => resolve('menu_key'));
+  });
+  const cause = await Promise.race([ending, menuKeyPress]);
+  stopForwarding();
+  if (cause === 'connection_lost') {
+    throw createConnectionLostError();
+  }
+  return { cause, menuKey };
+}
+
+/** Shows a tab in this window until the menu key is pressed or the tab closes. */
+export async function attachWindow(tabId: string, initialInput = ''): Promise<AttachResult> {
+  const channel = await connectToDaemon();
+  if (!channel) {
+    throw createConnectionLostError();
+  }
+  return withRawTerminal(async () => {
+    try {
+      return await passBytes(channel, tabId, initialInput);
+    } finally {
+      // Ended, not destroyed, so that the last keys still reach the tab.
+      channel.removeAllListeners('bytes').socket.end();
+      setTimeout(() => channel.socket.destroy(), UNREAD_INPUT_TIMEOUT_MS).unref();
+    }
+  });
+}

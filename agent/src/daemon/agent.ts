@@ -1,0 +1,117 @@
+import { AccountConnection } from '../account/accountConnection';
+import {
+  applyEnvironment,
+  DEFAULT_SETTINGS,
+  readSettings,
+  type Settings,
+} from '../account/settings';
+import { isDirectory } from '../directories/resolveDirectory';
+import { logEvent } from '../log';
+import type { AgentPaths } from '../platform/agentPaths';
+import { getSleepInhibitorCommand } from '../platform/sleepInhibitorCommand';
+import { RequestError } from '../requestError';
+import { TabRegistry } from '../tabs/tabRegistry';
+import { AGENT_VERSION } from '../version';
+import type { Channel } from './channel';
+import type { DaemonMessage, ListedTab, LocalRequest, LocalResults, Size } from './messages';
+import { SleepInhibitor } from './sleepInhibitor';
+import { WindowSession } from './windowSession';
+
+type LocalResult = LocalResults[keyof LocalResults];
+
+/** The state of the background process, and what the command can ask of it. */
+export class Agent {
+  private readonly tabs = new TabRegistry();
+  private readonly windows = new Set<WindowSession>();
+  private readonly sleepInhibitor = new SleepInhibitor(getSleepInhibitorCommand());
+  private readonly connection: AccountConnection;
+  private settings: Settings = DEFAULT_SETTINGS;
+
+  constructor(private readonly paths: AgentPaths) {
+    this.connection = new AccountConnection(paths, this.tabs);
+    this.connection.on('revoked', notice =>
+      this.windows.forEach(window => window.writer.showNotice(notice)),
+    );
+    this.tabs.on('report', () => this.updateSleepInhibitor());
+    this.tabs.on('closed', () => this.updateSleepInhibitor());
+  }
+
+  async start(): Promise<void> {
+    this.loadSettings();
+    await this.connection.start();
+  }
+
+  stop(): void {
+    this.tabs.closeAll();
+    this.connection.disconnect();
+    this.sleepInhibitor.release();
+  }
+
+  async handleRequest(
+    request: LocalRequest,
+    channel: Channel<DaemonMessage>,
+  ): Promise<LocalResult> {
+    switch (request.type) {
+      case 'status':
+        return {
+          pid: process.pid,
+          version: AGENT_VERSION,
+          tabCount: this.tabs.list().length,
+          ...this.connection.getStatus(),
+        };
+      case 'list':
+        return this.listTabs();
+      case 'open':
+        if (!(await isDirectory(request.cwd))) {
+          throw new RequestError('directory_not_found', `Folder not found: ${request.cwd}`);
+        }
+        return this.tabs.open(request).toReport();
+      case 'close':
+        this.tabs.close(request.tabId);
+        return null;
+      case 'attach':
+        this.attachWindow(channel, request.tabId, request.size);
+        return { menuKey: this.settings.menuKey };
+      case 'set_account':
+        return this.connection.replaceAccount(request.account);
+      case 'reload_settings':
+        this.loadSettings();
+        return null;
+    }
+  }
+
+  private listTabs(): ListedTab[] {
+    const windows = [...this.windows];
+    return this.tabs.list().map(tab => ({
+      ...tab.toReport(),
+      windowCount: windows.filter(window => window.tab === tab).length,
+    }));
+  }
+
+  private attachWindow(channel: Channel<DaemonMessage>, tabId: string, size: Size): void {
+    const window = new WindowSession(channel, this.tabs.get(tabId), size);
+    this.windows.add(window);
+    channel.on('close', () => this.windows.delete(window));
+  }
+
+  /** A mistake in the file keeps the previous settings, so that tabs still open. */
+  private loadSettings(): void {
+    try {
+      this.settings = readSettings(this.paths);
+    } catch (error) {
+      logEvent((error as Error).message);
+    }
+    this.settings = applyEnvironment(this.settings, process.env);
+    this.updateSleepInhibitor();
+  }
+
+  private updateSleepInhibitor(): void {
+    if (this.settings.keepAwake) {
+      this.sleepInhibitor.setWorking(
+        this.tabs.list().some(tab => tab.toReport().state === 'running'),
+      );
+    } else {
+      this.sleepInhibitor.release();
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import type { Tab } from '../tabs/tab';
+import type { Channel } from './channel';
+import { type DaemonMessage, type Size, windowMessageSchema } from './messages';
+import { WindowWriter } from './windowWriter';
+
+/** Connects one attached window to its tab, until either closes. */
+export class WindowSession {
+  readonly writer: WindowWriter;
+  /** The tab's size when the window last showed a correct screen. */
+  private drawnSize: Size;
+
+  constructor(
+    channel: Channel<DaemonMessage>,
+    readonly tab: Tab,
+    private windowSize: Size,
+  ) {
+    const { emulator } = tab;
+    this.writer = new WindowWriter(channel, emulator);
+    const release = (): void => {
+      emulator.off('change', this.redrawAfterResize);
+      this.writer.dispose();
+      channel.removeAllListeners('bytes').removeAllListeners('message');
+    };
+    const window = tab.attachWindow({
+      size: windowSize,
+      onOutput: output => this.writer.writeOutput(output),
+      onClose: () => {
+        release();
+        channel.sendMessage({ type: 'tab_closed' });
+        channel.socket.resume().end();
+      },
+    });
+    this.drawnSize = this.getTabSize();
+    this.writer.redraw({ includesScrollback: true });
+    emulator.on('change', this.redrawAfterResize);
+
+    channel.on('bytes', bytes => {
+      // A large paste waits in the window's process until the program has read it.
+      channel.socket.pause();
+      const resume = (): unknown => channel.socket.resume();
+      window.write(bytes).then(resume, resume);
+    });
+    channel.on('message', data => {
+      const message = windowMessageSchema.safeParse(data).data;
+      if (message?.type === 'colors') {
+        emulator.setColors(message.colors);
+      } else if (message?.type === 'resize') {
+        // A terminal reflows its own text when it is resized, so that alone needs no redraw.
+        if (isSameSize(this.drawnSize, this.windowSize)) {
+          this.drawnSize = message.size;
+        }
+        this.windowSize = message.size;
+        window.resize(message.size);
+      }
+    });
+    channel.on('close', () => {
+      release();
+      window.detach();
+    });
+  }
+
+  private getTabSize(): Size {
+    return { cols: this.tab.emulator.cols, rows: this.tab.emulator.rows };
+  }
+
+  /** A phone or another window took the size, or gave it back. */
+  private readonly redrawAfterResize = (): void => {
+    const tabSize = this.getTabSize();
+    if (!isSameSize(tabSize, this.drawnSize)) {
+      this.drawnSize = tabSize;
+      this.writer.redraw({ includesScrollback: false });
+    }
+  };
+}
+
+function isSameSize(left: Size, right: Size): boolean {
+  return left.cols === right.cols && left.rows === right.rows;
+}
