@@ -15,7 +15,7 @@ module.exports = {
       setupFiles: ['<rootDir>/test/support/setUpApp.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@shopify|lucide-react-native|standard-navigation|nanoevents))',
+        'node_modules/(?!(@?react-native|@react-navigation|@shopify|lucide-react-native|quick-lru|standard-navigation|nanoevents))',
       ],
     },
     {
@@ -23,7 +23,7 @@ module.exports = {
       roots: ['protocol', 'agent', 'dev', 'test'].map(directory => `<rootDir>/${directory}`),
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['babel-jest', nodeBabelOptions] },
-      transformIgnorePatterns: ['node_modules/(?!(env-paths|nanoevents|@clack))'],
+      transformIgnorePatterns: ['node_modules/(?!(env-paths|quick-lru|nanoevents|@clack))'],
     },
   ],
 };

@@ -40,6 +40,10 @@ export const sizes = {
   composerMinHeight: 40,
   composerMaxHeight: 96,
   terminalPadding: 6,
+  scrollIndicatorWidth: 3,
+  scrollIndicatorHeight: 40,
+  selectionHandle: 14,
+  searchBar: 48,
   wideLayoutMinWidth: 900,
   directoriesColumn: 240,
   tabsColumn: 300,
@@ -52,4 +56,5 @@ export const motion = {
   sheetCloseMs: 240,
   fadeMs: 160,
   spring: { damping: 22, stiffness: 260, mass: 0.7 },
+  bounceSpring: { damping: 28, stiffness: 200, mass: 1 },
 } as const;

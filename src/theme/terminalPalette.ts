@@ -4,6 +4,8 @@ export const terminalPalette = {
   foreground: '#E6EDF3',
   cursor: '#58A6FF',
   selection: '#58A6FF40',
+  linkUnderline: '#58A6FFB3',
+  scrollIndicator: '#FFFFFF59',
   searchMatch: '#D2992259',
   currentSearchMatch: '#E3B341A6',
   /** Black, red, green, yellow, blue, magenta, cyan and white, then their bright variants. */

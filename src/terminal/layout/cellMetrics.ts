@@ -17,6 +17,7 @@ export interface ViewSize {
 /** Lengths are in dp. Vertical ones are whole device pixels, so every row rasterizes alike. */
 export interface CellMetrics {
   readonly fontSize: number;
+  readonly pixelRatio: number;
   readonly width: number;
   readonly height: number;
   readonly baseline: number;
@@ -30,11 +31,17 @@ export function getCellMetrics(fontSize: number, pixelRatio: number): CellMetric
   const height = roundToPixel(fontSize * CELL_HEIGHT_EM);
   return {
     fontSize,
+    pixelRatio,
     width: fontSize * CELL_WIDTH_EM,
     height,
     baseline: roundToPixel(height / 2 + fontSize * BASELINE_OFFSET_EM),
     strokeWidth: roundToPixel(fontSize / 14),
   };
+}
+
+/** The left edge of `col`, on a device pixel, so that adjacent cells neither overlap nor leave a seam. */
+export function getColX(col: number, { width, pixelRatio }: CellMetrics): number {
+  return Math.round(col * width * pixelRatio) / pixelRatio;
 }
 
 export function getGridSize(view: ViewSize, metrics: CellMetrics): GridSize {

@@ -1,4 +1,4 @@
-import type { Screen } from '@roamtab/protocol';
+import { getSpanColumnCount, type Screen } from '@roamtab/protocol';
 
 import {
   comparePositions,
@@ -15,7 +15,6 @@ import {
   type LinePart,
   type LogicalLine,
 } from '../text/logicalLine';
-import { getSpanColCount } from '../text/rowText';
 import { findHardWrap } from './hardWrap';
 import { findUrls, isWebUrl } from './urlPattern';
 
@@ -85,7 +84,7 @@ function findOsc8Links(buffer: LineBuffer, startIndex: number, endIndex: number)
     for (const span of spans) {
       const url = span.style.link;
       const start = { lineIndex, col };
-      col += getSpanColCount(span);
+      col += getSpanColumnCount(span);
       if (url === null || !isWebUrl(url)) {
         continue;
       }

@@ -26,7 +26,7 @@ export function createLineBuffer(
   getHistoryRow: (lineIndex: number) => Row | undefined,
 ): LineBuffer {
   const screenStartIndex = screen.historyEndIndex;
-  const startIndex = screen.isAlternate ? screenStartIndex : screen.historyStartIndex;
+  const startIndex = screen.historyStartIndex;
   return {
     cols: screen.cols,
     startIndex,
@@ -46,4 +46,14 @@ export function comparePositions(first: CellPosition, second: CellPosition): num
 
 export function containsPosition(range: CellRange, position: CellPosition): boolean {
   return comparePositions(range.start, position) <= 0 && comparePositions(position, range.end) < 0;
+}
+
+export function hasAllRows(buffer: LineBuffer, startIndex: number, endIndex: number): boolean {
+  const lastIndex = Math.min(endIndex, buffer.endIndex) - 1;
+  for (let index = Math.max(startIndex, buffer.startIndex); index <= lastIndex; index++) {
+    if (!buffer.getRow(index)) {
+      return false;
+    }
+  }
+  return true;
 }

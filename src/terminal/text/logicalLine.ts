@@ -1,3 +1,6 @@
+import { BLANK_ROW } from '@roamtab/protocol';
+
+import { findFirstIndex } from './binarySearch';
 import type { CellPosition, CellRange, LineBuffer } from './lineBuffer';
 import {
   getColAfterOffset,
@@ -37,7 +40,7 @@ export function getWrapPaddingCount(buffer: LineBuffer, lineIndex: number): numb
 }
 
 export function readLinePart(buffer: LineBuffer, lineIndex: number): LinePart {
-  const rowText = readRowText(buffer.getRow(lineIndex) ?? { spans: [], isWrapped: false });
+  const rowText = readRowText(buffer.getRow(lineIndex) ?? BLANK_ROW);
   const text = rowText.text + ' '.repeat(getWrapPaddingCount(buffer, lineIndex));
   return { lineIndex, rowText, rowOffset: 0, text };
 }
@@ -74,18 +77,9 @@ export function findLogicalLineStart(buffer: LineBuffer, lineIndex: number): num
 }
 
 function locateOffset(line: LogicalLine, offset: number): { part: LinePart; rowOffset: number } {
-  let low = 0;
-  let high = line.parts.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (line.partOffsets[middle]! <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  const part = line.parts[low]!;
-  return { part, rowOffset: part.rowOffset + offset - line.partOffsets[low]! };
+  const partIndex = findFirstIndex(line.partOffsets, partOffset => partOffset > offset) - 1;
+  const part = line.parts[partIndex]!;
+  return { part, rowOffset: part.rowOffset + offset - line.partOffsets[partIndex]! };
 }
 
 /** The cells of a non-empty slice of `line.text`. */

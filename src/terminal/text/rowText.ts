@@ -1,4 +1,11 @@
-import { getRowText, getSpanCells, type CellStyle, type Row, type Span } from '@roamtab/protocol';
+import {
+  getRowText,
+  getSpanCells,
+  getSpanColumnCount,
+  type CellStyle,
+  type Row,
+  type Span,
+} from '@roamtab/protocol';
 
 export interface Cell {
   readonly text: string;
@@ -16,7 +23,6 @@ export interface RowText {
   readonly offsetCols: readonly number[] | null;
 }
 
-const SURROGATE = /[\ud800-\udfff]/;
 const rowTexts = new WeakMap<Row, RowText>();
 
 export function getRowCells(row: Row): Cell[] {
@@ -33,11 +39,7 @@ export function getRowCells(row: Row): Cell[] {
 }
 
 function hasOneUnitPerCol(span: Span): boolean {
-  return span.cellWidth === 1 && !span.isCluster && !SURROGATE.test(span.text);
-}
-
-export function getSpanColCount(span: Span): number {
-  return hasOneUnitPerCol(span) ? span.text.length : getSpanCells(span).length * span.cellWidth;
+  return span.cellWidth === 1 && getSpanColumnCount(span) === span.text.length;
 }
 
 function createRowText(row: Row): RowText {

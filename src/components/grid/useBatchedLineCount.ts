@@ -1,0 +1,27 @@
+import throttle from 'lodash/throttle';
+import { useEffect, useMemo, useRef } from 'react';
+
+const BATCH_INTERVAL_MS = 50;
+
+/** Sums line counts and reports them in batches, which keeps a fling to few messages. */
+export function useBatchedLineCount(
+  onLineCount: (lineCount: number) => void,
+): (lineCount: number) => void {
+  const pendingLineCount = useRef(0);
+  const flush = useMemo(
+    () =>
+      throttle(() => {
+        const lineCount = pendingLineCount.current;
+        pendingLineCount.current = 0;
+        if (lineCount !== 0) {
+          onLineCount(lineCount);
+        }
+      }, BATCH_INTERVAL_MS),
+    [onLineCount],
+  );
+  useEffect(() => flush.cancel, [flush]);
+  return lineCount => {
+    pendingLineCount.current += lineCount;
+    flush();
+  };
+}

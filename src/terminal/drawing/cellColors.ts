@@ -1,0 +1,67 @@
+import { Attribute, DEFAULT_COLOR, RGB_COLOR_OFFSET, type CellStyle } from '@roamtab/protocol';
+
+import { terminalPalette } from '../../theme/terminalPalette';
+
+const CUBE_START_INDEX = 16;
+const GRAY_START_INDEX = 232;
+const CUBE_LEVELS = [0, 95, 135, 175, 215, 255];
+const DIM_OPACITY = 0.6;
+
+/** Colours are 0xRRGGBB. */
+export interface CellColors {
+  readonly foreground: number;
+  /** Null where the terminal's own background shows. */
+  readonly background: number | null;
+}
+
+export function parseHexColor(color: string): number {
+  return parseInt(color.slice(1, 7), 16);
+}
+
+function packRgb(red: number, green: number, blue: number): number {
+  return (red << 16) | (green << 8) | blue;
+}
+
+function getPaletteColor(index: number): number {
+  if (index < CUBE_START_INDEX) {
+    return parseHexColor(terminalPalette.ansi[index]!);
+  }
+  if (index >= GRAY_START_INDEX) {
+    const level = 8 + 10 * (index - GRAY_START_INDEX);
+    return packRgb(level, level, level);
+  }
+  const getLevel = (stride: number): number =>
+    CUBE_LEVELS[Math.floor((index - CUBE_START_INDEX) / stride) % 6]!;
+  return packRgb(getLevel(36), getLevel(6), getLevel(1));
+}
+
+const PALETTE = Array.from({ length: RGB_COLOR_OFFSET }, (_, index) => getPaletteColor(index));
+const DEFAULT_FOREGROUND = parseHexColor(terminalPalette.foreground);
+const DEFAULT_BACKGROUND = parseHexColor(terminalPalette.background);
+
+function resolveColor(color: number, defaultColor: number): number {
+  return color === DEFAULT_COLOR ? defaultColor : (PALETTE[color] ?? color - RGB_COLOR_OFFSET);
+}
+
+function blendColors(top: number, bottom: number, opacity: number): number {
+  const blendChannel = (shift: number): number =>
+    Math.round(((top >> shift) & 0xff) * opacity + ((bottom >> shift) & 0xff) * (1 - opacity));
+  return packRgb(blendChannel(16), blendChannel(8), blendChannel(0));
+}
+
+export function getCellColors(style: CellStyle): CellColors {
+  let foreground = resolveColor(style.foreground, DEFAULT_FOREGROUND);
+  let background = resolveColor(style.background, DEFAULT_BACKGROUND);
+  if (style.attributes & Attribute.inverse) {
+    [foreground, background] = [background, foreground];
+  }
+  if (style.attributes & Attribute.dim) {
+    // An opaque blend keeps the overlapping strokes of a box character even.
+    foreground = blendColors(foreground, background, DIM_OPACITY);
+  }
+  return { foreground, background: background === DEFAULT_BACKGROUND ? null : background };
+}
+
+export function toSkiaColor(rgb: number): Float32Array {
+  return new Float32Array([(rgb >> 16) / 255, ((rgb >> 8) & 0xff) / 255, (rgb & 0xff) / 255, 1]);
+}
