@@ -1,0 +1,56 @@
+import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
+import type { Line, ScreenText } from './screenText';
+
+const LAST_LINE_COUNT = 6;
+/** An input box, with its rules and the status lines below it, is within this many lines. */
+const INPUT_AREA_LINE_COUNT = 8;
+const INPUT_HEADER_LINE_COUNT = 4;
+
+/** What is shown for a waiting tab whose options cannot be read. */
+export interface LastLines {
+  /** The open question at the cursor, such as `Password:`, or an empty string. */
+  question: string;
+  contextLines: string[];
+}
+
+/** A chat tool's last lines are its input box and status lines; its answer is above them. */
+function dropInputArea(text: ScreenText): Line[] {
+  const { lines, screen, cursorLineIndex } = text;
+  const areaStartLine = lines.filter(line => line.text !== '').slice(-INPUT_AREA_LINE_COUNT)[0];
+  const inputIndex = screen.isCursorVisible
+    ? cursorLineIndex
+    : lines.findLastIndex(line => INPUT_LINE_PATTERN.test(line.text));
+  const inputLine = lines[inputIndex];
+  const isInputBox =
+    inputLine && (INPUT_LINE_PATTERN.test(inputLine.text) || inputLine.borderColumn !== null);
+  if (
+    !isInputBox ||
+    inputLine.rowIndex < (areaStartLine?.rowIndex ?? 0) - INPUT_HEADER_LINE_COUNT
+  ) {
+    return lines;
+  }
+  const ruleIndex = lines.findIndex(
+    (line, index) =>
+      line.isRule && index < inputIndex && index >= inputIndex - INPUT_HEADER_LINE_COUNT,
+  );
+  const isRightAlignedHint = (line: Line): boolean => line.indent > screen.cols / 2;
+  const linesAbove = lines
+    .slice(0, ruleIndex === -1 ? inputIndex : ruleIndex)
+    .filter(line => !isRightAlignedHint(line));
+  return linesAbove.some(hasText) ? linesAbove : lines;
+}
+
+export function readLastLines(text: ScreenText): LastLines {
+  const { screen, textBeforeCursor } = text;
+  const isQuestion =
+    !screen.isAlternate &&
+    text.isCursorAtLineEnd &&
+    !INPUT_LINE_PATTERN.test(textBeforeCursor) &&
+    /\p{L}/u.test(textBeforeCursor) &&
+    /(?:[?:\]] |[？：])$/.test(textBeforeCursor);
+  const lines = isQuestion ? text.lines.slice(0, text.cursorLineIndex) : dropInputArea(text);
+  return {
+    question: isQuestion ? textBeforeCursor.trim() : '',
+    contextLines: getDedentedTexts(lines.filter(hasText).slice(-LAST_LINE_COUNT)),
+  };
+}

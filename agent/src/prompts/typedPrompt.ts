@@ -1,0 +1,80 @@
+import { MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
+import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
+import { findNumberedList } from './numberedMenu';
+import type { ScreenPrompt } from './screenPrompt';
+import type { ScreenText } from './screenText';
+
+const MAX_HINT_LENGTH = 120;
+/** Matches text without brackets: yes and no in either order, other choices, and a default. */
+const YES_NO_PATTERN =
+  /\b(?:(yes|y) *(?:[/,|]|or) *no?|no? *\/ *(yes|y))\b(?: *[/,|][^/,|]{1,24})*[?:>\s]*(?:(?:yes|no|y|n) +:? *)?$/i;
+/** Tells an open question from one whose reply has been typed. */
+const UNANSWERED_PATTERN = /(?:[\])?:>？：]|\/no?)\s*$/i;
+const CHOICE_PATTERN =
+  /^#\? $|\b(?:choice|choose|select|option|number|pick|which|1-\d).*[?:>\])] ?$/i;
+
+/** The word that a question such as `Continue? [y/N]` takes for yes, or null for other text. */
+function findYesReply(question: string): string | null {
+  const hint = question
+    .slice(-MAX_HINT_LENGTH)
+    .replace(/\((\w)\)(?=\w)/g, '$1')
+    .replace(/[()[\]]/g, ' ');
+  const match = UNANSWERED_PATTERN.test(question) ? YES_NO_PATTERN.exec(hint) : null;
+  // npm shows only the default: `Ok to proceed? (y)`.
+  const word = match?.[1] ?? match?.[2] ?? /\? \((y|yes)\) $/.exec(question)?.[1];
+  return word?.toLowerCase() ?? null;
+}
+
+function readYesNoPrompt(text: ScreenText, rowIndex: number): ScreenPrompt | null {
+  const yesReply = findYesReply(text.textBeforeCursor);
+  if (yesReply === null) {
+    return null;
+  }
+  const question = text.textBeforeCursor.trim();
+  const linesAbove = [...text.readHistoryLines(), ...text.lines.slice(0, text.cursorLineIndex)];
+  const contextLines = getDedentedTexts(linesAbove.filter(hasText).slice(-MAX_UNFRAMED_LINE_COUNT));
+  return {
+    question,
+    contextLines,
+    fullText: [...contextLines, question].join('\n'),
+    options: ['Yes', 'No'],
+    control: { kind: 'typed', replies: yesReply === 'yes' ? ['yes', 'no'] : ['y', 'n'] },
+    rowIndex,
+  };
+}
+
+/** A numbered list right above a line that asks for a number, as the shell's `select` prints. */
+function readChoicePrompt(text: ScreenText, rowIndex: number): ScreenPrompt | null {
+  const isChoice = CHOICE_PATTERN.test(text.textBeforeCursor.slice(-MAX_HINT_LENGTH));
+  const list = isChoice ? findNumberedList(text) : null;
+  if (
+    !list ||
+    list.lastLineIndex >= text.cursorLineIndex ||
+    text.lines.slice(list.lastLineIndex + 1, text.cursorLineIndex).some(hasText) ||
+    // The list has several columns.
+    list.items.some(item => /\s\d+\) /.test(item.label))
+  ) {
+    return null;
+  }
+  const inputLabel = text.textBeforeCursor.trim();
+  const dialog = readDialog(text, list.firstLineIndex);
+  return {
+    question: dialog?.question ?? inputLabel,
+    contextLines: dialog?.contextLines ?? [],
+    fullText: `${dialog?.fullText ?? ''}\n${inputLabel}`,
+    options: list.items.map(item => item.label),
+    control: { kind: 'typed', replies: list.items.map((_item, index) => String(index + 1)) },
+    rowIndex,
+  };
+}
+
+/** A question at the cursor whose possible replies are known. */
+export function readTypedPrompt(text: ScreenText): ScreenPrompt | null {
+  const { screen, lines, cursorLineIndex } = text;
+  const line = lines[cursorLineIndex];
+  const isDraft = screen.isBracketedPaste && INPUT_LINE_PATTERN.test(line?.text ?? '');
+  if (!line || screen.isAlternate || !text.isCursorAtLineEnd || isDraft) {
+    return null;
+  }
+  return readYesNoPrompt(text, line.rowIndex) ?? readChoicePrompt(text, line.rowIndex);
+}

@@ -1,0 +1,39 @@
+import { Attribute } from '@roamtab/protocol';
+
+import { BUSY_HINT_PATTERN, hasAttribute } from '../prompts/lines';
+import type { ScreenText } from '../prompts/screenText';
+
+const BUSY_HINT_LINE_COUNT = 3;
+
+/** Line editors and full-screen tools turn bracketed paste on while they take text. */
+function isEditorIdle({ screen, lines }: ScreenText): boolean {
+  const lastLines = lines.filter(line => line.text !== '').slice(-BUSY_HINT_LINE_COUNT);
+  return (
+    screen.isBracketedPaste &&
+    lastLines.length > 0 &&
+    !lastLines.some(line => BUSY_HINT_PATTERN.test(line.text))
+  );
+}
+
+function isLinePrompt({ screen, textBeforeCursor }: ScreenText): boolean {
+  return !screen.isAlternate && /(?:[?:>\]] |[？：] ?)$/.test(textBeforeCursor);
+}
+
+/** A pager leaves the cursor on the bottom row, after a colon or an inverse label. */
+function isPagerPrompt(text: ScreenText): boolean {
+  const { screen } = text;
+  const line = text.lines[text.cursorLineIndex];
+  if (!line?.text || !screen.isCursorVisible || screen.cursorRow !== screen.rows.length - 1) {
+    return false;
+  }
+  const isInverse = line.styles
+    .slice(0, line.text.length)
+    .every(style => hasAttribute(style, Attribute.inverse));
+  // `less +F` shows "Waiting for data... (interrupt to abort)" while it follows a file.
+  return text.isCursorAtLineEnd && (line.text === ':' || (isInverse && !/\.{3}/.test(line.text)));
+}
+
+/** True if a screen that has stopped changing looks like one that waits for the user. */
+export function isWaitingScreen(text: ScreenText): boolean {
+  return isEditorIdle(text) || isLinePrompt(text) || isPagerPrompt(text);
+}
