@@ -10,7 +10,12 @@ from roamtab_relay.database import create_engine, create_session_factory
 from roamtab_relay.operations.schema import migrate_database
 from tests.support.clients import sign_up
 from tests.support.databases import create_temporary_database
+from tests.support.fake_apple import run_fake_apple
+from tests.support.mail import run_mail_server
+from tests.support.pairs import connect_pair
+from tests.support.redis_server import run_redis_server
 from tests.support.relays import run_relay, run_relay_process
+from tests.support.sockets import SocketFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -34,9 +39,22 @@ async def database(database_url):
 
 
 @pytest.fixture(scope="session")
-async def relay(database_url):
-    """A relay in this process, with the rate limits lifted."""
-    async with run_relay(database_url=database_url) as running_relay:
+async def mailbox():
+    async with run_mail_server() as running_mailbox:
+        yield running_mailbox
+
+
+@pytest.fixture(scope="session")
+async def apple(tmp_path_factory):
+    async with run_fake_apple(tmp_path_factory.mktemp("apple")) as fake_apple:
+        yield fake_apple
+
+
+@pytest.fixture(scope="session")
+async def relay(database_url, mailbox, apple):
+    """A relay in this process, with mail and Apple set up and the rate limits lifted."""
+    settings = {"database_url": database_url} | mailbox.relay_settings | apple.relay_settings
+    async with run_relay(**settings) as running_relay:
         yield running_relay
 
 
@@ -72,3 +90,37 @@ def start_relay_process(database_url, exit_stack):
 async def phone(relay):
     """The first phone of a new account."""
     return await sign_up(relay)
+
+
+@pytest.fixture(scope="session")
+async def redis_url():
+    async with run_redis_server() as server:
+        yield server.url
+
+
+@pytest.fixture(scope="session")
+async def linked_relays(database_url, redis_url):
+    """Two relays in this process that share only PostgreSQL and Redis."""
+    settings = {"database_url": database_url, "redis_url": redis_url}
+    async with run_relay(**settings) as first, run_relay(**settings) as second:
+        yield first, second
+
+
+@pytest.fixture(params=["one_process", "two_processes"])
+def relays(request, relay):
+    """The phone's relay and the agent's. A test that takes this runs with and without Redis."""
+    is_alone = request.param == "one_process"
+    return (relay, relay) if is_alone else request.getfixturevalue("linked_relays")
+
+
+@pytest.fixture
+async def sockets(exit_stack):
+    """Takes `exit_stack`, so that the sockets end before the relays that a test started."""
+    factory = SocketFactory()
+    yield factory
+    factory.abort_all()
+
+
+@pytest.fixture
+async def pair(sockets, relays):
+    return await connect_pair(sockets, *relays)

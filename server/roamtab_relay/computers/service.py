@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -34,3 +34,26 @@ async def register_computer(
         .returning(StoredComputer.id)
     )
     return result.scalar_one()
+
+
+async def rename_computer(
+    database: AsyncSession, account_id: UUID, computer_id: UUID, name: str
+) -> None:
+    await database.execute(
+        update(StoredComputer)
+        .where(StoredComputer.account_id == account_id, StoredComputer.id == computer_id)
+        .values(name=name)
+    )
+    await database.commit()
+
+
+async def delete_computer(database: AsyncSession, account_id: UUID, computer_id: UUID) -> None:
+    """Deletes its tabs and saved directories too, and commits."""
+    deleted_id = await database.scalar(
+        delete(StoredComputer)
+        .where(StoredComputer.account_id == account_id, StoredComputer.id == computer_id)
+        .returning(StoredComputer.id)
+    )
+    if deleted_id is None:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    await database.commit()

@@ -18,3 +18,8 @@ def find_free_port():
     """For a program that cannot report the port that it was given for port 0."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
+
+
+def is_port_open(port):
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0

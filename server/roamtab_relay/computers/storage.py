@@ -1,0 +1,131 @@
+"""What PostgreSQL keeps of live computers and tabs."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamtab_relay.auth.models import LoginSession
+from roamtab_relay.computers.models import StoredComputer, StoredTab
+from roamtab_relay.computers.schemas import Computer, Tab, TabReport, TabState
+
+# The only fields of a tab that are stored. The others can hold terminal text or secrets.
+STORED_TAB_FIELDS = (
+    "id",
+    "program_name",
+    "cwd",
+    "state",
+    "cols",
+    "rows",
+    "created_at",
+    "last_activity_at",
+    "waiting_since",
+)
+TAB_KEY = (StoredTab.computer_id, StoredTab.id)
+MAX_OFFLINE_CLAIMS = 1000
+
+
+@dataclass
+class StoredState:
+    computers: dict[UUID, Computer]
+    tabs_by_computer_id: dict[UUID, list[TabReport]]
+    muted_tab_ids: set[UUID]
+
+
+def get_stored_fields(tab: TabReport | StoredTab) -> dict[str, Any]:
+    return {name: getattr(tab, name) for name in STORED_TAB_FIELDS}
+
+
+def redact_tab(tab: TabReport | StoredTab) -> TabReport:
+    """Returns the tab as it is shown while its computer is offline."""
+    fields = get_stored_fields(tab)
+    return TabReport(**fields, title=tab.program_name, launch_command=None, prompt=None)
+
+
+def create_computer_record(computer: StoredComputer, *, online: bool) -> Computer:
+    fields = {name: getattr(computer, name) for name in Computer.model_fields.keys() - {"online"}}
+    return Computer(**fields, online=online)
+
+
+async def load_stored_state(database: AsyncSession, account_id: UUID) -> StoredState:
+    rows = await database.execute(
+        select(StoredComputer, StoredTab)
+        .outerjoin(StoredTab)
+        .where(StoredComputer.account_id == account_id)
+        .order_by(StoredTab.created_at)
+    )
+    state = StoredState({}, defaultdict(list), set())
+    for computer, tab in rows:
+        if computer.id not in state.computers:
+            state.computers[computer.id] = create_computer_record(computer, online=False)
+        if tab:
+            state.tabs_by_computer_id[computer.id].append(redact_tab(tab))
+            if tab.is_muted:
+                state.muted_tab_ids.add(tab.id)
+    return state
+
+
+async def save_tab_mute(database: AsyncSession, tab: Tab, *, is_muted: bool) -> None:
+    """Inserts the row if its delayed write is still pending, and commits."""
+    await database.execute(
+        insert(StoredTab)
+        .values(**get_stored_fields(tab), computer_id=tab.computer_id, is_muted=is_muted)
+        .on_conflict_do_update(index_elements=TAB_KEY, set_={"is_muted": is_muted})
+    )
+    await database.commit()
+
+
+async def claim_prompt_notification(database: AsyncSession, tab: Tab, prompt_id: UUID) -> bool:
+    """Returns True once for `prompt_id` among all processes, and never for a muted tab."""
+    claimed_tab_id = await database.scalar(
+        insert(StoredTab)
+        .values(**get_stored_fields(tab), computer_id=tab.computer_id, notified_prompt_id=prompt_id)
+        .on_conflict_do_update(
+            index_elements=TAB_KEY,
+            set_={"notified_prompt_id": prompt_id},
+            where=~StoredTab.is_muted & StoredTab.notified_prompt_id.is_distinct_from(prompt_id),
+        )
+        .returning(StoredTab.id)
+    )
+    await database.commit()
+    return claimed_tab_id is not None
+
+
+async def claim_offline_computers(
+    database: AsyncSession, delay: timedelta
+) -> list[tuple[UUID, UUID]]:
+    """Returns the account and id of each signed-in computer with a running tab that has not been
+    seen for `delay`. A computer is returned once per absence, among all processes.
+    """
+    due_ids = (
+        select(StoredComputer.id)
+        .where(
+            StoredComputer.is_offline_notification_armed,
+            StoredComputer.last_seen_at < func.now() - delay,
+        )
+        .limit(MAX_OFFLINE_CLAIMS)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    claimed = (
+        update(StoredComputer)
+        .where(StoredComputer.id.in_(due_ids))
+        .values(is_offline_notification_armed=False)
+        .returning(StoredComputer.account_id, StoredComputer.id)
+        .cte()
+    )
+    rows = await database.execute(
+        select(claimed.c.account_id, claimed.c.id).where(
+            exists().where(LoginSession.computer_id == claimed.c.id),
+            exists().where(
+                StoredTab.computer_id == claimed.c.id, StoredTab.state == TabState.RUNNING
+            ),
+        )
+    )
+    claims = [(row.account_id, row.id) for row in rows]
+    await database.commit()
+    return claims

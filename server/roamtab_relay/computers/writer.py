@@ -1,0 +1,154 @@
+"""Writes what agents report to PostgreSQL in batches, so that no message waits for a query."""
+
+import asyncio
+from collections.abc import Collection, Iterable
+from contextlib import suppress
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, any_, bindparam, delete, func, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roamtab_relay.computers.models import StoredComputer, StoredTab
+from roamtab_relay.computers.schemas import Computer, TabReport
+from roamtab_relay.computers.storage import (
+    STORED_TAB_FIELDS,
+    TAB_KEY,
+    create_computer_record,
+    get_stored_fields,
+)
+from roamtab_relay.database import DATABASE_ERRORS, SessionFactory
+
+
+@dataclass(slots=True)
+class PendingWrite:
+    connected_at: datetime
+    tabs: dict[UUID, TabReport | None] = field(default_factory=dict)
+    """None stands for a closed tab."""
+
+
+class ComputerWriter:
+    def __init__(self, create_database_session: SessionFactory) -> None:
+        self._create_database_session = create_database_session
+        self._connection_times: dict[UUID, datetime] = {}
+        self._pending_writes: dict[UUID, PendingWrite] = {}
+        self._flush_lock = asyncio.Lock()
+
+    async def record_connection(
+        self, computer_id: UUID, agent_version: str, home_directory: str, tab_ids: list[UUID]
+    ) -> tuple[Computer, datetime] | None:
+        """Returns the computer and the time of this connection, or None if it was removed."""
+        # Later than the previous connection even if the database's clock steps back.
+        connected_at = func.greatest(
+            func.now(), StoredComputer.connected_at + timedelta(microseconds=1)
+        )
+        async with self._create_database_session() as database, database.begin():
+            computer = await database.scalar(
+                update(StoredComputer)
+                .where(StoredComputer.id == computer_id)
+                .values(
+                    agent_version=agent_version,
+                    home_directory=home_directory,
+                    connected_at=connected_at,
+                    last_seen_at=func.now(),
+                )
+                .returning(StoredComputer)
+            )
+            if computer is None:
+                return None
+            await database.execute(
+                delete(StoredTab).where(
+                    StoredTab.computer_id == computer_id, StoredTab.id.not_in(tab_ids)
+                )
+            )
+        return create_computer_record(computer, online=True), computer.connected_at
+
+    def track_computer(
+        self, computer_id: UUID, connected_at: datetime, tabs: Iterable[TabReport]
+    ) -> None:
+        self._connection_times[computer_id] = connected_at
+        self._pending_writes[computer_id] = PendingWrite(
+            connected_at, {tab.id: tab for tab in tabs}
+        )
+
+    async def release_computer(self, computer_id: UUID, connected_at: datetime) -> None:
+        """Writes the computer's last state at once. After a failure, the next flush retries."""
+        if self._connection_times.get(computer_id) == connected_at:
+            self._get_pending_write(computer_id)
+            del self._connection_times[computer_id]
+            with suppress(*DATABASE_ERRORS):
+                await self.flush()
+
+    def save_tab(self, computer_id: UUID, tab: TabReport, previous_tab: TabReport | None) -> None:
+        if previous_tab is None or get_stored_fields(tab) != get_stored_fields(previous_tab):
+            self._get_pending_write(computer_id).tabs[tab.id] = tab
+
+    def delete_tab(self, computer_id: UUID, tab_id: UUID) -> None:
+        self._get_pending_write(computer_id).tabs[tab_id] = None
+
+    async def write_last_seen(self) -> None:
+        for computer_id in self._connection_times:
+            self._get_pending_write(computer_id)
+        await self.flush()
+
+    async def flush(self) -> None:
+        async with self._flush_lock:
+            writes, self._pending_writes = self._pending_writes, {}
+            if not writes:
+                return
+            try:
+                async with self._create_database_session() as database, database.begin():
+                    await apply_writes(database, writes)
+            except BaseException:
+                self._restore_writes(writes)
+                raise
+
+    def _get_pending_write(self, computer_id: UUID) -> PendingWrite:
+        write = PendingWrite(self._connection_times[computer_id])
+        return self._pending_writes.setdefault(computer_id, write)
+
+    def _restore_writes(self, failed_writes: dict[UUID, PendingWrite]) -> None:
+        for computer_id, failed_write in failed_writes.items():
+            write = self._pending_writes.setdefault(computer_id, failed_write)
+            if write.connected_at == failed_write.connected_at:
+                write.tabs = failed_write.tabs | write.tabs
+
+
+def match_computer_ids(computer_ids: Collection[UUID]) -> ColumnElement[bool]:
+    # One array parameter, because PostgreSQL allows at most 32,767 in a statement.
+    return StoredComputer.id == any_(literal(list(computer_ids), ARRAY(Uuid())))
+
+
+async def apply_writes(database: AsyncSession, writes: dict[UUID, PendingWrite]) -> None:
+    """Skips computers that were removed, or that have connected again since."""
+    rows = await database.execute(
+        select(StoredComputer.id, StoredComputer.connected_at)
+        .where(match_computer_ids(writes))
+        .order_by(StoredComputer.id)
+        .with_for_update(key_share=True)
+    )
+    computer_ids = [row.id for row in rows if row.connected_at == writes[row.id].connected_at]
+    connection = await database.connection()
+    await connection.execute(
+        update(StoredComputer)
+        .where(match_computer_ids(computer_ids))
+        .values(last_seen_at=func.now(), is_offline_notification_armed=True)
+    )
+    saved_rows, deleted_keys = [], []
+    for computer_id in computer_ids:
+        for tab_id, tab in writes[computer_id].tabs.items():
+            if tab:
+                saved_rows.append(get_stored_fields(tab) | {"computer_id": computer_id})
+            else:
+                deleted_keys.append({"computer_id": computer_id, "id": tab_id})
+    if saved_rows:
+        statement = insert(StoredTab)
+        changes = {name: statement.excluded[name] for name in STORED_TAB_FIELDS}
+        await connection.execute(
+            statement.on_conflict_do_update(index_elements=TAB_KEY, set_=changes), saved_rows
+        )
+    if deleted_keys:
+        has_key = [column == bindparam(column.key) for column in TAB_KEY]
+        await connection.execute(delete(StoredTab).where(*has_key), deleted_keys)

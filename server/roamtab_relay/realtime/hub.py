@@ -1,0 +1,143 @@
+"""Assembles the realtime relay of one process, and runs its periodic checks."""
+
+import itertools
+import time
+from collections.abc import AsyncIterator, Collection
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+import httpx
+
+from roamtab_relay.auth.sessions import Principal, find_live_session_ids
+from roamtab_relay.computers.writer import ComputerWriter
+from roamtab_relay.database import SessionFactory
+from roamtab_relay.push.gateway import PushGateway
+from roamtab_relay.rate_limits import RateLimiter
+from roamtab_relay.realtime import events
+from roamtab_relay.realtime.agent_connection import AgentConnection
+from roamtab_relay.realtime.bus import Bus
+from roamtab_relay.realtime.connection import Connection
+from roamtab_relay.realtime.errors import CloseCode
+from roamtab_relay.realtime.notifier import Notifier
+from roamtab_relay.realtime.offline_monitor import OfflineMonitor
+from roamtab_relay.realtime.outbox import Outbox
+from roamtab_relay.realtime.phone_connection import PhoneConnection
+from roamtab_relay.realtime.redis_bus import RedisBus
+from roamtab_relay.realtime.registry import RoomRegistry
+from roamtab_relay.realtime.room import Room
+from roamtab_relay.realtime.tasks import BackgroundTasks
+from roamtab_relay.session_events import RevokeReason
+from roamtab_relay.settings import Settings
+
+TIMEOUT_CHECK_INTERVAL_SECONDS = 1.0
+SESSION_CHECK_INTERVAL_SECONDS = 15.0
+OFFLINE_CHECK_INTERVAL_SECONDS = 5.0
+TAB_WRITE_INTERVAL_SECONDS = 5.0
+LAST_SEEN_WRITE_INTERVAL_SECONDS = 20.0
+
+
+class Hub:
+    """Implements `SessionEvents` for the HTTP API."""
+
+    def __init__(
+        self,
+        bus: Bus,
+        create_database_session: SessionFactory,
+        rate_limiter: RateLimiter,
+        gateway: PushGateway,
+    ) -> None:
+        self._bus = bus
+        self._create_database_session = create_database_session
+        self._tasks = BackgroundTasks()
+        self._writer = ComputerWriter(create_database_session)
+        self._notifier = Notifier(create_database_session, rate_limiter, gateway, self._tasks)
+        self._socket_counter = itertools.count()
+        self.rooms = RoomRegistry(bus, self._create_room)
+
+    async def start(self) -> None:
+        tasks = self._tasks
+        monitor = OfflineMonitor(self._create_database_session, self.rooms, self._notifier, tasks)
+        await self._bus.start(self.rooms)
+        tasks.repeat(self._close_timed_out_sockets, TIMEOUT_CHECK_INTERVAL_SECONDS)
+        tasks.repeat(self._check_open_sessions, SESSION_CHECK_INTERVAL_SECONDS)
+        tasks.repeat(monitor.check_computers, OFFLINE_CHECK_INTERVAL_SECONDS)
+        tasks.repeat(self._writer.flush, TAB_WRITE_INTERVAL_SECONDS)
+        tasks.repeat(self._writer.write_last_seen, LAST_SEEN_WRITE_INTERVAL_SECONDS)
+
+    async def stop(self) -> None:
+        await self._tasks.cancel_all()
+        await self._bus.stop()
+
+    async def revoke_sessions(
+        self, account_id: UUID, session_ids: Collection[UUID], reason: RevokeReason
+    ) -> None:
+        event = events.SessionsRevoked(session_ids=set(session_ids), reason=reason)
+        self.rooms.publish(account_id, event)
+
+    async def publish_computers(self, account_id: UUID) -> None:
+        self.rooms.publish(account_id, events.StoredStateChanged())
+
+    @asynccontextmanager
+    async def connect(self, principal: Principal, outbox: Outbox) -> AsyncIterator[Connection]:
+        """Registers an authenticated socket for the duration of the block."""
+        async with self.rooms.open_room(principal.account_id) as room:
+            connection = self._create_connection(room, principal, outbox)
+            room.add_connection(connection)
+            try:
+                # A revocation between the authentication and the registration found no socket.
+                await self._revoke_ended_sessions([connection])
+                yield connection
+            finally:
+                room.remove_connection(connection.address)
+                await connection.finish()
+
+    def _create_room(self, account_id: UUID) -> Room:
+        return Room(
+            account_id, self._bus, self._create_database_session, self._notifier, self._tasks
+        )
+
+    def _create_connection(
+        self, room: Room, principal: Principal, outbox: Outbox
+    ) -> PhoneConnection | AgentConnection:
+        address = events.Address(self._bus.process_id, next(self._socket_counter))
+        if principal.computer_id is None:
+            return PhoneConnection(address, principal, outbox, room.router, room.inventory)
+        return AgentConnection(
+            address, principal, outbox, room.router, room.inventory, self._writer, self._notifier
+        )
+
+    async def _close_timed_out_sockets(self) -> None:
+        now = time.monotonic()
+        for connection in self.rooms.list_connections():
+            if connection.has_timed_out(now):
+                connection.outbox.close(CloseCode.TIMEOUT)
+
+    async def _check_open_sessions(self) -> None:
+        """Catches sessions that expired, and revocations that Redis lost."""
+        if connections := self.rooms.list_connections():
+            await self._revoke_ended_sessions(connections)
+
+    async def _revoke_ended_sessions(self, connections: list[Connection]) -> None:
+        session_ids = {connection.principal.session_id for connection in connections}
+        async with self._create_database_session() as database:
+            live_session_ids = await find_live_session_ids(database, session_ids)
+        for connection in connections:
+            if connection.principal.session_id not in live_session_ids:
+                connection.revoke(RevokeReason.SIGNED_OUT)
+
+
+@asynccontextmanager
+async def run_hub(
+    settings: Settings,
+    create_database_session: SessionFactory,
+    rate_limiter: RateLimiter,
+    http_client: httpx.AsyncClient,
+) -> AsyncIterator[Hub]:
+    bus = RedisBus(settings.redis_url) if settings.redis_url else Bus()
+    gateway = PushGateway(settings, create_database_session, http_client)
+    hub = Hub(bus, create_database_session, rate_limiter, gateway)
+    await hub.start()
+    try:
+        yield hub
+    finally:
+        await hub.stop()

@@ -1,0 +1,123 @@
+"""The life cycle of a socket: authenticate, read until it ends, unregister, and close."""
+
+import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+
+import structlog
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+
+from roamtab_relay.auth.sessions import authenticate_token
+from roamtab_relay.context import RelayContext
+from roamtab_relay.database import DATABASE_ERRORS
+from roamtab_relay.dependencies import Context
+from roamtab_relay.errors import ApiError
+from roamtab_relay.rate_limits import RateLimiter
+from roamtab_relay.realtime import limits, metrics
+from roamtab_relay.realtime.connection import Connection
+from roamtab_relay.realtime.decoding import check_protocol_version
+from roamtab_relay.realtime.dependencies import RealtimeHub
+from roamtab_relay.realtime.errors import CloseCode, SocketError
+from roamtab_relay.realtime.hub import Hub
+from roamtab_relay.realtime.outbox import Outbox
+
+CLOSE_TIMEOUT_SECONDS = 1
+
+logger = structlog.get_logger(__name__)
+router = APIRouter()
+
+
+@router.websocket("/ws")
+async def serve_socket(
+    websocket: WebSocket, context: Context, hub: RealtimeHub, token: str = ""
+) -> None:
+    # A phone sees a refused handshake only as code 1006, so every refusal follows an accept.
+    await websocket.accept()
+    outbox = Outbox()
+    writer = asyncio.create_task(write_messages(websocket, outbox))
+    try:
+        with close_on_failure(outbox):
+            await run_connection(websocket, outbox, context, hub, token)
+    finally:
+        outbox.close(CloseCode.NORMAL)
+        metrics.CLOSED_SOCKETS.labels(outbox.close_code.result().name.lower()).inc()
+        # A client that has stopped reading blocks the close frame too.
+        with suppress(TimeoutError):
+            await asyncio.wait_for(writer, CLOSE_TIMEOUT_SECONDS)
+
+
+async def run_connection(
+    websocket: WebSocket, outbox: Outbox, context: RelayContext, hub: Hub, token: str
+) -> None:
+    async with context.create_database_session() as database:
+        principal = await authenticate_token(database, context.settings, token)
+    await limits.enforce_limit(context.rate_limiter, limits.SOCKETS, principal.session_id)
+    gauge = metrics.OPEN_SOCKETS.labels("agent" if principal.computer_id else "phone")
+    async with hub.connect(principal, outbox) as connection:
+        reader = asyncio.create_task(read_messages(websocket, connection, context.rate_limiter))
+        try:
+            with gauge.track_inprogress():
+                await asyncio.shield(outbox.close_code)
+        finally:
+            reader.cancel()
+
+
+async def read_messages(
+    websocket: WebSocket, connection: Connection, rate_limiter: RateLimiter
+) -> None:
+    outbox = connection.outbox
+    principal = connection.principal
+    limit = limits.AGENT_MESSAGE_BATCHES if principal.computer_id else limits.PHONE_MESSAGE_BATCHES
+    message_count = 0
+    with close_on_failure(outbox):
+        while True:
+            event = await websocket.receive()
+            if event["type"] == "websocket.disconnect" or outbox.is_closed:
+                break
+            payload: str | bytes = event.get("bytes") or event.get("text") or ""
+            try:
+                if isinstance(payload, bytes):
+                    connection.handle_binary(payload)
+                else:
+                    if not connection.is_ready:
+                        check_protocol_version(payload)
+                    await connection.handle_text(payload)
+            except SocketError as error:
+                send_error(outbox, error)
+            message_count += 1 + len(payload) // limits.BYTES_PER_MESSAGE
+            while message_count >= limits.MESSAGES_PER_BATCH:
+                message_count -= limits.MESSAGES_PER_BATCH
+                await limits.enforce_limit(rate_limiter, limit, principal.session_id)
+                # Buffered messages are received without suspending, so other sockets get a turn.
+                await asyncio.sleep(0)
+        outbox.close(CloseCode.NORMAL)
+
+
+async def write_messages(websocket: WebSocket, outbox: Outbox) -> None:
+    # uvicorn raises RuntimeError for a send after it has itself failed the connection.
+    with suppress(WebSocketDisconnect, RuntimeError):
+        await outbox.drain_into(websocket)
+    outbox.close(CloseCode.NORMAL)
+
+
+def send_error(outbox: Outbox, error: SocketError) -> None:
+    outbox.put_message(error.message)
+    if error.close_code:
+        outbox.close(error.close_code)
+
+
+@contextmanager
+def close_on_failure(outbox: Outbox) -> Iterator[None]:
+    """Only a refused token gives 4401: an outage must not make a client sign out."""
+    try:
+        yield
+    except SocketError as error:
+        send_error(outbox, error)
+    except ApiError:
+        outbox.close(CloseCode.INVALID_TOKEN)
+    except DATABASE_ERRORS as error:
+        logger.warning("database_unavailable", error_type=type(error).__name__)
+        outbox.close(CloseCode.TRY_AGAIN_LATER)
+    except Exception:
+        logger.exception("socket_failed")
+        outbox.close(CloseCode.INTERNAL_ERROR)

@@ -1,0 +1,52 @@
+"""Work that runs beside the sockets. A failure is logged, and stops no other work."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Coroutine, Iterator
+from contextlib import contextmanager
+from typing import Any
+
+import structlog
+
+from roamtab_relay.database import DATABASE_ERRORS
+
+logger = structlog.get_logger(__name__)
+
+
+@contextmanager
+def log_failure(task_name: str) -> Iterator[None]:
+    try:
+        yield
+    except DATABASE_ERRORS as error:
+        logger.warning("database_unavailable", task=task_name, error_type=type(error).__name__)
+    except Exception:
+        logger.exception("task_failed", task=task_name)
+
+
+class BackgroundTasks:
+    def __init__(self) -> None:
+        self._tasks: set[asyncio.Task[None]] = set()
+
+    def start(self, coroutine: Coroutine[Any, Any, None]) -> None:
+        task = asyncio.create_task(coroutine)
+        self._tasks.add(task)
+        task.add_done_callback(self._finish)
+
+    def repeat(self, run_once: Callable[[], Awaitable[None]], interval_seconds: float) -> None:
+        async def run_forever() -> None:
+            while True:
+                await asyncio.sleep(interval_seconds)
+                with log_failure(run_once.__qualname__):
+                    await run_once()
+
+        self.start(run_forever())
+
+    async def cancel_all(self) -> None:
+        for task in self._tasks:
+            task.cancel()
+        await asyncio.gather(*self._tasks, return_exceptions=True)
+
+    def _finish(self, task: asyncio.Task[None]) -> None:
+        self._tasks.discard(task)
+        if not task.cancelled():
+            with log_failure("background_task"):
+                task.result()

@@ -1,0 +1,40 @@
+"""A Redis server of the test's own, which it may restart and inspect."""
+
+import asyncio
+from contextlib import asynccontextmanager
+from tempfile import gettempdir
+
+from tests.support.programs import find_free_port, is_port_open, require_program
+from tests.support.waiting import wait_until
+
+
+class RedisServer:
+    def __init__(self):
+        self._command = require_program("redis-server")
+        self._port = find_free_port()
+        self._process = None
+        self.url = f"redis://127.0.0.1:{self._port}"
+
+    async def start(self):
+        self._process = await asyncio.create_subprocess_exec(
+            *(self._command, "--bind", "127.0.0.1", "--port", str(self._port), "--save", ""),
+            *("--dbfilename", f"roamtab-test-{self._port}.rdb"),
+            cwd=gettempdir(),
+            stdout=asyncio.subprocess.DEVNULL,
+        )
+        await wait_until(lambda: is_port_open(self._port))
+
+    async def kill(self):
+        if self._process.returncode is None:
+            self._process.kill()
+            await self._process.wait()
+
+
+@asynccontextmanager
+async def run_redis_server():
+    server = RedisServer()
+    await server.start()
+    try:
+        yield server
+    finally:
+        await server.kill()

@@ -1,0 +1,159 @@
+"""Real WebSocket clients that speak the protocol of a phone or of an agent."""
+
+import asyncio
+import json
+import struct
+import zlib
+from dataclasses import dataclass
+from uuid import uuid4
+
+from websockets.asyncio.client import connect
+from websockets.exceptions import ConnectionClosed
+
+from roamtab_relay.realtime.frames import HEADER, FrameKind
+from roamtab_relay.realtime.messages.base import PROTOCOL_VERSION
+from tests.support.waiting import TIMEOUT_SECONDS
+
+HOME_DIRECTORY = "/home/ada"
+PHONE_HELLO = {"type": "hello", "protocolVersion": PROTOCOL_VERSION}
+
+
+def create_tab(**overrides):
+    return {
+        "id": str(uuid4()),
+        "title": "Fix the login form",
+        "programName": "claude",
+        "cwd": f"{HOME_DIRECTORY}/shop",
+        "launchCommand": "claude --resume",
+        "state": "running",
+        "cols": 80,
+        "rows": 24,
+        "createdAt": "2026-01-02T03:04:05.678000Z",
+        "lastActivityAt": "2026-01-02T03:14:15Z",
+        "waitingSince": None,
+        "prompt": None,
+    } | overrides
+
+
+def create_waiting_tab(tab, **prompt_overrides):
+    """Returns `tab` as it waits on a new prompt."""
+    prompt = {
+        "id": str(uuid4()),
+        "isQuestion": True,
+        "question": "Run this command?",
+        "contextLines": ["npm test"],
+        "options": ["Yes", "No"],
+    } | prompt_overrides
+    return tab | {"state": "waiting", "waitingSince": tab["lastActivityAt"], "prompt": prompt}
+
+
+def create_agent_hello(*tabs):
+    return PHONE_HELLO | {"agentVersion": "1.2.3", "homeDirectory": HOME_DIRECTORY, "tabs": tabs}
+
+
+def create_frame(kind, stream_id, body=b"body", frame_index=0):
+    return HEADER.pack(kind, stream_id, frame_index) + body
+
+
+def address_frame(peer_id, frame):
+    return struct.pack("!I", peer_id) + frame
+
+
+@dataclass
+class Socket:
+    """Control messages and list frames are received as dicts, and other frames as bytes."""
+
+    connection: object
+    is_agent: bool
+
+    async def send(self, message):
+        is_encoded = isinstance(message, str | bytes)
+        await self.connection.send(message if is_encoded else json.dumps(message))
+
+    async def receive(self):
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            data = await self.connection.recv()
+        if isinstance(data, str):
+            return json.loads(data)
+        if not self.is_agent and data[0] == FrameKind.LIST:
+            return json.loads(zlib.decompress(data[HEADER.size :]))
+        return data
+
+    async def receive_until(self, message_type, predicate=lambda message: True):
+        """Returns every message up to and including the first match."""
+        messages = []
+        while True:
+            message = await self.receive()
+            messages.append(message)
+            if isinstance(message, dict) and message["type"] == message_type and predicate(message):
+                return messages
+
+    async def wait_for(self, message_type, predicate=lambda message: True):
+        return (await self.receive_until(message_type, predicate))[-1]
+
+    async def drain(self):
+        """Returns what the relay queued for this socket up to now, using a ping as the barrier."""
+        await self.send({"type": "ping"})
+        return (await self.receive_until("pong"))[:-1]
+
+    async def receive_until_closed(self):
+        """Returns the remaining messages and the close code."""
+        messages = []
+        try:
+            while True:
+                messages.append(await self.receive())
+        except ConnectionClosed:
+            return messages, self.connection.close_code
+
+    async def wait_for_presence(self, *, online):
+        """Waits for a list in which the account's only computer has this presence."""
+        await self.wait_for(
+            "computers", lambda message: [c["online"] for c in message["computers"]] == [online]
+        )
+
+    async def reply(self, peer_id, message):
+        await self.send({"type": "to_phone", "peerId": peer_id, "message": message})
+
+    async def report_tab(self, tab):
+        await self.send({"type": "tab_report", "tab": tab})
+
+    async def close(self):
+        await self.connection.close()
+
+    def stop_reading(self):
+        self.connection.transport.pause_reading()
+
+
+class SocketFactory:
+    def __init__(self):
+        self._sockets = []
+
+    async def open(self, relay, token, *, is_agent=False):
+        connection = await connect(
+            f"{relay.ws_url}?token={token}",
+            compression=None,
+            max_size=None,
+            max_queue=None,
+            ping_interval=None,
+            open_timeout=TIMEOUT_SECONDS,
+            proxy=None,
+        )
+        self._sockets.append(Socket(connection, is_agent))
+        return self._sockets[-1]
+
+    async def connect_phone(self, relay, phone):
+        """Returns a socket whose greeting and initial lists have been read."""
+        socket = await self.open(relay, phone.access_token)
+        await socket.send(PHONE_HELLO)
+        await socket.drain()
+        return socket
+
+    async def connect_agent(self, relay, computer, *tabs):
+        socket = await self.open(relay, computer.access_token, is_agent=True)
+        await socket.send(create_agent_hello(*tabs))
+        await socket.wait_for("hello_ack")
+        return socket
+
+    def abort_all(self):
+        for socket in self._sockets:
+            socket.connection.transport.abort()
