@@ -57,7 +57,7 @@ export default defineConfig(({ mode }) => {
     server: {
       cors: false,
       // The state directory holds the dev secrets.
-      fs: { deny: ['**/.dev/*.json', '**/.dev/agent/**', '.env', '.env.*', '**/.git/**'] },
+      fs: { deny: ['**/.dev/**', '.env', '.env.*', '**/.git/**'] },
     },
     build: {
       chunkSizeWarningLimit: Infinity,

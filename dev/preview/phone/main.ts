@@ -11,6 +11,11 @@ const deviceServices = createPreviewDevice();
 window.device = deviceServices;
 window.parent.configureDevice?.(deviceServices);
 
+// The gesture handler pans only for a trackpad, which it recognises by a delta off the 120 grid.
+addEventListener('wheel', event => Object.defineProperty(event, 'wheelDeltaY', { value: 1 }), {
+  capture: true,
+});
+
 await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), loadInterfaceFonts()]);
 // Skia reads the CanvasKit global when its module loads.
 const { App } = await import('../../../src/app/App');
