@@ -44,7 +44,9 @@ export const sizes = {
   scrollIndicatorHeight: 40,
   selectionHandle: 14,
   searchBar: 48,
+  fontSample: 76,
   wideLayoutMinWidth: 900,
+  wideLayoutMinHeight: 500,
   directoriesColumn: 240,
   tabsColumn: 300,
 } as const;

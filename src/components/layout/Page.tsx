@@ -5,7 +5,7 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { TopBar, type TopBarProps } from './TopBar';
 
-interface PageProps extends TopBarProps {
+export interface PageProps extends TopBarProps {
   children: ReactNode;
   hasConnectionBanner?: boolean;
 }

@@ -11,10 +11,18 @@ export interface TopBarProps {
   title: string;
   caption?: string;
   onBack?(): void;
+  /** Takes the back button's position on a screen that has none. */
+  leadingAction?: ReactNode;
   actions?: ReactNode;
 }
 
-export function TopBar({ title, caption, onBack, actions }: TopBarProps): ReactElement {
+export function TopBar({
+  title,
+  caption,
+  onBack,
+  leadingAction,
+  actions,
+}: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,7 +35,11 @@ export function TopBar({ title, caption, onBack, actions }: TopBarProps): ReactE
       ]}
     >
       <View style={styles.content}>
-        {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
+        {onBack ? (
+          <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />
+        ) : (
+          leadingAction
+        )}
         <View style={styles.titles}>
           <AppText role="heading" variant="headline" {...textProps}>
             {title}

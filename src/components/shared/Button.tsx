@@ -11,6 +11,8 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
+  /** Overrides the variant's label colour. */
+  tone?: Tone;
   icon?: IconGlyph;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -29,6 +31,7 @@ export function Button({
   label,
   onPress,
   variant = 'filled',
+  tone = LABEL_TONES[variant],
   icon,
   isBusy = false,
   isDisabled = false,
@@ -37,7 +40,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const tone = LABEL_TONES[variant];
+
   return (
     <Touchable
       aria-label={label}

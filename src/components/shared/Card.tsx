@@ -5,11 +5,22 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 interface CardProps extends ViewProps {
   /** False for a card whose rows bring their own padding. */
   isPadded?: boolean;
+  isSelected?: boolean;
 }
 
-export function Card({ isPadded = true, style, ...viewProps }: CardProps): ReactElement {
+export function Card({
+  isPadded = true,
+  isSelected = false,
+  style,
+  ...viewProps
+}: CardProps): ReactElement {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, isPadded && styles.padded, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, isPadded && styles.padded, style, isSelected && styles.selected]}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -20,5 +31,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: sizes.border,
     overflow: 'hidden',
   },
+  selected: { borderColor: colors.primary },
   padded: { padding: spacing.card, gap: spacing.card },
 }));

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { useBackGesture } from '../../hooks/useBackGesture';
 
 interface OverlayProps {
   children: ReactNode;
@@ -40,17 +41,7 @@ export function Overlay({ children, onDismiss, isModal = true }: OverlayProps): 
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const overlays = [...useOverlays(state => state.overlays)];
   const [topId, topOverlay] = overlays.filter(([, overlay]) => overlay.isModal).at(-1) ?? [];
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !topOverlay) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topOverlay.onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topOverlay]);
+  useBackGesture(topOverlay?.onDismiss);
 
   // `collapsable` keeps each layer's native view, which toggling `aria-hidden` would recreate.
   return (

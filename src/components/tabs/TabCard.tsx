@@ -8,8 +8,9 @@ import { TabSummary, type TabSummaryProps } from './TabSummary';
 
 export interface TabCardProps extends TabSummaryProps {
   onOpen(): void;
-  /** Marks the tab that is open beside the list. Its terminal already shows the prompt. */
+  /** Marks the tab that is open beside the list. */
   isSelected?: boolean;
+  isPromptHidden?: boolean;
   accessory?: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export interface TabCardProps extends TabSummaryProps {
 export function TabCard({
   onOpen,
   isSelected = false,
+  isPromptHidden = false,
   accessory,
   ...summaryProps
 }: TabCardProps): ReactElement {
@@ -32,7 +34,8 @@ export function TabCard({
   return (
     <Card
       isPadded={false}
-      style={[tab.state === 'waiting' && styles.waiting, isSelected && styles.selected]}
+      isSelected={isSelected}
+      style={tab.state === 'waiting' && styles.waiting}
     >
       <View style={styles.header}>
         <Touchable aria-selected={isSelected} onPress={onOpen} style={styles.summary}>
@@ -40,7 +43,7 @@ export function TabCard({
         </Touchable>
         <View style={styles.accessory}>{accessory}</View>
       </View>
-      {tab.prompt && !isSelected && (
+      {tab.prompt && !isPromptHidden && (
         <PromptDetails key={tab.prompt.id} tabId={tab.id} prompt={tab.prompt} onOpen={onOpen} />
       )}
     </Card>
@@ -52,6 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flex: 1 },
   accessory: { minWidth: spacing.card, paddingTop: spacing.xs },
   waiting: { borderColor: applyOpacity(colors.waiting, opacities.tintBorder) },
-  selected: { borderColor: colors.primary },
+
   offline: { paddingRight: spacing.card, backgroundColor: colors.transparent },
 }));

@@ -1,0 +1,85 @@
+import { type Computer, zRenameComputerRequest } from '@roamtab/protocol';
+import { FormikProvider } from 'formik';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemoveComputer, useRenameComputer } from '../../api/computers';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { Button } from '../shared/Button';
+import { DestructiveActionSheet } from '../shared/DestructiveActionSheet';
+import { FormField } from '../shared/FormField';
+import { InlineError } from '../shared/InlineError';
+import { Sheet } from '../shared/Sheet';
+
+function RenameForm({
+  computer,
+  onRenamed,
+}: {
+  computer: Computer;
+  onRenamed(): void;
+}): ReactElement {
+  const { t } = useTranslation('computers');
+  const { mutateAsync: renameComputer } = useRenameComputer();
+  const { formik, error, submit } = useRequestForm({
+    schema: zRenameComputerRequest,
+    initialValues: { name: computer.name },
+    normalize: ({ name }) => ({ name: name.trim() }),
+    send: ({ name }) => renameComputer({ id: computer.id, name }).then(onRenamed),
+  });
+  return (
+    <FormikProvider value={formik}>
+      <FormField
+        name="name"
+        label={t('rename.name')}
+        hint={t('agentVersion', { os: t(`os.${computer.os}`), version: computer.agentVersion })}
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <InlineError message={error} />
+      <Button label={t('rename.submit')} isBusy={formik.isSubmitting} onPress={submit} />
+    </FormikProvider>
+  );
+}
+
+interface ComputerOptionsSheetProps {
+  isOpen: boolean;
+  computer: Computer;
+  onRemoved(): void;
+  onClose(): void;
+}
+
+export function ComputerOptionsSheet({
+  isOpen,
+  computer,
+  onRemoved,
+  onClose,
+}: ComputerOptionsSheetProps): ReactElement {
+  const { t } = useTranslation('computers');
+  const { mutateAsync: removeComputer } = useRemoveComputer();
+  const [isRemoving, setIsRemoving] = useState(false);
+  return (
+    <>
+      <Sheet isOpen={isOpen} title={t('options')} onClose={onClose}>
+        <RenameForm computer={computer} onRenamed={onClose} />
+        <Button
+          variant="plain"
+          tone="error"
+          icon={Trash}
+          label={t('remove.action')}
+          onPress={() => {
+            onClose();
+            setIsRemoving(true);
+          }}
+        />
+      </Sheet>
+      <DestructiveActionSheet
+        isOpen={isRemoving}
+        title={t('remove.title', { name: computer.name })}
+        message={t('remove.message')}
+        confirmLabel={t('remove.confirm')}
+        onConfirm={() => removeComputer(computer.id).then(onRemoved)}
+        onClose={() => setIsRemoving(false)}
+      />
+    </>
+  );
+}

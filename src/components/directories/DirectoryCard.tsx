@@ -1,0 +1,84 @@
+import type { SavedDirectory } from '@roamtab/protocol';
+import Folder from 'lucide-react-native/icons/folder';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { IconBadge } from '../shared/IconBadge';
+import { InlineError } from '../shared/InlineError';
+import { Spinner } from '../shared/Spinner';
+import { Touchable } from '../shared/Touchable';
+
+interface DirectoryCardProps {
+  directory: SavedDirectory;
+  onOpen(): void;
+  isDisabled: boolean;
+  isOpening: boolean;
+  /** Why the last attempt to open it failed. */
+  error: string | undefined;
+  accessory: ReactNode;
+}
+
+export function DirectoryCard({
+  directory,
+  onOpen,
+  isDisabled,
+  isOpening,
+  error,
+  accessory,
+}: DirectoryCardProps): ReactElement {
+  return (
+    <Card isPadded={false}>
+      <View style={styles.row}>
+        <Touchable
+          aria-busy={isOpening}
+          disabled={isDisabled}
+          onPress={onOpen}
+          style={styles.summary}
+        >
+          <View style={styles.badge}>{isOpening ? <Spinner /> : <IconBadge icon={Folder} />}</View>
+          <View style={styles.texts}>
+            <AppText variant="title" numberOfLines={1}>
+              {directory.label}
+            </AppText>
+            <AppText
+              variant="monospaceSmall"
+              tone="textMuted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {directory.path}
+            </AppText>
+            {directory.command !== null && (
+              <AppText variant="monospaceSmall" tone="textSecondary" numberOfLines={1}>
+                {`$ ${directory.command}`}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
+        {accessory}
+      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <InlineError message={error} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.card,
+    paddingVertical: spacing.card,
+    paddingLeft: spacing.card,
+  },
+  badge: { width: sizes.badge },
+  texts: { flex: 1 },
+  error: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+});

@@ -1,0 +1,29 @@
+import i18next from 'i18next';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../services/services';
+import { createLockStore, type LockState } from '../store/lockStore';
+import { useSettingsStore } from '../store/settingsStore';
+
+/** The lock of one signed-in session. It starts locked, at launch and after a sign-in. */
+export function useLock(): LockState {
+  const { biometrics, lifecycle } = useServices().device;
+  const [store] = useState(() =>
+    createLockStore({
+      biometrics,
+      lifecycle,
+      isLockEnabled: () => useSettingsStore.getState().lockEnabled,
+      getPrompt: () => ({ title: i18next.t('lock.prompt'), cancelLabel: i18next.t('cancel') }),
+    }),
+  );
+  const lock = useStore(store);
+  useEffect(() => {
+    if (lock.isLocked) {
+      // An open keyboard cancels Android's prompt.
+      Keyboard.dismiss();
+    }
+  }, [lock.isLocked]);
+  useEffect(() => store.getState().start(), [store]);
+  return lock;
+}

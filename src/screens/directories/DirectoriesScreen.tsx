@@ -1,0 +1,56 @@
+import type { SavedDirectory } from '@roamtab/protocol';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedDirectories } from '../../api/savedDirectories';
+import { DirectoryFormSheet } from '../../components/directories/DirectoryFormSheet';
+import { DirectoryList } from '../../components/directories/DirectoryList';
+import { Page, type PageProps } from '../../components/layout/Page';
+import { Button } from '../../components/shared/Button';
+import { IconButton } from '../../components/shared/IconButton';
+
+interface DirectoriesScreenProps extends Pick<PageProps, 'hasConnectionBanner'> {
+  onOpenTab(tabId: string, computerId: string): void;
+}
+
+export function DirectoriesScreen({
+  hasConnectionBanner,
+  onOpenTab,
+}: DirectoriesScreenProps): ReactElement {
+  const { t } = useTranslation(['directories', 'common']);
+  const count = useSavedDirectories().data?.length ?? 0;
+  const [isReordering, setIsReordering] = useState(false);
+  const [form, setForm] = useState<{ directory?: SavedDirectory } | null>(null);
+
+  const actions = isReordering ? (
+    <Button variant="plain" label={t('common:done')} onPress={() => setIsReordering(false)} />
+  ) : (
+    <>
+      {count > 1 && (
+        <IconButton icon={ArrowUpDown} label={t('reorder')} onPress={() => setIsReordering(true)} />
+      )}
+      <IconButton icon={Plus} variant="filled" label={t('add')} onPress={() => setForm({})} />
+    </>
+  );
+  return (
+    <Page
+      title={t('title')}
+      caption={count > 0 ? t('savedCount', { count }) : t('common:appName')}
+      actions={actions}
+      hasConnectionBanner={hasConnectionBanner}
+    >
+      <DirectoryList
+        isReordering={isReordering}
+        onAdd={() => setForm({})}
+        onEdit={directory => setForm({ directory })}
+        onOpenTab={onOpenTab}
+      />
+      <DirectoryFormSheet
+        isOpen={form !== null}
+        directory={form?.directory}
+        onClose={() => setForm(null)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import Lock from 'lucide-react-native/icons/lock';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CenteredPage } from '../../components/layout/CenteredPage';
+import { Button } from '../../components/shared/Button';
+import { EmptyState } from '../../components/shared/EmptyState';
+import type { LockState } from '../../store/lockStore';
+import { sizes, spacing } from '../../theme';
+
+const METHOD_ICONS = { face: ScanFace, fingerprint: FingerprintPattern, passcode: Lock };
+
+type LockScreenProps = Pick<LockState, 'method' | 'isAuthenticating' | 'hasFailed' | 'unlock'>;
+
+export function LockScreen({
+  method,
+  isAuthenticating,
+  hasFailed,
+  unlock,
+}: LockScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CenteredPage>
+      <EmptyState
+        icon={METHOD_ICONS[method ?? 'passcode']}
+        title={t('lock.title')}
+        message={t(hasFailed ? 'lock.failed' : 'lock.message')}
+      >
+        <View style={styles.actions}>
+          <Button label={t('lock.unlock')} isBusy={isAuthenticating} onPress={() => unlock()} />
+          {(method === 'face' || method === 'fingerprint') && (
+            <Button
+              variant="plain"
+              label={t('lock.usePasscode')}
+              isDisabled={isAuthenticating}
+              onPress={() => unlock({ shouldUsePasscode: true })}
+            />
+          )}
+        </View>
+      </EmptyState>
+    </CenteredPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    width: '100%',
+    maxWidth: sizes.choiceMaxWidth,
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+});
