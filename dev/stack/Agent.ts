@@ -16,8 +16,11 @@ export interface AgentOptions extends Omit<ProcessOptions, 'input'> {
   workingDirectory: string;
 }
 
+let agentBuild: Promise<unknown> | undefined;
+
+/** Builds once per process. The output is replaced atomically, so processes can build at once. */
 export async function buildAgent(): Promise<void> {
-  await runCommand(['npm', 'run', 'build', '--workspace', 'agent']);
+  await (agentBuild ??= runCommand([process.execPath, 'agent/build.mjs']));
 }
 
 /** A desktop agent with its own state directory, apart from the developer's real one. */

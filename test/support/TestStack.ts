@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, mkdtemp, realpath, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Agent, type Credentials } from '../../dev/stack/Agent';
+import { Agent, buildAgent, type Credentials } from '../../dev/stack/Agent';
 import { CleanupStack } from '../../dev/stack/CleanupStack';
 import { buildDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/stack/database';
 import { MailSink } from '../../dev/stack/MailSink';
@@ -31,7 +31,7 @@ const createHexString = (byteCount: number): string => randomBytes(byteCount).to
 
 /**
  * The real relay on its own database and port, with a mail sink. `stop` also stops the agents,
- * proxies and further relays that it started. Agents need `buildAgent` to have run.
+ * proxies and further relays that it started.
  */
 export class TestStack {
   readonly databaseUrl = buildDatabaseUrl(`roamtab_test_${createHexString(6)}`);
@@ -112,6 +112,7 @@ export class TestStack {
         ...options.environment,
       },
     });
+    await buildAgent();
     await agent.signIn(options.relayUrl ?? this.relay.url, credentials);
     await this.cleanups.startService(agent);
     await waitUntil(

@@ -47,6 +47,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The status bar's clock and the home indicator. */
 html::before,
 html::after {
