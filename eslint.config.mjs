@@ -8,10 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const PRODUCT_FILES = ['src/**/*.{ts,tsx}', 'protocol/src/**/*.ts', 'agent/src/**/*.ts'];
 
 export default defineConfig(
-  globalIgnores([
-    '**/{dist,build,generated}/',
-    '{.dev,android,ios,server,test-results,screenshots}/',
-  ]),
+  globalIgnores(['**/{dist,build,generated}/', '{android,ios,server,test-results,screenshots}/']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -1,9 +1,10 @@
+const { subscribe } = require('node:diagnostics_channel');
 const { isIP } = require('node:net');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-// Metro neither watches nor serves these. `.dev` holds the dev secrets.
-const EXCLUDED_DIRECTORIES = ['.dev', 'agent', 'bench', 'dev', 'server', 'test', 'test-results'];
+// Metro neither watches nor bundles these.
+const EXCLUDED_DIRECTORIES = ['agent', 'bench', 'dev', 'server', 'test', 'test-results'];
 
 function buildDirectoryPattern(directory) {
   const prefix = path.join(__dirname, directory, path.sep);
@@ -16,15 +17,16 @@ function isAllowedHost(host = '') {
   return hostname === 'localhost' || isIP(hostname) !== 0;
 }
 
+// React Native's CLI checks Origin but not Host, and serves the checkout's files ahead of any
+// middleware that this file can configure.
+subscribe('http.server.request.start', ({ request, socket }) => {
+  if (!isAllowedHost(request.headers.host)) {
+    socket.destroy();
+  }
+});
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // The relay's address is inlined into cached modules.
   cacheVersion: process.env.ROAMTAB_RELAY_URL ?? 'default',
   resolver: { blockList: EXCLUDED_DIRECTORIES.map(buildDirectoryPattern) },
-  server: {
-    // React Native's own middleware checks Origin.
-    enhanceMiddleware: middleware => (request, response, next) =>
-      isAllowedHost(request.headers.host)
-        ? middleware(request, response, next)
-        : response.writeHead(403).end('The Host header must be localhost or an IP address.'),
-  },
 });

@@ -1,9 +1,15 @@
-import { resolve } from 'node:path';
+import { createHash } from 'node:crypto';
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { resolveRepositoryPath } from '../stack/paths';
+import { REPOSITORY_DIRECTORY } from '../stack/paths';
 import { SetupError } from '../stack/SetupError';
 
 const MAX_PORT = 65_535;
+
+// Metro serves every file of the checkout to whoever reaches its port, so secrets stay outside it.
+const CHECKOUT_ID = createHash('sha256').update(REPOSITORY_DIRECTORY).digest('hex').slice(0, 12);
+const DEFAULT_STATE_DIRECTORY = join(homedir(), '.roamtab-dev', CHECKOUT_ID);
 
 export const USAGE = `Usage: npm run dev -- [options]
 
@@ -12,7 +18,7 @@ export const USAGE = `Usage: npm run dev -- [options]
   --preview-port PORT     Default 5173
   --metro-port PORT       Default 8081
   --no-metro              Do not start Metro
-  --state-directory PATH  The secrets and the dev agent's state. Default .dev
+  --state-directory PATH  The secrets and the dev agent's state. Default ~/.roamtab-dev/<checkout>
 
 DATABASE_URL names the database, which is created if it does not exist.`;
 
@@ -23,7 +29,7 @@ const OPTION_DEFINITIONS = {
   'preview-port': { type: 'string', default: '5173' },
   'metro-port': { type: 'string', default: '8081' },
   'no-metro': { type: 'boolean', default: false },
-  'state-directory': { type: 'string', default: resolveRepositoryPath('.dev') },
+  'state-directory': { type: 'string', default: DEFAULT_STATE_DIRECTORY },
 } as const;
 
 export interface DevOptions {

@@ -54,11 +54,7 @@ export default defineConfig(({ mode }) => {
         plugins: [createWorkletsPlugin()],
       },
     },
-    server: {
-      cors: false,
-      // The state directory holds the dev secrets.
-      fs: { deny: ['**/.dev/**', '.env', '.env.*', '**/.git/**'] },
-    },
+    server: { cors: false },
     build: {
       chunkSizeWarningLimit: Infinity,
       minify: false,
