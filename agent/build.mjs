@@ -2,24 +2,25 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { build } from 'esbuild';
+import { build } from 'rolldown';
 
-const outputFile = fileURLToPath(new URL('dist/roamtab.js', import.meta.url));
+const outputDirectory = fileURLToPath(new URL('dist', import.meta.url));
 
-// In one CommonJS file, a module behind `import()` is evaluated only when a command needs it.
-const { outputFiles } = await build({
-  entryPoints: [fileURLToPath(new URL('src/cli/main.ts', import.meta.url))],
-  outfile: outputFile,
-  bundle: true,
+// Each `import()` becomes a chunk, so attaching loads neither the emulator nor the HTTP client.
+// Node loads CommonJS chunks sooner than ES modules.
+const { output: chunks } = await build({
+  input: { roamtab: fileURLToPath(new URL('src/cli/main.ts', import.meta.url)) },
   platform: 'node',
-  target: 'node20',
   external: ['node-pty'],
-  minifyWhitespace: true,
+  output: { format: 'cjs' },
   write: false,
 });
 
-// Replaced atomically, because the command on PATH is a link to this file.
-const temporaryFile = `${outputFile}.${process.pid}`;
-await mkdir(path.dirname(outputFile), { recursive: true });
-await writeFile(temporaryFile, outputFiles[0].contents, { mode: 0o755 });
-await rename(temporaryFile, outputFile);
+// The command may be in use. Earlier chunks stay for running processes, and the entry is replaced
+// last and atomically.
+await mkdir(outputDirectory, { recursive: true });
+for (const chunk of chunks.toSorted((left, right) => left.isEntry - right.isEntry)) {
+  const file = path.join(outputDirectory, chunk.fileName);
+  await writeFile(`${file}.${process.pid}`, chunk.code, { mode: chunk.isEntry ? 0o755 : 0o644 });
+  await rename(`${file}.${process.pid}`, file);
+}

@@ -20,8 +20,8 @@ function spawnDaemon(): ChildProcess {
   if (fstatSync(logDescriptor).size > MAX_LOG_BYTE_COUNT) {
     ftruncateSync(logDescriptor);
   }
-  // `__filename` is the bundle. It runs in the root directory, so that it keeps no project or mount busy.
-  const child = spawn(process.execPath, [__filename, 'daemon'], {
+  // It runs in the root directory, so that it keeps no project or mount busy.
+  const child = spawn(process.execPath, [process.argv[1]!, 'daemon'], {
     cwd: path.parse(homedir()).root,
     env: {
       ...process.env,

@@ -1,0 +1,332 @@
+import { readFileSync } from 'node:fs';
+
+import { buildAgent } from '../../dev/stack/Agent';
+import { waitUntil } from '../../dev/stack/waitUntil';
+import { Desktop, TAB_PROMPT } from './Desktop';
+import { MENU_KEY } from './TerminalWindow';
+
+// Turns on the alternate screen, mouse tracking, bracketed paste and application cursor keys.
+const FULL_SCREEN_PROGRAM = String.raw`printf '\e[?1049h\e[?1002h\e[?2004h\e[?1h%s' full-$((1+1)); cat`;
+
+let desktop;
+
+/** Runs the command between two readings of the terminal's settings, and keeps the window open. */
+const wrapCommand = command =>
+  `stty -g >before; ${command}; status=$?; stty -g >after; echo "exited with $status"; cat`;
+
+async function openAttachedWindow(script = 'exec roamtab', size) {
+  const window = desktop.openWindow(script, size);
+  await window.waitForText(TAB_PROMPT);
+  return window;
+}
+
+async function openMenu(window, key = MENU_KEY) {
+  window.type(key);
+  await window.waitForText('Detach');
+}
+
+function expectCleanTerminal({ terminal }) {
+  expect(terminal.buffer.active.type).toBe('normal');
+  expect(terminal.modes).toMatchObject({
+    mouseTrackingMode: 'none',
+    bracketedPasteMode: false,
+    applicationCursorKeysMode: false,
+  });
+  expect(readFileSync(desktop.getPath('after'), 'utf8')).toBe(
+    readFileSync(desktop.getPath('before'), 'utf8'),
+  );
+}
+
+beforeAll(buildAgent);
+beforeEach(() => void (desktop = new Desktop()));
+afterEach(() => desktop.dispose());
+
+describe('opening', () => {
+  test("the tab has the caller's directory, environment and size", async () => {
+    desktop.writeFile('my project/file', '');
+    await desktop.runCommand(['start']);
+    const window = await openAttachedWindow('cd "my project"; GREETING=hello exec roamtab', {
+      cols: 91,
+      rows: 17,
+    });
+
+    window.type('echo "[${PWD##*/} $GREETING $(stty size)]"\r');
+
+    await window.waitForText('[my project hello 17 91]');
+  });
+
+  test("a launch command's arguments arrive unchanged, and the shell returns after it", async () => {
+    const window = desktop.openWindow(
+      `exec roamtab run -- printf '<%s>' 'a b' '$HOME' "it's" --help`,
+    );
+
+    await window.waitForText(`<a b><$HOME><it's><--help>${TAB_PROMPT}`);
+  });
+
+  test('inside a tab, the command explains itself and opens nothing', async () => {
+    const window = await openAttachedWindow();
+
+    window.type('roamtab\r');
+
+    await window.waitForText('This is already a Roamtab tab');
+    expect(await desktop.listTabs()).toHaveLength(1);
+  });
+
+  test('the id of a tab that is gone does not count as being inside one', async () => {
+    await openAttachedWindow('ROAMTAB_TAB_ID=gone exec roamtab');
+
+    expect(await desktop.listTabs()).toHaveLength(1);
+  });
+});
+
+describe('while attached', () => {
+  test('resizing the window resizes the tab', async () => {
+    const window = await openAttachedWindow();
+
+    window.resize(120, 40);
+    await waitUntil('the resize', async () => (await desktop.listTabs())[0].cols === 120);
+    window.type('stty size\r');
+
+    await window.waitForText('40 120');
+  });
+
+  test('a bare line feed keeps its column', async () => {
+    const window = await openAttachedWindow();
+
+    window.type(String.raw`stty -opost; printf '\rab\ncd'; stty opost` + '\r');
+
+    await window.waitForText('ab\n  cd');
+  });
+
+  test('input that is not UTF-8 arrives unchanged', async () => {
+    const window = await openAttachedWindow();
+    window.type('stty raw; echo ready-$((1+1)); head -c 3 | od -An -tx1 | tr -d " "\r');
+    await window.waitForText('ready-2');
+
+    window.pty.write(Buffer.from([0xff, 0xc3, 0x41]));
+
+    await window.waitForText('ffc341');
+  });
+
+  test('a large paste arrives whole', async () => {
+    const window = await openAttachedWindow();
+    window.type('stty raw -echo; echo ready-$((1+1)); head -c 1000000 | wc -c\r');
+    await window.waitForText('ready-2');
+
+    window.type('x'.repeat(1_000_000));
+
+    await window.waitForText('1000000\n');
+  });
+
+  test("a program learns the window's background colour", async () => {
+    const window = desktop.openWindow('exec roamtab');
+    for (const [code, color] of [
+      [10, '0000/0000/0000'],
+      [11, 'ffff/ffff/eeee'],
+    ]) {
+      window.terminal.parser.registerOscHandler(code, () => {
+        window.type(`\x1b]${code};rgb:${color}\x07`);
+        return true;
+      });
+    }
+    await window.waitForText(TAB_PROMPT);
+
+    window.type(String.raw`printf '\e]11;?\e\\'; cat` + '\r');
+
+    await window.waitForText('rgb:ffff/ffff/eeee');
+  });
+
+  test('the bundled emulator gives an emoji two columns', async () => {
+    const window = await openAttachedWindow();
+
+    window.type(String.raw`printf '\xf0\x9f\x9a\x80\e[6n'; cat` + '\r');
+
+    await window.waitForText(';3R');
+  });
+
+  test('two windows share a tab', async () => {
+    const firstWindow = await openAttachedWindow();
+    const secondWindow = await openAttachedWindow('exec roamtab attach', { cols: 60, rows: 20 });
+
+    secondWindow.type('echo shared-$((1+1))\r');
+
+    await firstWindow.waitForText('shared-2');
+    expect(await desktop.listTabs()).toMatchObject([{ windowCount: 2, cols: 60 }]);
+  });
+
+  test('a stalled window holds up nobody, and catches up when it reads again', async () => {
+    const stalledWindow = await openAttachedWindow();
+    const otherWindow = await openAttachedWindow('exec roamtab attach');
+    stalledWindow.pty.pause();
+
+    otherWindow.type('seq 400000; echo finished-$((1+1))\r');
+    await otherWindow.waitForText('finished-2');
+    stalledWindow.pty.resume();
+
+    await stalledWindow.waitForText('400000\nfinished-2');
+  });
+
+  test('Ctrl+C stops a flood of random bytes, and another tab is unharmed', async () => {
+    const otherWindow = await openAttachedWindow();
+    const window = await openAttachedWindow();
+    let outputLength = 0;
+    window.pty.onData(output => (outputLength += output.length));
+    window.type('cat /dev/urandom\r');
+    await waitUntil('the flood', () => outputLength > 500_000);
+
+    otherWindow.type('echo unharmed-$((1+1))\r');
+    await otherWindow.waitForText('unharmed-2');
+    window.type('\x03');
+
+    await waitUntil('the flood to end', async () =>
+      (await desktop.listTabs()).every(tab => tab.state === 'exited'),
+    );
+  });
+});
+
+describe('leaving', () => {
+  test('detaching from a full-screen program leaves the terminal clean and the tab open', async () => {
+    const window = await openAttachedWindow(wrapCommand('roamtab'));
+    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    await window.waitForText('full-2');
+
+    await openMenu(window);
+    window.type('d');
+
+    await window.waitForText('exited with 0');
+    expectCleanTerminal(window);
+    expect(await desktop.listTabs()).toMatchObject([{ windowCount: 0 }]);
+  });
+
+  test('the key and its shortcut may arrive together, in the kitty encoding', async () => {
+    const window = await openAttachedWindow();
+
+    window.type('\x1b[92;5ud');
+
+    expect(await window.exitCode).toBe(0);
+  });
+
+  test('a killed background process leaves the terminal clean', async () => {
+    const window = await openAttachedWindow(wrapCommand('roamtab'));
+    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    await window.waitForText('full-2');
+
+    process.kill((await desktop.getStatus()).pid, 'SIGKILL');
+
+    await window.waitForText('exited with 1');
+    expect(window.getScreenText()).toContain('ended unexpectedly');
+    expectCleanTerminal(window);
+  });
+
+  test('a terminated command leaves the terminal clean', async () => {
+    const window = await openAttachedWindow(wrapCommand(`sh -c 'echo $$ >pid; exec roamtab'`));
+    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    await window.waitForText('full-2');
+
+    process.kill(Number(readFileSync(desktop.getPath('pid'), 'utf8')), 'SIGTERM');
+
+    await window.waitForText('exited with 143');
+    expectCleanTerminal(window);
+  });
+
+  test('leaving the shell closes the tab and ends the command', async () => {
+    const window = await openAttachedWindow();
+
+    window.type('exit\r');
+
+    expect(await window.exitCode).toBe(0);
+    expect(await desktop.listTabs()).toEqual([]);
+  });
+
+  test('after the window is closed, attaching restores the scrollback', async () => {
+    const firstWindow = await openAttachedWindow();
+    firstWindow.type('seq -f line-%g 300\r');
+    await firstWindow.waitForText('line-300');
+    await firstWindow.close();
+
+    const window = await openAttachedWindow('exec roamtab attach');
+
+    expect(window.getLines().filter(line => line.startsWith('line-'))).toHaveLength(300);
+  });
+
+  test('attaching restores the screen and modes of a full-screen program', async () => {
+    const firstWindow = desktop.openWindow(
+      `exec roamtab attach ${await desktop.openTab(FULL_SCREEN_PROGRAM)}`,
+    );
+    await firstWindow.waitForText('full-2');
+    await firstWindow.close();
+
+    const window = desktop.openWindow('exec roamtab attach');
+    const { terminal } = window;
+
+    await waitUntil('mouse tracking', () => terminal.modes.mouseTrackingMode === 'drag');
+    expect(terminal.buffer.active.type).toBe('alternate');
+    expect(window.getScreenText()).toContain('full-2');
+  });
+});
+
+describe('switching', () => {
+  test('the menu switches to a tab by its number', async () => {
+    await desktop.openTab('echo first-$((1+1))');
+    const window = await openAttachedWindow();
+
+    await openMenu(window);
+    window.type('1');
+
+    await window.waitForText('first-2');
+  });
+
+  test('the menu opens a new tab', async () => {
+    const window = await openAttachedWindow();
+
+    await openMenu(window);
+    window.type('n');
+
+    await waitUntil(
+      'a window on the new tab',
+      async () => (await desktop.listTabs())[1]?.windowCount === 1,
+    );
+  });
+
+  test('Escape returns from the menu to the tab', async () => {
+    const window = await openAttachedWindow();
+
+    await openMenu(window);
+    window.type('\x1b');
+    await window.waitForText(TAB_PROMPT);
+    window.type('echo back-$((1+1))\r');
+
+    await window.waitForText('back-2');
+  });
+
+  test('pressing the key twice sends it to the program', async () => {
+    const window = await openAttachedWindow();
+    window.type(
+      'stty raw; echo ready-$((1+1)); head -c 1 | od -An -tx1 | sed "s/ *1c/received/"\r',
+    );
+    await window.waitForText('ready-2');
+
+    await openMenu(window);
+    window.type(MENU_KEY);
+
+    await window.waitForText('received\n');
+  });
+
+  test('the key can be changed', async () => {
+    await desktop.runCommand(['start']);
+    await desktop.runCommand(['config', 'menu-key', 'Ctrl+G']);
+
+    await openMenu(await openAttachedWindow(), '\x07');
+  });
+
+  test('with several tabs, attach asks which one', async () => {
+    await desktop.openTab();
+    await desktop.openTab('echo second-$((1+1))');
+    const window = desktop.openWindow('exec roamtab attach');
+    await window.waitForText('Attach to which tab?');
+
+    window.type('\x1b[B\r');
+
+    await window.waitForText('second-2');
+  });
+});
