@@ -34,7 +34,7 @@ export function useTabLauncher(onOpened: (tabId: string, computerId: string) => 
     setPendingId(id);
     setFailure(null);
     mutate(
-      { computerId: computer.id, cwd: path, command },
+      { computerId: computer.id, cwd: path, command: command ?? undefined },
       {
         onSuccess: tabId => onOpened(tabId, computer.id),
         onError(error) {

@@ -12,9 +12,11 @@ export function getErrorMessage(error: unknown, computerName?: string): string {
   if (!(error instanceof RequestError)) {
     return i18next.t('errors.unknown');
   }
-  const key = [`errors.${error.code}`, `refusals:${error.code}`].find(candidate =>
-    i18next.exists(candidate),
-  );
+  const key = [
+    `errors.${error.code}`,
+    `terminal:errors.${error.code}`,
+    `refusals:${error.code}`,
+  ].find(candidate => i18next.exists(candidate));
   return key
     ? i18next.t(key as `errors.${ErrorKey}`, {
         computerName: computerName ?? i18next.t('thisComputer'),

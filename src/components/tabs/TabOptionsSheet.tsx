@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSaveTabDirectory } from '../../hooks/useSaveTabDirectory';
@@ -16,12 +16,15 @@ interface TabOptionsSheetProps {
   tab: Tab | undefined;
   onRequestTabClose(tab: Tab): void;
   onClose(): void;
+  /** Further rows, shown first. */
+  children?: ReactNode;
 }
 
 export function TabOptionsSheet({
   tab,
   onRequestTabClose,
   onClose,
+  children,
 }: TabOptionsSheetProps): ReactElement {
   const { t } = useTranslation(['tabs', 'directories']);
   const toggleMute = useTabMute();
@@ -37,6 +40,7 @@ export function TabOptionsSheet({
   return (
     <Sheet isOpen={tab !== undefined} title={tab?.title ?? ''} onClose={onClose}>
       <View>
+        {children}
         <ListRow
           icon={FolderPlus}
           title={t('directories:saveCurrent')}

@@ -31,7 +31,7 @@ export function SettingsScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElem
           renderRows={account => (
             <ListRow
               icon={UserRound}
-              title={account.email}
+              title={account.email ?? t('account.apple')}
               description={t('account.signedIn', { server })}
             />
           )}
