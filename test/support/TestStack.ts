@@ -12,6 +12,7 @@ import { waitUntil } from '../../dev/stack/waitUntil';
 import { FaultProxy } from './FaultProxy';
 
 export const SHELL_PROMPT = 'dev$';
+export const DEFAULT_COMPUTER_NAME = 'Workstation';
 
 export interface TestAccount extends Credentials {
   accountId: string;
@@ -101,7 +102,7 @@ export class TestStack {
       `PS1='${SHELL_PROMPT} '\nunset PROMPT_COMMAND HISTFILE\n`,
     );
     const agent = new Agent({
-      name: options.name ?? 'Workstation',
+      name: options.name ?? DEFAULT_COMPUTER_NAME,
       stateDirectory: join(directory, 'state'),
       workingDirectory: homeDirectory,
       environment: {

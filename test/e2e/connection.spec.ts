@@ -1,0 +1,58 @@
+import { expect, test } from '../support/fixtures';
+import { SHELL_PROMPT } from '../support/TestStack';
+
+const RECONNECTING = /^Reconnecting \(attempt \d+\)$/;
+
+test.beforeEach(async ({ phone, account, agent: _agent }) => {
+  await phone.launchSignedIn(account);
+  await phone.openNewTab();
+});
+
+test('a key pressed while the link is cut is refused, and never arrives', async ({
+  phone,
+  phoneProxy,
+}) => {
+  phoneProxy.cut();
+  await expect(phone.getText(RECONNECTING)).toBeVisible();
+  await phone.tapButton('Enter');
+  await expect(phone.getText('Not connected')).toBeVisible();
+
+  phoneProxy.restore();
+  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await phone.runCommand('echo back');
+  await expect
+    .poll(() => phone.readTerminalText())
+    .toBe(`${SHELL_PROMPT} echo back\nback\n${SHELL_PROMPT}`);
+});
+
+test('a stalled link shows the banner, and a draft sent into it is written once', async ({
+  phone,
+  phoneProxy,
+}) => {
+  phoneProxy.stall();
+  await phone.getField('Message').fill('echo once');
+  await phone.tapButton('Send');
+  await expect(phone.getText(RECONNECTING)).toBeVisible();
+  await expect(phone.getField('Message')).toHaveValue('echo once');
+
+  phoneProxy.restore();
+  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await phone.tapButton('Send');
+  await expect(phone.getField('Message')).toHaveValue('');
+  await phone.tapButton('Enter');
+  await expect
+    .poll(() => phone.readTerminalText())
+    .toBe(`${SHELL_PROMPT} echo once\nonce\n${SHELL_PROMPT}`);
+});
+
+test('a tab survives a killed relay', async ({ phone, stack, agent }) => {
+  await phone.runCommand('answer=42');
+  await stack.relay.stop('SIGKILL');
+  await stack.relay.start();
+
+  await expect.poll(() => agent.getConnectionState()).toBe('online');
+  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await expect(phone.getText(`${agent.name} is offline`)).toBeHidden();
+  await phone.runCommand('echo "answer $answer"');
+  await expect(phone.getTerminalRow('answer 42')).toBeAttached();
+});
