@@ -7,7 +7,7 @@ export const terminalPalette = {
   linkUnderline: '#58A6FFB3',
   scrollIndicator: '#FFFFFF59',
   searchMatch: '#D2992259',
-  currentSearchMatch: '#E3B341A6',
+  currentSearchMatch: '#E3B341',
   /** Black, red, green, yellow, blue, magenta, cyan and white, then their bright variants. */
   ansi: [
     '#484F58',

@@ -1,5 +1,5 @@
 import { Canvas, Group, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -7,7 +7,13 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { recordPicture } from '../../terminal/drawing/recordPicture';
 import type { GridPresenter, Scene } from '../../terminal/scene/gridPresenter';
 import { getCellPoint } from '../../terminal/scene/viewport';
-import { readViewport, scrollToCell, scrollToLive, type ScrollState } from './scrollState';
+import {
+  readScrollTop,
+  readViewport,
+  scrollToCell,
+  scrollToLive,
+  type ScrollState,
+} from './scrollState';
 
 const EMPTY_PICTURE = recordPicture(Skia, { x: 0, y: 0, width: 1, height: 1 }, () => {});
 
@@ -19,6 +25,10 @@ interface GridCanvasProps {
 /** Shows the presenter's scenes. They travel through shared values, so this renders only once. */
 export function GridCanvas({ presenter, state }: GridCanvasProps): ReactElement {
   const picture = useSharedValue(EMPTY_PICTURE);
+  const reportScrollTop = useCallback(
+    (top: number | null) => presenter.setScrollTop(top),
+    [presenter],
+  );
 
   useEffect(() => {
     // A picture is disposed only after the UI thread reports that it has taken the next one.
@@ -34,6 +44,8 @@ export function GridCanvas({ presenter, state }: GridCanvasProps): ReactElement 
         scrollToLive(state);
       } else if (scene?.scrollTarget) {
         scrollToCell(state, scene.scrollTarget);
+        // The presenter assumed a centred target, which holds only if the view had to move.
+        scheduleOnRN(reportScrollTop, readScrollTop(state));
       }
       if (replacesPicture) {
         scheduleOnRN(disposeOldestPicture);
@@ -46,14 +58,10 @@ export function GridCanvas({ presenter, state }: GridCanvasProps): ReactElement 
       stopPresenter();
       scheduleOnUI(showScene, null, true);
     };
-  }, [presenter, state, picture]);
+  }, [presenter, state, picture, reportScrollTop]);
 
-  const reportScrollTop = (top: number | null): void => presenter.setScrollTop(top);
   useAnimatedReaction(
-    () => {
-      const { isLive, top } = readViewport(state);
-      return isLive ? null : Math.floor(top);
-    },
+    () => readScrollTop(state),
     (top, previousTop) => {
       if (top !== previousTop) {
         scheduleOnRN(reportScrollTop, top);

@@ -32,6 +32,13 @@ export function readViewport(state: ScrollState): Viewport {
   });
 }
 
+/** The position as `GridPresenter.setScrollTop` takes it. */
+export function readScrollTop(state: ScrollState): number | null {
+  'worklet';
+  const { isLive, top } = readViewport(state);
+  return isLive ? null : Math.floor(top);
+}
+
 export function stopFling(state: ScrollState): void {
   'worklet';
   state.isFlinging.set(false);
@@ -56,6 +63,12 @@ export function scrollToLive(state: ScrollState): void {
   state.scrollTop.set(null);
 }
 
+/** Stops following the output, so that the text under a finger stays there. */
+export function pinScrollTop(state: ScrollState): void {
+  'worklet';
+  state.scrollTop.set(readViewport(state).top);
+}
+
 /** Centres `cell` on each axis on which it is hidden, and stops following the output. */
 export function scrollToCell(state: ScrollState, { displayIndex, col }: DisplayCell): void {
   'worklet';
@@ -67,17 +80,12 @@ export function scrollToCell(state: ScrollState, { displayIndex, col }: DisplayC
   state.scrollTop.set(
     isRowVisible ? top : displayIndex - Math.floor((coveredLineCount + lineCount) / 2),
   );
+  pinScrollTop(state);
   const viewWidth = state.layout.get().view.width;
   const x = col * cellWidth;
   if (x < left || x + cellWidth > left + viewWidth) {
     state.scrollLeft.set(x - viewWidth / 2);
   }
-}
-
-/** Stops following the output, so that the text under a finger stays there. */
-export function pinScrollTop(state: ScrollState): void {
-  'worklet';
-  state.scrollTop.set(readViewport(state).top);
 }
 
 /** Follows the output again if a pinned view is still at the live screen. */

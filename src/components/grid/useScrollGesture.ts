@@ -67,15 +67,16 @@ export function useScrollGesture(
     },
     onDeactivate: ({ velocityX, velocityY, canceled }) => {
       'worklet';
-      if (state.overscroll.get() !== 0) {
-        state.overscroll.set(withSpring(0, motion.bounceSpring));
-      } else if (!canceled && !hasPinched.get()) {
-        const { left, maxLeft } = readViewport(state);
+      const hasMomentum = !canceled && !hasPinched.get();
+      const { left, maxLeft } = readViewport(state);
+      if (hasMomentum && maxLeft > 0) {
         state.scrollLeft.set(left);
         state.scrollLeft.set(withDecay({ velocity: -velocityX, clamp: [0, maxLeft] }));
-        if (Math.abs(velocityY) >= MIN_FLING_SPEED) {
-          fling.start(-velocityY);
-        }
+      }
+      if (state.overscroll.get() !== 0) {
+        state.overscroll.set(withSpring(0, motion.bounceSpring));
+      } else if (hasMomentum && Math.abs(velocityY) >= MIN_FLING_SPEED) {
+        fling.start(-velocityY);
       }
     },
   });

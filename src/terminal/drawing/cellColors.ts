@@ -55,6 +55,10 @@ export function getCellColors(style: CellStyle): CellColors {
   if (style.attributes & Attribute.inverse) {
     [foreground, background] = [background, foreground];
   }
+  if (foreground === PALETTE[0] && background !== DEFAULT_BACKGROUND && background !== foreground) {
+    // ANSI black is a grey that shows on the terminal's background, but is faint on a colour.
+    foreground = DEFAULT_BACKGROUND;
+  }
   if (style.attributes & Attribute.dim) {
     // An opaque blend keeps the overlapping strokes of a box character even.
     foreground = blendColors(foreground, background, DIM_OPACITY);

@@ -1,9 +1,9 @@
-import { Attribute, RGB_COLOR_OFFSET, type CellStyle, type Row } from '@roamtab/protocol';
+import { Attribute, RGB_COLOR_OFFSET, type Row } from '@roamtab/protocol';
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { terminalPalette } from '../../theme/terminalPalette';
 import type { CellMetrics } from '../layout/cellMetrics';
-import type { DisplayCell, DisplaySpan, DisplayWindow } from '../layout/displayWindow';
+import type { DisplaySpan, DisplayWindow } from '../layout/displayWindow';
 import { getRowCells, readRowText } from '../text/rowText';
 import { parseHexColor } from './cellColors';
 import { recordPicture } from './recordPicture';
@@ -14,17 +14,11 @@ import type { SkiaApi, TerminalTypefaces } from './typefaces';
 /** Above the tallest window: a tablet's view of a scaled grid, with its overscan. */
 const CACHED_ROW_COUNT = 600;
 
-const CURSOR_STYLE: CellStyle = {
-  foreground: RGB_COLOR_OFFSET + parseHexColor(terminalPalette.background),
-  background: RGB_COLOR_OFFSET + parseHexColor(terminalPalette.cursor),
-  attributes: 0,
-  link: null,
-};
-
 export interface Highlight {
   readonly spans: readonly DisplaySpan[];
-  readonly band: CellBand;
-  /** A CSS colour. */
+  /** `solid` repaints the cells as dark text on an opaque colour. A band is laid over them. */
+  readonly band: CellBand | 'solid';
+  /** #RRGGBB or #RRGGBBAA. */
   readonly color: string;
 }
 
@@ -42,20 +36,10 @@ export class GridRenderer {
   }
 
   /** The picture's origin is the top left corner of the window's first line. The caller disposes it. */
-  recordWindow(
-    window: DisplayWindow,
-    cursor: DisplayCell | null,
-    highlights: readonly Highlight[],
-  ): SkPicture {
+  recordWindow(window: DisplayWindow, highlights: readonly Highlight[]): SkPicture {
     const { width, height } = this.metrics;
     const bounds = { x: 0, y: 0, width: window.cols * width, height: window.lines.length * height };
     return recordPicture(this.skia, bounds, canvas => {
-      const drawOnLine = (displayIndex: number, draw: () => void): void => {
-        canvas.save();
-        canvas.translate(0, (displayIndex - window.startIndex) * height);
-        draw();
-        canvas.restore();
-      };
       canvas.save();
       for (const { row } of window.lines) {
         if (row.spans.length > 0) {
@@ -64,16 +48,23 @@ export class GridRenderer {
         canvas.translate(0, height);
       }
       canvas.restore();
-      const cursorLine = cursor && window.lines[cursor.displayIndex - window.startIndex];
-      if (cursor && cursorLine) {
-        drawOnLine(cursor.displayIndex, () => this.drawCursor(canvas, cursorLine.row, cursor.col));
-      }
       for (const { spans, band, color } of highlights) {
-        const skiaColor = this.skia.Color(color);
-        for (const { displayIndex, startCol, endCol } of spans) {
-          drawOnLine(displayIndex, () =>
-            this.painter.fillCells(canvas, startCol, endCol, band, skiaColor),
-          );
+        for (const span of spans) {
+          const index = span.displayIndex - window.startIndex;
+          canvas.save();
+          canvas.translate(0, index * height);
+          if (band === 'solid') {
+            this.repaintCells(canvas, window.lines[index]!.row, span, color);
+          } else {
+            this.painter.fillCells(
+              canvas,
+              span.startCol,
+              span.endCol,
+              band,
+              this.skia.Color(color),
+            );
+          }
+          canvas.restore();
         }
       }
     });
@@ -90,15 +81,27 @@ export class GridRenderer {
     return recordPicture(this.skia, bounds, canvas => this.painter.drawRow(canvas, row));
   }
 
-  private drawCursor(canvas: SkCanvas, row: Row, col: number): void {
-    const cell = getRowCells(row).find(candidate => col < candidate.col + candidate.width);
-    const attributes = (cell?.style.attributes ?? 0) & ~(Attribute.inverse | Attribute.dim);
-    const span = {
-      text: cell?.text ?? ' ',
-      cellWidth: cell?.width ?? 1,
-      isCluster: cell?.isCluster ?? false,
-      style: { ...CURSOR_STYLE, attributes },
-    };
-    this.painter.drawRow(canvas, { spans: [span], isWrapped: false }, cell?.col ?? col);
+  private repaintCells(
+    canvas: SkCanvas,
+    row: Row,
+    { startCol, endCol }: DisplaySpan,
+    color: string,
+  ): void {
+    this.painter.fillCells(canvas, startCol, endCol, 'cell', this.skia.Color(color));
+    const foreground = RGB_COLOR_OFFSET + parseHexColor(terminalPalette.background);
+    const background = RGB_COLOR_OFFSET + parseHexColor(color);
+    const cells = getRowCells(row).filter(
+      ({ col, width }) => col + width > startCol && col < endCol,
+    );
+    const spans = cells.map(({ text, width, isCluster, style }) => {
+      const attributes = style.attributes & ~(Attribute.inverse | Attribute.dim);
+      return {
+        text,
+        cellWidth: width,
+        isCluster,
+        style: { ...style, foreground, background, attributes },
+      };
+    });
+    this.painter.drawRow(canvas, { spans, isWrapped: false }, cells[0]?.col);
   }
 }

@@ -155,7 +155,7 @@ export class GridPresenter {
     };
     const revealedCell = revealedPosition ? getDisplayCell(window, revealedPosition) : null;
     this.onScene({
-      picture: renderer.recordWindow(window, layout.cursor, getHighlights(window, links, marks)),
+      picture: renderer.recordWindow(window, getHighlights(window, links, marks, layout.cursor)),
       layout,
       scrollTarget: returnsToLive ? 'live' : revealedCell,
     });

@@ -1,7 +1,11 @@
 import { terminalPalette } from '../../theme/terminalPalette';
 import type { Highlight } from '../drawing/gridRenderer';
-import type { CellBand } from '../drawing/rowPainter';
-import { getDisplaySpans, getLineIndexRange, type DisplayWindow } from '../layout/displayWindow';
+import {
+  getDisplaySpans,
+  getLineIndexRange,
+  type DisplayCell,
+  type DisplayWindow,
+} from '../layout/displayWindow';
 import type { Link } from '../links/findLinks';
 import { findFirstIndex } from '../text/binarySearch';
 import type { CellRange } from '../text/lineBuffer';
@@ -20,6 +24,7 @@ export function getHighlights(
   window: DisplayWindow,
   links: readonly Link[],
   marks: Marks,
+  cursor: DisplayCell | null,
 ): Highlight[] {
   const { selection, matches, currentMatch } = marks;
   const [startIndex, endIndex] = getLineIndexRange(window);
@@ -29,14 +34,19 @@ export function getHighlights(
   );
   const createHighlight = (
     ranges: readonly (CellRange | null)[],
-    band: CellBand,
+    band: Highlight['band'],
     color: string,
   ): Highlight => ({
     spans: ranges.flatMap(range => (range ? getDisplaySpans(window, range) : [])),
     band,
     color,
   });
+  const cursorSpans =
+    cursor && window.lines[cursor.displayIndex - window.startIndex]
+      ? [{ displayIndex: cursor.displayIndex, startCol: cursor.col, endCol: cursor.col + 1 }]
+      : [];
   return [
+    { spans: cursorSpans, band: 'solid', color: terminalPalette.cursor },
     createHighlight(
       links.flatMap(link => link.ranges),
       'underline',
@@ -47,7 +57,7 @@ export function getHighlights(
       'cell',
       terminalPalette.searchMatch,
     ),
-    createHighlight([currentMatch], 'cell', terminalPalette.currentSearchMatch),
+    createHighlight([currentMatch], 'solid', terminalPalette.currentSearchMatch),
     createHighlight([selection], 'cell', terminalPalette.selection),
   ];
 }
