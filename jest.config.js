@@ -20,7 +20,9 @@ module.exports = {
     },
     {
       displayName: 'node',
-      roots: ['protocol', 'agent', 'dev', 'test'].map(directory => `<rootDir>/${directory}`),
+      roots: ['protocol', 'agent', 'dev', 'test', 'bench'].map(
+        directory => `<rootDir>/${directory}`,
+      ),
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['babel-jest', nodeBabelOptions] },
       transformIgnorePatterns: ['node_modules/(?!(env-paths|quick-lru|nanoevents|@clack))'],
