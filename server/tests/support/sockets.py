@@ -4,6 +4,7 @@ import asyncio
 import json
 import struct
 import zlib
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import uuid4
 
@@ -15,6 +16,7 @@ from roamtab_relay.realtime.messages.base import PROTOCOL_VERSION
 from tests.support.waiting import TIMEOUT_SECONDS
 
 HOME_DIRECTORY = "/home/ada"
+KEEP_ALIVE_INTERVAL_SECONDS = 5
 PHONE_HELLO = {"type": "hello", "protocolVersion": PROTOCOL_VERSION}
 
 
@@ -117,6 +119,18 @@ class Socket:
     async def report_tab(self, tab):
         await self.send({"type": "tab_report", "tab": tab})
 
+    async def request_attention(self, tab, **prompt_overrides):
+        """Reports `tab` as waiting on a new prompt, and returns the `attention` message."""
+        tab = create_waiting_tab(tab, **prompt_overrides)
+        attention = {"type": "attention", "tabId": tab["id"], "promptId": tab["prompt"]["id"]}
+        await self.report_tab(tab)
+        await self.send(attention)
+        return attention
+
+    async def claim_offer(self):
+        offer = await self.wait_for("notification_offer")
+        await self.send(offer | {"type": "notification_claim"})
+
     async def close(self):
         await self.connection.close()
 
@@ -124,9 +138,18 @@ class Socket:
         self.connection.transport.pause_reading()
 
 
+async def keep_agent_alive(socket):
+    """Sends frames for a phone that does not exist, because pongs would upset `drain`."""
+    with suppress(ConnectionClosed):
+        while True:
+            await asyncio.sleep(KEEP_ALIVE_INTERVAL_SECONDS)
+            await socket.send(address_frame(0, create_frame(FrameKind.DELTA, 0)))
+
+
 class SocketFactory:
     def __init__(self):
         self._sockets = []
+        self._keep_alive_tasks = []
 
     async def open(self, relay, token, *, is_agent=False):
         connection = await connect(
@@ -152,8 +175,11 @@ class SocketFactory:
         socket = await self.open(relay, computer.access_token, is_agent=True)
         await socket.send(create_agent_hello(*tabs))
         await socket.wait_for("hello_ack")
+        self._keep_alive_tasks.append(asyncio.create_task(keep_agent_alive(socket)))
         return socket
 
     def abort_all(self):
+        for task in self._keep_alive_tasks:
+            task.cancel()
         for socket in self._sockets:
             socket.connection.transport.abort()

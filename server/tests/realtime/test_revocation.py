@@ -1,0 +1,83 @@
+from sqlalchemy import delete
+
+from roamtab_relay.auth.models import LoginSession
+from roamtab_relay.realtime import hub
+from tests.support.clients import log_in, sign_up
+from tests.support.pairs import connect_pair
+
+
+async def get_revocation(socket):
+    """Returns the reason in the socket's last message, and the close code."""
+    messages, close_code = await socket.receive_until_closed()
+    return messages[-1]["reason"], close_code
+
+
+async def test_signing_out_closes_the_phones_socket(pair):
+    await pair.phone.post("/auth/logout")
+
+    assert await get_revocation(pair.phone_socket) == ("signed_out", 4403)
+
+
+async def test_signing_out_leaves_other_sessions_connected(pair):
+    other_phone = await log_in(pair.phone_relay, pair.phone)
+
+    await other_phone.post("/auth/logout")
+
+    assert await pair.drain_phone() == []
+
+
+async def test_removing_a_computer_closes_its_socket(pair):
+    await pair.phone.delete(f"/computers/{pair.computer.computer_id}")
+
+    assert await get_revocation(pair.agent_socket) == ("computer_removed", 4403)
+
+
+async def test_deleting_the_account_closes_every_socket(pair):
+    await pair.phone.delete("/account")
+
+    assert await get_revocation(pair.agent_socket) == ("account_deleted", 4403)
+    assert await get_revocation(pair.phone_socket) == ("account_deleted", 4403)
+
+
+async def test_a_password_reset_closes_every_socket(relay, sockets, mailbox):
+    pair = await connect_pair(sockets, relay, relay)
+    email = pair.phone.email
+    await relay.client.post("/auth/reset", json={"email": email})
+    body = {"email": email, "code": await mailbox.take_code(email), "password": "another password"}
+
+    await relay.client.post("/auth/reset/confirm", json=body)
+
+    assert await get_revocation(pair.agent_socket) == ("password_reset", 4403)
+    assert await get_revocation(pair.phone_socket) == ("password_reset", 4403)
+
+
+async def test_a_revoked_token_opens_no_socket(relay, phone, sockets):
+    await phone.post("/auth/logout")
+
+    socket = await sockets.open(relay, phone.access_token)
+
+    assert await socket.receive_until_closed() == ([], 4401)
+
+
+async def test_a_socket_that_has_not_sent_hello_is_revoked_too(relay, phone, sockets):
+    socket = await sockets.open(relay, phone.access_token)
+    await socket.send({"type": "ping"})
+    await socket.wait_for("error")
+
+    await phone.post("/auth/logout")
+
+    assert await get_revocation(socket) == ("signed_out", 4403)
+
+
+async def test_the_periodic_check_closes_a_socket_whose_revocation_was_lost(
+    start_relay, sockets, database, monkeypatch
+):
+    monkeypatch.setattr(hub, "SESSION_CHECK_INTERVAL_SECONDS", 0.05)
+    relay = await start_relay()
+    phone = await sign_up(relay)
+    socket = await sockets.connect_phone(relay, phone)
+
+    await database.execute(delete(LoginSession).where(LoginSession.account_id == phone.account_id))
+    await database.commit()
+
+    assert await get_revocation(socket) == ("signed_out", 4403)
