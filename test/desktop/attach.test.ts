@@ -312,6 +312,15 @@ describe('switching', () => {
     await window.waitForText('received\n');
   });
 
+  test('late key release and mouse reports choose nothing in the menu', async () => {
+    await desktop.openTab();
+    const window = await openAttachedWindow();
+
+    window.type(`${MENU_KEY}\x1b[92;5:3u\x1b[<35;1;1Md`);
+
+    expect(await window.exitCode).toBe(0);
+  });
+
   test('the key can be changed', async () => {
     await desktop.runCommand(['start']);
     await desktop.runCommand(['config', 'menu-key', 'Ctrl+G']);

@@ -1,5 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { closeSync, fstatSync, ftruncateSync, openSync } from 'node:fs';
+import { closeSync, openSync, statSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -16,10 +16,8 @@ const MAX_LOG_BYTE_COUNT = 1024 * 1024;
 function spawnDaemon(): ChildProcess {
   const { logFile, stateDirectory } = getAgentPaths();
   ensurePrivateDirectory(path.dirname(logFile));
-  const logDescriptor = openSync(logFile, 'a', 0o600);
-  if (fstatSync(logDescriptor).size > MAX_LOG_BYTE_COUNT) {
-    ftruncateSync(logDescriptor);
-  }
+  const logByteCount = statSync(logFile, { throwIfNoEntry: false })?.size ?? 0;
+  const logDescriptor = openSync(logFile, logByteCount > MAX_LOG_BYTE_COUNT ? 'w' : 'a', 0o600);
   // It runs in the root directory, so that it keeps no project or mount busy.
   const child = spawn(process.execPath, [process.argv[1]!, 'daemon'], {
     cwd: path.parse(homedir()).root,

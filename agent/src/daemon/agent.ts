@@ -25,13 +25,13 @@ export class Agent {
   private readonly windows = new Set<WindowSession>();
   private readonly sleepInhibitor = new SleepInhibitor(getSleepInhibitorCommand());
   private readonly connection: AccountConnection;
+  /** A revocation that no window has shown yet. */
+  private pendingNotice: string | null = null;
   private settings: Settings = DEFAULT_SETTINGS;
 
   constructor(private readonly paths: AgentPaths) {
     this.connection = new AccountConnection(paths, this.tabs);
-    this.connection.on('revoked', notice =>
-      this.windows.forEach(window => window.writer.showNotice(notice)),
-    );
+    this.connection.on('revoked', notice => this.announceRevocation(notice));
     this.tabs.on('report', () => this.updateSleepInhibitor());
     this.tabs.on('closed', () => this.updateSleepInhibitor());
   }
@@ -73,6 +73,8 @@ export class Agent {
         this.attachWindow(channel, request.tabId, request.size);
         return { menuKey: this.settings.menuKey };
       case 'set_account':
+        this.pendingNotice = null;
+        this.windows.forEach(window => window.writer.hideNotice());
         return this.connection.replaceAccount(request.account);
       case 'reload_settings':
         this.loadSettings();
@@ -92,6 +94,14 @@ export class Agent {
     const window = new WindowSession(channel, this.tabs.get(tabId), size);
     this.windows.add(window);
     channel.on('close', () => this.windows.delete(window));
+    if (this.pendingNotice) {
+      this.announceRevocation(this.pendingNotice);
+    }
+  }
+
+  private announceRevocation(notice: string): void {
+    this.pendingNotice = this.windows.size === 0 ? notice : null;
+    this.windows.forEach(window => window.writer.showNotice(notice));
   }
 
   /** A mistake in the file keeps the previous settings, so that tabs still open. */

@@ -48,6 +48,12 @@ export class WindowWriter {
     this.noticeTimer.start(NOTICE_DURATION_MS);
   }
 
+  hideNotice(): void {
+    if (this.noticeTimer.isRunning) {
+      this.noticeTimer.start(0);
+    }
+  }
+
   dispose(): void {
     this.isStalled = false;
     this.scrollbackTimer.cancel();

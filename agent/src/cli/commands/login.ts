@@ -106,5 +106,7 @@ export async function logIn(options: LoginOptions): Promise<void> {
   if (options.start) {
     (await connectOrStartDaemon()).socket.destroy();
   }
-  console.log(`Signed in${email ? ` as ${email}` : ''}. Run \`roamtab\` to open a tab.`);
+  console.log(
+    `Signed in${email ? ` as ${email}` : ''}. Run \`roamtab\` to open a tab; Ctrl+\\ leaves it running.`,
+  );
 }

@@ -1,4 +1,6 @@
 import type { DaemonMessage } from '../../daemon/messages';
+import { WINDOW_RESET_SEQUENCE } from '../../emulator/windowReset';
+import { disableOutputProcessing, resetRawMode } from '../../platform/rawMode';
 import {
   connectToDaemon,
   createConnectionLostError,
@@ -7,7 +9,6 @@ import {
 } from '../daemonClient';
 import { COLOR_QUERY, ColorReplyReader } from './colorQuery';
 import { MenuKeyScanner } from './menuKeyScanner';
-import { withRawTerminal } from './rawTerminal';
 import { getWindowSize } from './windowSize';
 
 /** A program that does not read its input must not keep a detached command from exiting. */
@@ -75,19 +76,20 @@ async function passBytes(
   return { cause, menuKey };
 }
 
-/** Shows a tab in this window until the menu key is pressed or the tab closes. */
+/** Shows a tab in this window, which is in raw mode, until the menu key is pressed or the tab closes. */
 export async function attachWindow(tabId: string, initialInput = ''): Promise<AttachResult> {
   const channel = await connectToDaemon();
   if (!channel) {
     throw createConnectionLostError();
   }
-  return withRawTerminal(async () => {
-    try {
-      return await passBytes(channel, tabId, initialInput);
-    } finally {
-      // Ended, not destroyed, so that the last keys still reach the tab.
-      channel.removeAllListeners('bytes').socket.end();
-      setTimeout(() => channel.socket.destroy(), UNREAD_INPUT_TIMEOUT_MS).unref();
-    }
-  });
+  disableOutputProcessing();
+  try {
+    return await passBytes(channel, tabId, initialInput);
+  } finally {
+    // Ended, not destroyed, so that the last keys still reach the tab.
+    channel.removeAllListeners('bytes').socket.end();
+    setTimeout(() => channel.socket.destroy(), UNREAD_INPUT_TIMEOUT_MS).unref();
+    process.stdout.write(WINDOW_RESET_SEQUENCE);
+    resetRawMode();
+  }
 }

@@ -5,6 +5,7 @@ import { getCurrentDirectory, openTab } from '../openTab';
 import { isInteractive } from '../prompts';
 import { getShortId } from '../tabText';
 import { attachWindow } from './attachWindow';
+import { withRawTerminal } from './rawTerminal';
 import { showTabMenu } from './tabMenu';
 import { getWindowSize } from './windowSize';
 
@@ -25,27 +26,19 @@ export async function requireAttachableWindow(): Promise<void> {
   }
 }
 
-/** The cursor is wherever the tab's program left it, possibly with text below. */
-function startNewLine(): void {
-  process.stdout.write('\n\x1b[J');
-}
-
-/** Attaches this window to a tab, and to others from the menu, until it detaches or its tab closes. */
-export async function showTabs(firstTabId: string): Promise<void> {
+/** Returns the line to print once the window has left its last tab. */
+async function switchBetweenTabs(firstTabId: string): Promise<string> {
   let target: { tabId: string; input?: string } = { tabId: firstTabId };
   for (;;) {
     const { tabId, input } = target;
-    const shortId = getShortId(tabId);
-    const { cause, menuKey } = await attachWindow(tabId, input).finally(startNewLine);
+    const { cause, menuKey } = await attachWindow(tabId, input);
     if (cause === 'tab_closed') {
-      console.log(`[Tab ${shortId} closed]`);
-      return;
+      return `[Tab ${getShortId(tabId)} closed]`;
     }
     const tabs = await fetchTabs();
     const choice = await showTabMenu(tabs, tabId, menuKey);
     if (choice.action === 'detach') {
-      console.log(`[Detached. Return with: roamtab attach ${shortId}]`);
-      return;
+      return `[Detached. Return with: roamtab attach ${getShortId(tabId)}]`;
     }
     if (choice.action === 'open') {
       const cwd = tabs.find(tab => tab.id === tabId)?.cwd ?? getCurrentDirectory();
@@ -54,4 +47,9 @@ export async function showTabs(firstTabId: string): Promise<void> {
       target = choice;
     }
   }
+}
+
+/** Attaches this window to a tab, and to others from the menu, until it detaches or its tab closes. */
+export async function showTabs(firstTabId: string): Promise<void> {
+  console.log(await withRawTerminal(() => switchBetweenTabs(firstTabId)));
 }

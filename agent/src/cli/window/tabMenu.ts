@@ -1,11 +1,14 @@
 import type { TabReport } from '@roamtab/protocol';
 
+import { resetRawMode } from '../../platform/rawMode';
 import { formatTabLabel } from '../tabText';
 import { MenuKeyScanner } from './menuKeyScanner';
 
 const ENTER_ALTERNATE_SCREEN = '\x1b[?1049h\x1b[H\x1b[2J';
 const LEAVE_ALTERNATE_SCREEN = '\x1b[?1049l';
 const MAX_NUMBERED_TAB_COUNT = 9;
+/** Mouse and key release reports can still be on their way, and their digits are no shortcuts. */
+const CSI_PATTERN = /\x1b\[[0-?]*[@-~]/g;
 
 export interface MenuChoice {
   action: 'detach' | 'open' | 'attach';
@@ -66,23 +69,24 @@ export async function showTabMenu(
   const entries = createEntries(tabs, currentTabId, menuKey);
   const shortcutController = new AbortController();
   let shortcutChoice: MenuChoice | undefined;
-  const handleKeypress = (character: string | undefined): void => {
-    shortcutChoice ??= entries.find(
-      ({ shortcut }) => shortcut && shortcut === character?.toLowerCase(),
-    )?.value;
+  const handleChunk = (chunk: Buffer): void => {
+    const character = chunk.toString().replace(CSI_PATTERN, '').charAt(0).toLowerCase();
+    shortcutChoice ??= entries.find(({ shortcut }) => shortcut === character)?.value;
     if (shortcutChoice) {
       shortcutController.abort();
     }
   };
 
   process.stdout.write(ENTER_ALTERNATE_SCREEN);
-  process.stdin.on('keypress', handleKeypress);
+  process.stdin.on('data', handleChunk);
   const choice = await select({
     message: 'Roamtab (Esc goes back)',
     options: entries,
     signal: shortcutController.signal,
   });
-  process.stdin.off('keypress', handleKeypress);
+  process.stdin.off('data', handleChunk);
+  // The prompt has left raw mode.
+  resetRawMode();
   process.stdout.write(LEAVE_ALTERNATE_SCREEN);
   return shortcutChoice ?? (isCancel(choice) ? { action: 'attach', tabId: currentTabId } : choice);
 }
