@@ -95,11 +95,10 @@ function splitDialog(lines: Line[], isFramed: boolean, cols: number): Dialog | n
   };
 }
 
-/** The question and the command or change above the options that begin at `optionLineIndex`. */
-export function readDialog(text: ScreenText, optionLineIndex: number): Dialog | null {
-  const optionLine = text.lines[optionLineIndex];
-  const lines = [...text.readHistoryLines(), ...text.lines.slice(0, optionLineIndex)];
-  const frameStartIndex = optionLine ? findFrameStart(lines, optionLine) : null;
+/** The question and the command or change above the options that begin on `optionLine`. */
+export function readDialog(text: ScreenText, optionLine: Line): Dialog | null {
+  const lines = text.readLinesAbove(optionLine);
+  const frameStartIndex = findFrameStart(lines, optionLine);
   const dialog = splitDialog(
     lines.slice(frameStartIndex ?? findUnframedStart(lines)),
     frameStartIndex !== null,

@@ -1,4 +1,4 @@
-import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
+import { getDedentedTexts, INPUT_LINE_PATTERN } from './lines';
 import type { Line, ScreenText } from './screenText';
 
 const LAST_LINE_COUNT = 6;
@@ -11,6 +11,11 @@ export interface LastLines {
   /** The open question at the cursor, such as `Password:`, or an empty string. */
   question: string;
   contextLines: string[];
+}
+
+/** False for a logo or a decoration. */
+function hasWords(line: Line): boolean {
+  return /[\p{L}\p{N}]/u.test(line.text);
 }
 
 /** A chat tool's last lines are its input box and status lines; its answer is above them. */
@@ -37,7 +42,9 @@ function dropInputArea(text: ScreenText): Line[] {
   const linesAbove = lines
     .slice(0, ruleIndex === -1 ? inputIndex : ruleIndex)
     .filter(line => !isRightAlignedHint(line));
-  return linesAbove.some(hasText) ? linesAbove : lines;
+  const requestIndex = linesAbove.findLastIndex(line => INPUT_LINE_PATTERN.test(line.text));
+  const candidates = [linesAbove.slice(requestIndex + 1), linesAbove];
+  return candidates.find(candidate => candidate.some(hasWords)) ?? lines;
 }
 
 export function readLastLines(text: ScreenText): LastLines {
@@ -51,6 +58,6 @@ export function readLastLines(text: ScreenText): LastLines {
   const lines = isQuestion ? text.lines.slice(0, text.cursorLineIndex) : dropInputArea(text);
   return {
     question: isQuestion ? textBeforeCursor.trim() : '',
-    contextLines: getDedentedTexts(lines.filter(hasText).slice(-LAST_LINE_COUNT)),
+    contextLines: getDedentedTexts(lines.filter(hasWords).slice(-LAST_LINE_COUNT)),
   };
 }

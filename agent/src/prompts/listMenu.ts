@@ -3,7 +3,7 @@ import type { Menu } from './screenPrompt';
 import type { Line, ScreenText } from './screenText';
 
 const RADIO_PATTERN = /^\s*([●○]) (?=\S)/;
-const POINTER_PATTERN = /^\s*[❯›>▸▶►] (?=\S)/;
+const POINTER_PATTERN = /^\s*[❯›>▸▶►] (?=\S)(?!\d+[.)] )/;
 
 /** The indexes of the first and last line of the run around `index` that satisfies `isMember`. */
 function findRun(

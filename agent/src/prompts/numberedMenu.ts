@@ -2,7 +2,7 @@ import { findHighlightedIndex, getStyleKey, hasText, isHardWrapped } from './lin
 import { DESCRIPTION_SEPARATOR, type Menu } from './screenPrompt';
 import type { Line, ScreenText } from './screenText';
 
-const ITEM_PATTERN = /^(\s*(?:([❯›>▸▶►→●◉])|○)?\s*)(\d{1,2})[.)]\s+(?=\S)/;
+const ITEM_PATTERN = /^(\s*(?:(?:([❯›>▸▶►→●◉])|○)\s*)?)(\d{1,2})[.)]\s+(?=\S)/;
 
 export interface NumberedItem {
   label: string;

@@ -15,6 +15,7 @@ export interface Occurrence {
   /** Null if the options could not be read. */
   reading: ScreenPrompt | null;
   since: Date;
+  historyEpoch: number;
 }
 
 export interface WaitingScreen {
@@ -46,12 +47,13 @@ export class PromptTracker {
 
   update({ text, reading, isBlocked, isResizing }: WaitingScreen): void {
     const previous = this.occurrence;
-    const isSame = previous !== null && this.isSameOccurrence(previous, reading);
-    this.wasResized = isResizing;
-    if (previous && isResizing && !isSame) {
-      // The screen may be half drawn. Answers are checked against the screen, not against this.
+    if (previous && isResizing) {
+      // The screen may be half drawn.
       return;
     }
+    const { historyEpoch } = text.screen;
+    const isSame = previous !== null && this.isSameOccurrence(previous, reading, historyEpoch);
+    this.wasResized = isResizing;
     const { question, contextLines } = reading ?? readLastLines(text);
     const { id, since } = isSame
       ? { id: previous.prompt.id, since: previous.since }
@@ -62,15 +64,15 @@ export class PromptTracker {
       prompt: { id, isQuestion, question, contextLines, options },
       reading,
       since,
+      historyEpoch,
     };
   }
 
-  /** True if `reading` shows the current occurrence. */
-  isCurrent(reading: ScreenPrompt | null): boolean {
-    return this.occurrence !== null && this.isSameOccurrence(this.occurrence, reading);
-  }
-
-  private isSameOccurrence(occurrence: Occurrence, reading: ScreenPrompt | null): boolean {
+  private isSameOccurrence(
+    occurrence: Occurrence,
+    reading: ScreenPrompt | null,
+    historyEpoch: number,
+  ): boolean {
     const previous = occurrence.reading;
     if (!previous) {
       // An id without options was never answerable, so a menu can safely inherit it.
@@ -80,8 +82,12 @@ export class PromptTracker {
     if (!reading) {
       return false;
     }
-    return this.wasResized
-      ? isSamePromptAtAnotherSize(previous, reading)
-      : previous.rowIndex === reading.rowIndex && getPromptKey(previous) === getPromptKey(reading);
+    if (this.wasResized) {
+      return isSamePromptAtAnotherSize(previous, reading);
+    }
+    // A program that repaints everything starts a new epoch, in which rows have other indexes.
+    const hasMoved =
+      historyEpoch === occurrence.historyEpoch && previous.rowIndex !== reading.rowIndex;
+    return !hasMoved && getPromptKey(previous) === getPromptKey(reading);
   }
 }

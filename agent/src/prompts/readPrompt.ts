@@ -41,7 +41,7 @@ function readMenuPrompt(text: ScreenText, menu: Menu): ScreenPrompt | null {
   if (footer.length > 0 && !hasKeyHint && firstLine.borderColumn === null) {
     return null;
   }
-  const dialog = readDialog(text, menu.firstLineIndex);
+  const dialog = readDialog(text, firstLine);
   if (!dialog || !(hasKeyHint || menu.isSelectionStyled || /[?？]$/.test(dialog.question))) {
     return null;
   }

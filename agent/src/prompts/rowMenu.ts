@@ -11,14 +11,14 @@ type ButtonRow = Pick<Menu, 'options' | 'isSelectionStyled'> & { selectedIndex: 
 
 /** `● Yes / ○ No` */
 function readRadioRow(line: Line): ButtonRow | null {
-  const parts = line.text.trim().split(/\s+\/?\s*(?=[●○] )/);
+  const parts = line.text.trim().split(/ (?:\/ )?(?=[●○] )/);
   const selectedParts = parts.filter(part => part.startsWith('● '));
   const otherParts = parts.filter(part => part.startsWith('○ '));
   if (selectedParts.length !== 1 || otherParts.length !== parts.length - 1 || parts.length < 2) {
     return null;
   }
   return {
-    options: parts.map(part => part.slice(2)),
+    options: parts.map(part => part.slice(2).trim()),
     selectedIndex: parts.findIndex(part => part.startsWith('●')),
     isSelectionStyled: true,
   };

@@ -24,8 +24,8 @@ export interface ScreenText {
   cursorLineIndex: number;
   textBeforeCursor: string;
   isCursorAtLineEnd: boolean;
-  /** The scrollback lines right above `lines`, where a tall dialog begins. */
-  readHistoryLines(): Line[];
+  /** The lines above `line`, from the scrollback too, where a tall dialog begins. */
+  readLinesAbove(line: Line): Line[];
 }
 
 interface Cells {
@@ -69,11 +69,11 @@ function sliceColumns({ text, offsets }: Cells, columnCount: number): string {
 
 function createLine(rows: Row[], rowIndex: number, cols: number): Line {
   let rawText = '';
-  let styles: CellStyle[] = [];
+  const styles: CellStyle[] = [];
   let extraWidth = 0;
   for (const cells of rows.map(getCells)) {
     styles.length = rawText.length;
-    styles = styles.concat(cells.styles);
+    cells.styles.forEach(style => styles.push(style));
     rawText += sliceColumns(cells, cols);
     extraWidth += cells.offsets.length - cells.text.length;
   }
@@ -129,9 +129,10 @@ export function createScreenText(
     cursorLineIndex,
     textBeforeCursor,
     isCursorAtLineEnd: textBeforeCursor.length >= (lines[cursorLineIndex]?.text.length ?? 0),
-    readHistoryLines: () => {
+    readLinesAbove: line => {
       const historyRows = screen.isAlternate ? [] : readHistoryRows();
-      return createLines(historyRows, historyEndIndex - historyRows.length, screen);
+      const rowsAbove = [...historyRows, ...rows.slice(0, line.rowIndex - historyEndIndex)];
+      return createLines(rowsAbove, historyEndIndex - historyRows.length, screen);
     },
   };
 }

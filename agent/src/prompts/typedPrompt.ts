@@ -2,12 +2,12 @@ import { MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
 import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
 import { findNumberedList } from './numberedMenu';
 import type { ScreenPrompt } from './screenPrompt';
-import type { ScreenText } from './screenText';
+import type { Line, ScreenText } from './screenText';
 
 const MAX_HINT_LENGTH = 120;
 /** Matches text without brackets: yes and no in either order, other choices, and a default. */
 const YES_NO_PATTERN =
-  /\b(?:(yes|y) *(?:[/,|]|or) *no?|no? *\/ *(yes|y))\b(?: *[/,|][^/,|]{1,24})*[?:>\s]*(?:(?:yes|no|y|n) +:? *)?$/i;
+  /(?<![\w/])(?:(yes|y) *(?:[/,|]|or) *no?|no? *\/ *(yes|y))\b ?(?:[/,|][^/,|]{1,24})*[?:>\s]*(?:(?:yes|no|y|n) +:? *)?$/i;
 /** Tells an open question from one whose reply has been typed. */
 const UNANSWERED_PATTERN = /(?:[\])?:>？：]|\/no?)\s*$/i;
 const CHOICE_PATTERN =
@@ -25,13 +25,13 @@ function findYesReply(question: string): string | null {
   return word?.toLowerCase() ?? null;
 }
 
-function readYesNoPrompt(text: ScreenText, rowIndex: number): ScreenPrompt | null {
+function readYesNoPrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   const yesReply = findYesReply(text.textBeforeCursor);
   if (yesReply === null) {
     return null;
   }
   const question = text.textBeforeCursor.trim();
-  const linesAbove = [...text.readHistoryLines(), ...text.lines.slice(0, text.cursorLineIndex)];
+  const linesAbove = text.readLinesAbove(line);
   const contextLines = getDedentedTexts(linesAbove.filter(hasText).slice(-MAX_UNFRAMED_LINE_COUNT));
   return {
     question,
@@ -39,12 +39,12 @@ function readYesNoPrompt(text: ScreenText, rowIndex: number): ScreenPrompt | nul
     fullText: [...contextLines, question].join('\n'),
     options: ['Yes', 'No'],
     control: { kind: 'typed', replies: yesReply === 'yes' ? ['yes', 'no'] : ['y', 'n'] },
-    rowIndex,
+    rowIndex: line.rowIndex,
   };
 }
 
 /** A numbered list right above a line that asks for a number, as the shell's `select` prints. */
-function readChoicePrompt(text: ScreenText, rowIndex: number): ScreenPrompt | null {
+function readChoicePrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   const isChoice = CHOICE_PATTERN.test(text.textBeforeCursor.slice(-MAX_HINT_LENGTH));
   const list = isChoice ? findNumberedList(text) : null;
   if (
@@ -57,14 +57,14 @@ function readChoicePrompt(text: ScreenText, rowIndex: number): ScreenPrompt | nu
     return null;
   }
   const inputLabel = text.textBeforeCursor.trim();
-  const dialog = readDialog(text, list.firstLineIndex);
+  const dialog = readDialog(text, list.items[0]?.line ?? line);
   return {
     question: dialog?.question ?? inputLabel,
     contextLines: dialog?.contextLines ?? [],
     fullText: `${dialog?.fullText ?? ''}\n${inputLabel}`,
     options: list.items.map(item => item.label),
     control: { kind: 'typed', replies: list.items.map((_item, index) => String(index + 1)) },
-    rowIndex,
+    rowIndex: line.rowIndex,
   };
 }
 
@@ -76,5 +76,5 @@ export function readTypedPrompt(text: ScreenText): ScreenPrompt | null {
   if (!line || screen.isAlternate || !text.isCursorAtLineEnd || isDraft) {
     return null;
   }
-  return readYesNoPrompt(text, line.rowIndex) ?? readChoicePrompt(text, line.rowIndex);
+  return readYesNoPrompt(text, line) ?? readChoicePrompt(text, line);
 }

@@ -1,29 +1,25 @@
 import { Attribute } from '@roamtab/protocol';
 
-import { BUSY_HINT_PATTERN, hasAttribute } from '../prompts/lines';
+import { BUSY_HINT_PATTERN, hasAttribute, hasText } from '../prompts/lines';
 import type { ScreenText } from '../prompts/screenText';
 
 const BUSY_HINT_LINE_COUNT = 3;
 
 /** Line editors and full-screen tools turn bracketed paste on while they take text. */
-function isEditorIdle({ screen, lines }: ScreenText): boolean {
+function isEditorIdle({ lines }: ScreenText): boolean {
   const lastLines = lines.filter(line => line.text !== '').slice(-BUSY_HINT_LINE_COUNT);
-  return (
-    screen.isBracketedPaste &&
-    lastLines.length > 0 &&
-    !lastLines.some(line => BUSY_HINT_PATTERN.test(line.text))
-  );
+  return lastLines.length > 0 && !lastLines.some(line => BUSY_HINT_PATTERN.test(line.text));
 }
 
 function isLinePrompt({ screen, textBeforeCursor }: ScreenText): boolean {
   return !screen.isAlternate && /(?:[?:>\]] |[？：] ?)$/.test(textBeforeCursor);
 }
 
-/** A pager leaves the cursor on the bottom row, after a colon or an inverse label. */
+/** A pager leaves the cursor on the last line, after a colon or an inverse label. */
 function isPagerPrompt(text: ScreenText): boolean {
   const { screen } = text;
   const line = text.lines[text.cursorLineIndex];
-  if (!line?.text || !screen.isCursorVisible || screen.cursorRow !== screen.rows.length - 1) {
+  if (!line || !screen.isCursorVisible || line !== text.lines.findLast(hasText)) {
     return false;
   }
   const isInverse = line.styles
@@ -35,5 +31,7 @@ function isPagerPrompt(text: ScreenText): boolean {
 
 /** True if a screen that has stopped changing looks like one that waits for the user. */
 export function isWaitingScreen(text: ScreenText): boolean {
-  return isEditorIdle(text) || isLinePrompt(text) || isPagerPrompt(text);
+  return text.screen.isBracketedPaste
+    ? isEditorIdle(text)
+    : isLinePrompt(text) || isPagerPrompt(text);
 }

@@ -4,6 +4,7 @@ import type { Emulator, ProgramStatus } from '../emulator';
 import type { Foreground, ProcessProbe } from '../platform/shell/shellProcess';
 import { PromptTracker } from '../prompts/promptTracker';
 import { readPrompt } from '../prompts/readPrompt';
+import type { ScreenPrompt } from '../prompts/screenPrompt';
 import { createScreenText, type ScreenText } from '../prompts/screenText';
 import { StateDetector, type Observation } from './stateDetector';
 
@@ -72,8 +73,18 @@ export class TabMonitor {
     });
   }
 
-  /** Brings the state and the prompt up to date now. */
-  check(): void {
+  /** The prompt with this id, if the screen shows it right now and it has options. */
+  findOpenPrompt(promptId: string): ScreenPrompt | null {
+    this.check();
+    const occurrence = this.prompts.current;
+    return occurrence?.prompt.id === promptId && !this.isResizing ? occurrence.reading : null;
+  }
+
+  dispose(): void {
+    this.checkTimer.cancel();
+  }
+
+  private check(): void {
     const previousGroupId = this.foreground.groupId;
     this.foreground = this.readForeground();
     const observation = { ...this.readScreen(), foreground: this.foreground };
@@ -90,10 +101,6 @@ export class TabMonitor {
     const pollDelayMs = Math.min(Math.max(quietMs / 2, CHECK_DELAY_MS), MAX_POLL_INTERVAL_MS);
     this.checkTimer.start(Math.ceil(Math.min(pollDelayMs, this.detector.getTimeToDeadlineMs())));
     this.onChecked(observation);
-  }
-
-  dispose(): void {
-    this.checkTimer.cancel();
   }
 
   private readScreen(): Pick<Observation, 'text' | 'reading'> {

@@ -1,9 +1,13 @@
 import { Timer } from '@roamtab/protocol';
 
+/** A dialog with a countdown is a new prompt every second, while the tab never stops waiting. */
+const REPEAT_INTERVAL_MS = 60_000;
+
 /** Announces each prompt once, as soon as the desktop is idle. */
 export class Attention {
   private promptId: string | null = null;
   private isAnnounced = false;
+  private repeatAtMs = 0;
   private readonly idleTimer = new Timer(() => this.refresh());
 
   constructor(
@@ -19,6 +23,9 @@ export class Attention {
   setPromptId(promptId: string | null): void {
     this.isAnnounced &&= promptId === this.promptId;
     this.promptId = promptId;
+    if (promptId === null) {
+      this.repeatAtMs = 0;
+    }
     this.refresh();
   }
 
@@ -32,11 +39,12 @@ export class Attention {
     if (this.promptId === null || this.isAnnounced) {
       return;
     }
-    const activeMs = this.getDesktopActiveMs();
-    if (activeMs > 0) {
-      this.idleTimer.start(activeMs);
+    const delayMs = Math.max(this.getDesktopActiveMs(), this.repeatAtMs - performance.now());
+    if (delayMs > 0) {
+      this.idleTimer.start(delayMs);
     } else {
       this.isAnnounced = true;
+      this.repeatAtMs = performance.now() + REPEAT_INTERVAL_MS;
       this.announce(this.promptId);
     }
   }

@@ -102,7 +102,7 @@ export class Tab extends EventEmitter<TabEvents> {
     const occurrence = prompts.current;
     return sanitizeReport({
       id: this.id,
-      title: this.titles.getTitle(foreground.groupId) || foreground.name,
+      title: this.titles.getTitle() || foreground.name,
       programName: foreground.name,
       cwd: this.cwd,
       launchCommand: this.options.launchCommand,
@@ -199,6 +199,7 @@ export class Tab extends EventEmitter<TabEvents> {
       this.lastActivity = { atMs: activityAtMs, time: new Date() };
     }
     this.cwd = this.shell.getDirectory() ?? this.cwd;
+    this.titles.recordForeground(observation.foreground.groupId);
     const report = this.toReport();
     this.reports.update(report);
     this.attention.setPromptId(report.prompt?.id ?? null);

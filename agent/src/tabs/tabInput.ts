@@ -12,8 +12,6 @@ import {
   waitForRedraw,
   type AnswerTarget,
 } from '../prompts/answerPrompt';
-import { readPrompt } from '../prompts/readPrompt';
-import type { ScreenPrompt } from '../prompts/screenPrompt';
 import { RequestError } from '../requestError';
 import type { TabMonitor } from '../state/tabMonitor';
 import type { ScreenPublisher } from '../streams';
@@ -78,13 +76,10 @@ export class TabInput {
 
   async answer({ expectedPromptId, optionIndex }: AnswerMessage): Promise<void> {
     const { monitor } = this.parts;
-    const isExpected = (): boolean => monitor.prompts.current?.prompt.id === expectedPromptId;
-    monitor.check();
-    const wasResizing = monitor.isResizing;
-    if (wasResizing) {
-      await waitForRedraw(() => this.isDisposed || !isExpected() || this.readCurrentPrompt());
+    if (monitor.isResizing) {
+      await waitForRedraw(() => !monitor.isResizing || null);
     }
-    const prompt = !this.isDisposed && isExpected() ? this.readCurrentPrompt() : null;
+    const prompt = this.isDisposed ? null : monitor.findOpenPrompt(expectedPromptId);
     if (!prompt) {
       throw createPromptChangedError();
     }
@@ -116,12 +111,6 @@ export class TabInput {
   private recordUserInput(): void {
     this.userInputCount += 1;
     this.parts.monitor.recordInput();
-  }
-
-  private readCurrentPrompt(): ScreenPrompt | null {
-    const { monitor } = this.parts;
-    const reading = readPrompt(monitor.readScreenText());
-    return monitor.prompts.isCurrent(reading) ? reading : null;
   }
 
   private createAnswerTarget(): AnswerTarget {

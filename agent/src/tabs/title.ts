@@ -1,16 +1,12 @@
-/** Braille, circles, stars, arrows and emoji, which programs animate or use as status symbols. */
-const SYMBOL_PATTERN =
-  /[\u00b7\u2022\u2190-\u21ff\u2219\u22c5\u2300-\u2bff\ufe0f\p{Extended_Pictographic}]/u;
-const LEADING_SYMBOLS_PATTERN = new RegExp(
-  `^(?:${SYMBOL_PATTERN.source}|[*|/\\\\-](?=\\s)|\\s)+`,
-  'u',
-);
+/** Dots, arrows, shapes and emoji, then the ASCII forms `[ ! ]` and `-\|/`. */
+const LEADING_SPINNER_PATTERN =
+  /^(?:[·•\u2190-\u2bff\s\p{Extended_Pictographic}]|\ufe0f|\[[^\p{L}\p{N}\]]{1,5}\]|[*|/\\-](?=\s))+/u;
 const BRAILLE_PATTERN = /[\u2800-\u28ff]/g;
 
 export function stripSpinner(title: string): string {
   return title
     .replace(BRAILLE_PATTERN, ' ')
-    .replace(LEADING_SYMBOLS_PATTERN, '')
+    .replace(LEADING_SPINNER_PATTERN, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -18,7 +14,7 @@ export function stripSpinner(title: string): string {
 /** A title lasts while the process group that set it is in the foreground. */
 export class TitleTracker {
   private title = '';
-  /** Null until the first lookup after the title was set. */
+  /** Null until the foreground is next recorded. */
   private ownerGroupId: number | null = null;
 
   setTitle(title: string): void {
@@ -26,9 +22,15 @@ export class TitleTracker {
     this.ownerGroupId = null;
   }
 
-  /** An empty string if that group has set no title. */
-  getTitle(foregroundGroupId: number): string {
-    this.ownerGroupId ??= foregroundGroupId;
-    return this.ownerGroupId === foregroundGroupId ? stripSpinner(this.title) : '';
+  /** Assigns a new title to the group in the foreground, and drops that of any other group. */
+  recordForeground(groupId: number): void {
+    this.ownerGroupId ??= groupId;
+    if (this.ownerGroupId !== groupId) {
+      this.title = '';
+    }
+  }
+
+  getTitle(): string {
+    return stripSpinner(this.title);
   }
 }

@@ -1,0 +1,59 @@
+import { InputLedger } from './inputLedger';
+
+let ledger;
+let written;
+
+function accept(data, fields, peerId = 1) {
+  ledger.accept(peerId, fields, () => written.push(data));
+}
+
+beforeEach(() => {
+  ledger = new InputLedger();
+  written = [];
+});
+
+it('writes a repeated inputId once, across a reconnect', () => {
+  accept('deploy', { inputId: 'a', inputIndex: 0 });
+  ledger.removePeer(1);
+
+  accept('deploy', { inputId: 'a', inputIndex: 1, isRunStart: true }, 2);
+  accept('\r', { inputIndex: 2 }, 2);
+
+  expect(written).toEqual(['deploy', '\r']);
+});
+
+it('refuses everything after a gap until a new run starts', () => {
+  accept('rm -rf ', { inputIndex: 0 });
+
+  expect(() => accept('\r', { inputIndex: 2 })).toThrow(
+    expect.objectContaining({ code: 'input_gap' }),
+  );
+  expect(() => accept('late', { inputIndex: 1 })).toThrow();
+  accept('build', { inputIndex: 3, isRunStart: true });
+
+  expect(written).toEqual(['rm -rf ', 'build']);
+});
+
+it("refuses a new peer's input if the start of its run was lost", () => {
+  expect(() => accept('\r', { inputIndex: 8 })).toThrow();
+});
+
+it('treats input that could not be written as lost, and takes its retry', () => {
+  const failWrite = () => {
+    throw new Error('overflow');
+  };
+  expect(() => ledger.accept(1, { inputId: 'a', inputIndex: 0 }, failWrite)).toThrow('overflow');
+
+  expect(() => accept('\r', { inputIndex: 1 })).toThrow();
+  accept('text', { inputId: 'a', inputIndex: 2, isRunStart: true });
+
+  expect(written).toEqual(['text']);
+});
+
+it('numbers each phone on its own', () => {
+  accept('a', { inputIndex: 0 }, 1);
+  accept('b', { inputIndex: 0 }, 2);
+  accept('c', { inputIndex: 1 }, 1);
+
+  expect(written).toEqual(['a', 'b', 'c']);
+});

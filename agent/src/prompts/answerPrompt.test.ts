@@ -1,0 +1,176 @@
+import { CLEAR_SCREEN, formatStatus, openFakeTab } from '../../../test/support/tabs/fakeTab';
+
+const DOWN = '\x1b[B';
+const UP = '\x1b[A';
+const PROMPT_CHANGED = { code: 'prompt_changed' };
+
+function drawMenu(command, selectedIndex = 0) {
+  const options = ['Yes', 'Always', 'No'].map(
+    (label, index) => `${index === selectedIndex ? '❯' : ' '} ${index + 1}. ${label}\r\n`,
+  );
+  return `${CLEAR_SCREEN}\x1b[?25l  ${command}\r\nProceed?\r\n${options.join('')}`;
+}
+
+/** A tab whose program shows a menu and moves its selection 50 ms after an arrow key. */
+function openMenu(selectedIndex = 0) {
+  const context = openFakeTab();
+  const { shell, tab } = context;
+  shell.onInput = data => {
+    selectedIndex += { [DOWN]: 1, [UP]: -1 }[data] ?? 0;
+    setTimeout(() => shell.emitOutput(drawMenu('npm test', selectedIndex)), 50);
+  };
+  context.print(drawMenu('npm test', selectedIndex) + formatStatus('blocked'));
+  const { id } = context.getPrompt();
+  /** Resolves to the error, if there is one. */
+  const startAnswer = optionIndex =>
+    tab
+      .answer({ type: 'answer', tabId: tab.id, expectedPromptId: id, optionIndex })
+      .catch(error => error);
+  const answer = async optionIndex => {
+    const result = startAnswer(optionIndex);
+    await jest.advanceTimersByTimeAsync(5000);
+    return result;
+  };
+  return { ...context, id, startAnswer, answer };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('an answer', () => {
+  it.each([
+    [0, 0, '\r'],
+    [0, 2, `${DOWN}${DOWN}\r`],
+    [2, 1, `${UP}\r`],
+  ])('moves the selection from %i to %i before Enter', async (fromIndex, toIndex, keys) => {
+    const { shell, answer } = openMenu(fromIndex);
+
+    expect(await answer(toIndex)).toBeUndefined();
+    expect(shell.input).toBe(keys);
+  });
+
+  it('is refused while another one is under way', async () => {
+    const { shell, startAnswer, answer } = openMenu();
+    startAnswer(2);
+
+    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(`${DOWN}${DOWN}\r`);
+  });
+
+  it('is refused after a keystroke on the desktop', async () => {
+    const { shell, attach, answer } = openMenu();
+    await attach({ cols: 80, rows: 24 }).write('x');
+
+    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe('x');
+  });
+
+  it('is refused if the command changed since the last check', async () => {
+    const { shell, answer } = openMenu();
+    shell.emitOutput(drawMenu('rm -rf /'));
+
+    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe('');
+  });
+
+  it('is refused if the command changed during a resize', async () => {
+    const { tab, shell, answer } = openMenu();
+    tab.setPhoneSize(1, { cols: 40, rows: 20 });
+    shell.emitOutput(drawMenu('npm test && rm -rf /'));
+
+    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe('');
+  });
+
+  it('writes no Enter if the command changes while the selection moves', async () => {
+    const { shell, answer } = openMenu();
+    shell.onInput = () => shell.emitOutput(drawMenu('rm -rf /', 1));
+
+    expect(await answer(1)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(DOWN);
+  });
+
+  it('writes no Enter if the selection does not move', async () => {
+    const { shell, answer } = openMenu();
+    shell.onInput = () => {};
+
+    expect(await answer(2)).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(DOWN);
+  });
+
+  it('stops when someone types meanwhile', async () => {
+    const { shell, send, startAnswer } = openMenu();
+    const result = startAnswer(2);
+    await send('x');
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await result).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(`${DOWN}x`);
+  });
+
+  it('stops when the tab closes meanwhile', async () => {
+    const { tab, shell, startAnswer } = openMenu();
+    const result = startAnswer(2);
+    tab.close();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await result).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(DOWN);
+  });
+
+  it('with an index out of range leaves the prompt open', async () => {
+    const { answer, getPrompt, id } = openMenu();
+
+    expect(await answer(3)).toMatchObject({ code: 'invalid_message' });
+    expect(getPrompt().id).toBe(id);
+  });
+});
+
+describe('a prompt id', () => {
+  it('is new when the same question is asked again', async () => {
+    const { answer, getPrompt, id } = openMenu();
+
+    await answer(0);
+
+    expect(getPrompt()).toMatchObject({ question: 'Proceed?', id: expect.not.stringMatching(id) });
+  });
+
+  it('is new when the program worked in between, however briefly', () => {
+    const { print, getPrompt, id } = openMenu();
+
+    print(formatStatus('working') + formatStatus('blocked'));
+
+    expect(getPrompt().id).not.toBe(id);
+  });
+
+  it('is new when an identical y/n question follows without any input', () => {
+    const { print, getPrompt } = openFakeTab();
+    print('Retry? [y/n] \n'.repeat(40) + 'Retry? [y/n] ', 3000);
+    const { id } = getPrompt();
+
+    print('\nRetry? [y/n] ', 3000);
+
+    expect(getPrompt().id).not.toBe(id);
+  });
+
+  it.each(['npm test', 'npm t…'])('survives a resize that redraws the command as %j', command => {
+    const { tab, print, reports, id } = openMenu();
+
+    tab.setPhoneSize(1, { cols: 40, rows: 20 });
+    print(CLEAR_SCREEN, 300);
+    print(drawMenu(command), 5000);
+
+    expect(reports.slice(1).map(report => report.prompt?.id)).toEqual(
+      reports.slice(1).map(() => id),
+    );
+  });
+
+  it('is kept when the menu is drawn just after the status', () => {
+    const { print, getPrompt, attentionIds } = openFakeTab();
+    print(formatStatus('blocked'), 200);
+
+    print(drawMenu('npm test'));
+
+    expect(getPrompt().options).toHaveLength(3);
+    expect(attentionIds).toHaveLength(1);
+  });
+});

@@ -1,0 +1,169 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  describeWithProgram,
+  getScreenText,
+  sendAnswer,
+  useRealTabs,
+  waitForPrompt,
+  waitForText,
+  waitOnTab,
+} from '../../../test/support/tabs/realTab';
+
+const DEMO_TOOL_COMMAND = `node ${join(__dirname, '../../../dev/demoTool/main.mjs')} --fast`;
+const PHONE_SIZE = { cols: 36, rows: 30 };
+
+const tabs = useRealTabs();
+
+function runScript(name, source) {
+  writeFileSync(join(tabs.home, name), source);
+  return tabs.open({ launchCommand: `${name.endsWith('.mjs') ? 'node' : 'bash'} ${name}` });
+}
+
+function runClack(call) {
+  const importLine = `import * as clack from ${JSON.stringify(require.resolve('@clack/prompts'))};`;
+  return runScript('ask.mjs', `${importLine} console.log('result=' + await clack.${call});`);
+}
+
+describe('a y/n question', () => {
+  it('is answered when it reads a line', async () => {
+    const tab = runScript(
+      'ask.sh',
+      'echo "2 to remove."; read -p "Continue? [Y/n] " a; echo "got=$a."',
+    );
+    const prompt = await waitForPrompt(tab);
+    expect(prompt).toMatchObject({ question: 'Continue? [Y/n]', options: ['Yes', 'No'] });
+    expect(prompt.contextLines.at(-1)).toBe('2 to remove.');
+
+    await sendAnswer(tab, prompt, 1);
+
+    await waitForText(tab, 'got=n.');
+  });
+
+  it('is answered when it is typed directly into the shell', async () => {
+    const tab = tabs.open({ launchCommand: 'read -p "Sure (yes/no)? " a; echo "got=$a."' });
+
+    await sendAnswer(tab, await waitForPrompt(tab), 0);
+
+    await waitForText(tab, 'got=yes.');
+  });
+
+  it('is answered when it uses a line editor', async () => {
+    const tab = runScript('ask.sh', 'read -e -p "Continue? [y/N] " a; echo "got=$a."');
+
+    await sendAnswer(tab, await waitForPrompt(tab), 0);
+
+    await waitForText(tab, 'got=y.');
+  });
+
+  it.each([
+    ['at once', ''],
+    ['after a silent pause', 'sleep 1;'],
+  ])(
+    'gets no Enter when it takes one key and the next question follows %s',
+    async (_name, pause) => {
+      const script = `read -n1 -p "First? [y/n] " a; ${pause} echo; read -p "Delete all? [Y/n] " b; echo deleted`;
+      const tab = runScript('ask.sh', script);
+
+      await sendAnswer(tab, await waitForPrompt(tab), 0);
+
+      expect((await waitForPrompt(tab)).question).toBe('Delete all? [Y/n]');
+      expect(getScreenText(tab)).not.toContain('deleted');
+    },
+  );
+});
+
+it('shows the question of rm -i, whose replies the screen does not name, without options', async () => {
+  writeFileSync(join(tabs.home, 'notes.txt'), 'text');
+  const tab = tabs.open({ launchCommand: 'rm -i notes.txt' });
+
+  const prompt = await waitForPrompt(tab);
+
+  expect(prompt).toMatchObject({ question: expect.stringContaining('notes.txt'), options: [] });
+  expect(existsSync(join(tabs.home, 'notes.txt'))).toBe(true);
+});
+
+it("answers the shell's select", async () => {
+  const tab = runScript(
+    'ask.sh',
+    'echo "Deploy where?"; select a in staging production; do echo "got=$a."; break; done',
+  );
+  const prompt = await waitForPrompt(tab);
+  expect(prompt).toMatchObject({ question: 'Deploy where?', options: ['staging', 'production'] });
+
+  await sendAnswer(tab, prompt, 1);
+
+  await waitForText(tab, 'got=production.');
+});
+
+describe('@clack/prompts', () => {
+  it('has its select answered', async () => {
+    const options =
+      "[{value: 'npm', hint: 'default'}, {value: 'pnpm'}, {value: 'yarn', hint: 'classic'}]";
+    const tab = runClack(`select({message: 'Pick a package manager', options: ${options}})`);
+    const prompt = await waitForPrompt(tab);
+    expect(prompt).toMatchObject({
+      question: 'Pick a package manager',
+      options: ['npm', 'pnpm', 'yarn'],
+    });
+
+    await sendAnswer(tab, prompt, 2);
+
+    await waitForText(tab, 'result=yarn');
+  });
+
+  it('has its confirm answered', async () => {
+    const tab = runClack("confirm({message: 'Install dependencies?'})");
+    const prompt = await waitForPrompt(tab);
+    expect(prompt).toMatchObject({ question: 'Install dependencies?', options: ['Yes', 'No'] });
+
+    await sendAnswer(tab, prompt, 1);
+
+    await waitForText(tab, 'result=false');
+  });
+});
+
+describe('the demo tool', () => {
+  it('asks its next question after an answer, and refuses the first id', async () => {
+    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND });
+    const first = await waitForPrompt(tab);
+    expect(first.contextLines).toContain('  npm test -- recipes');
+
+    await sendAnswer(tab, first, 1);
+
+    expect((await waitForPrompt(tab)).question).toBe('Do you want to make this edit?');
+    await expect(sendAnswer(tab, first, 0)).rejects.toMatchObject({ code: 'prompt_changed' });
+  });
+
+  it('has whole options at the width of a phone', async () => {
+    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND, size: PHONE_SIZE });
+
+    expect((await waitForPrompt(tab)).options).toEqual([
+      'Yes',
+      "Yes, and don't ask again for npm test",
+      'No, and tell me what to do differently',
+    ]);
+  });
+
+  it('takes an answer right after a resize', async () => {
+    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND });
+    const prompt = await waitForPrompt(tab);
+
+    tab.setPhoneSize(1, PHONE_SIZE);
+    await sendAnswer(tab, prompt, 2);
+
+    await waitForText(tab, 'Stopped.');
+  });
+});
+
+describeWithProgram('less')('a pager', () => {
+  it('waits without options on a file that holds a menu', async () => {
+    writeFileSync(join(tabs.home, 'menu.txt'), 'Proceed?\n❯ 1. Yes\n  2. No\n');
+    const tab = tabs.open({ launchCommand: 'less menu.txt' });
+
+    await waitOnTab(tab, () => tab.toReport().state === 'waiting');
+
+    expect(tab.toReport().prompt.options).toEqual([]);
+  });
+});

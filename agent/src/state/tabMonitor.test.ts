@@ -1,0 +1,154 @@
+import {
+  BRACKETED_PASTE_OFF,
+  BRACKETED_PASTE_ON,
+  formatStatus,
+  openFakeTab,
+} from '../../../test/support/tabs/fakeTab';
+
+const QUIET_MS = 2100;
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('a reported status', () => {
+  it.each([
+    ['working', 'running'],
+    ['idle', 'waiting'],
+    ['done', 'waiting'],
+    ['blocked', 'waiting'],
+    ['error', 'waiting'],
+  ])('%s makes the tab %s', (status, state) => {
+    const { print, getState } = openFakeTab();
+
+    print(formatStatus(status));
+
+    expect(getState()).toBe(state);
+  });
+
+  it('overrides a screen that looks idle until it is cleared', () => {
+    const { print, getState } = openFakeTab();
+    print(`${BRACKETED_PASTE_ON}> ${formatStatus('working')}`, 10_000);
+    expect(getState()).toBe('running');
+
+    print(formatStatus('clear'));
+
+    expect(getState()).toBe('waiting');
+  });
+
+  it('is not inherited by the next program', () => {
+    const { shell, print, getState } = openFakeTab();
+    print(formatStatus('done'));
+
+    shell.startProgram('sleep');
+    jest.advanceTimersByTime(10_000);
+
+    expect(getState()).toBe('running');
+  });
+});
+
+describe('input', () => {
+  it('clears the marker at once, for 2 s', async () => {
+    const { print, send, reports, getState } = openFakeTab();
+    print(formatStatus('idle'));
+
+    await send('a');
+    expect(reports.at(-1)).toMatchObject({ state: 'running', prompt: null, waitingSince: null });
+
+    jest.advanceTimersByTime(QUIET_MS);
+    expect(getState()).toBe('waiting');
+  });
+
+  it('that only scrolls keeps the marker', async () => {
+    const { print, send, getState } = openFakeTab();
+    print(`\x1b[?1049h${formatStatus('idle')}`);
+
+    await send('-3', { kind: 'scroll' });
+
+    expect(getState()).toBe('waiting');
+  });
+
+  it("that is a window's focus report keeps the marker", async () => {
+    const { print, attach, getState } = openFakeTab();
+    const window = attach();
+    print(formatStatus('idle'));
+
+    await window.write('\x1b[I');
+
+    expect(getState()).toBe('waiting');
+  });
+});
+
+describe('an unchanged screen', () => {
+  it.each([
+    ['an editor', `${BRACKETED_PASTE_ON}Ask anything`, 'waiting'],
+    ['a busy editor', `${BRACKETED_PASTE_ON}Thinking (esc to interrupt)\n> `, 'running'],
+    ['a blank editor', BRACKETED_PASTE_ON, 'running'],
+    ['a line prompt', 'Password: ', 'waiting'],
+    ['a line prompt in Chinese', '请输入密码：', 'waiting'],
+    ['an unterminated line', 'Linking... ', 'running'],
+    ['a pager', 'text\n\x1b[7m(END)\x1b[0m', 'waiting'],
+    ['a pager that follows a file', '\x1b[7mWaiting for data... (interrupt to abort)', 'running'],
+  ])('of %s has the expected state', (_name, output, state) => {
+    const { print, getState } = openFakeTab();
+
+    print(output, QUIET_MS);
+
+    expect(getState()).toBe(state);
+  });
+
+  it('is running for its first 2 s', () => {
+    const { print, getState } = openFakeTab();
+
+    print('Password: ', 1900);
+
+    expect(getState()).toBe('running');
+  });
+
+  it('keeps its marker and its id through the redraw after a resize', () => {
+    const { tab, print, getPrompt } = openFakeTab();
+    print(`${BRACKETED_PASTE_ON}wide layout`, QUIET_MS);
+    const { id } = getPrompt();
+
+    tab.setPhoneSize(1, { cols: 40, rows: 20 });
+    print('\x1b[2J', 300);
+    print('narrow layout', 5000);
+
+    expect(getPrompt().id).toBe(id);
+  });
+});
+
+it('waits at a menu while a clock ticks below it', () => {
+  const { print, getState } = openFakeTab();
+  print('\x1b[?25lProceed?\n❯ 1. Yes\n  2. No\n\n');
+
+  for (let seconds = 0; seconds < 3; seconds++) {
+    print(`\resc to cancel, ${seconds}s`, 1000);
+  }
+
+  expect(getState()).toBe('waiting');
+});
+
+describe('a shell in the foreground', () => {
+  it.each([
+    ['its prompt', [`${BRACKETED_PASTE_ON}[me@host] > `], 'exited'],
+    ['a draft', [`${BRACKETED_PASTE_ON}$ echo "sure? [y/n] `], 'exited'],
+    ['its prompt without bracketed paste', ['me@host: '], 'exited'],
+    ['read', [`${BRACKETED_PASTE_ON}$ `, `${BRACKETED_PASTE_OFF}\nName: `], 'waiting'],
+  ])('at %s has the expected state', (_name, outputs, state) => {
+    const { print, getState } = openFakeTab({ isProgramRunning: false });
+
+    outputs.forEach(output => print(output, QUIET_MS));
+
+    expect(getState()).toBe(state);
+  });
+});
+
+it("shows a chat tool's last answer, not its input box", () => {
+  const { print, getPrompt } = openFakeTab();
+  const rule = '─'.repeat(80);
+
+  print(
+    `\x1b[?25l> Fix it\n● Fixed.\n\n${rule}\n> \n${rule}\n? for shortcuts${formatStatus('done')}`,
+  );
+
+  expect(getPrompt()).toMatchObject({ isQuestion: false, contextLines: ['● Fixed.'], options: [] });
+});

@@ -1,0 +1,73 @@
+import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { getRowText } from '@roamtab/protocol';
+import which from 'which';
+
+import { TabRegistry } from '../../../agent/src/tabs/tabRegistry';
+
+const TIMEOUT_MS = 20_000;
+
+/** `describe`, or `describe.skip` where `program` is missing outside CI. */
+export function describeWithProgram(program) {
+  return process.env.CI || which.sync(program, { nothrow: true }) ? describe : describe.skip;
+}
+
+export function getScreenText(tab) {
+  return tab.emulator.getScreen().rows.map(getRowText).join('\n').trimEnd();
+}
+
+/** Resolves to the first truthy result of `read`. */
+export async function waitOnTab(tab, read) {
+  const deadlineMs = Date.now() + TIMEOUT_MS;
+  while (!read()) {
+    if (Date.now() > deadlineMs) {
+      throw new Error(
+        `Timed out: ${read}\n${JSON.stringify(tab.toReport())}\n${getScreenText(tab)}`,
+      );
+    }
+    await sleep(20);
+  }
+  return read();
+}
+
+export function waitForText(tab, text) {
+  return waitOnTab(tab, () => getScreenText(tab).includes(text));
+}
+
+export function waitForPrompt(tab) {
+  return waitOnTab(tab, () => tab.toReport().prompt);
+}
+
+export function sendInput(tab, data, kind = 'raw') {
+  return tab.writeFromPhone(1, { type: 'input', tabId: tab.id, data, kind });
+}
+
+export function sendAnswer(tab, prompt, optionIndex) {
+  return tab.answer({ type: 'answer', tabId: tab.id, expectedPromptId: prompt.id, optionIndex });
+}
+
+/** Gives each test of the enclosing block a registry of real shells and an empty home directory. */
+export function useRealTabs() {
+  const context = {
+    home: '',
+    registry: new TabRegistry(),
+    open: ({ env = {}, ...options } = {}) =>
+      context.registry.open({
+        cwd: context.home,
+        env: { PATH: process.env.PATH, HOME: context.home, SHELL: 'bash', HISTFILE: '', ...env },
+        ...options,
+      }),
+  };
+  beforeEach(() => {
+    context.home = realpathSync(mkdtempSync(join(tmpdir(), 'roamtab-tab-')));
+    context.registry = new TabRegistry();
+  });
+  afterEach(() => {
+    context.registry.closeAll();
+    rmSync(context.home, { recursive: true, force: true });
+  });
+  return context;
+}
