@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from limits import parse_many
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
+from limits.errors import StorageError
 
 from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.settings import Settings
@@ -20,6 +21,8 @@ class RateLimit:
     name: str
     rates: str
     """In the notation of the limits package, such as "10/minute; 100/day"."""
+    should_fail_open: bool = False
+    """Whether to allow every use while Redis is down. Never for a limit on guesses."""
 
 
 class RateLimiter:
@@ -38,8 +41,18 @@ class RateLimiter:
         self._strategy = FixedWindowRateLimiter(storage)
         self._multiplier = settings.rate_limit_multiplier
 
+    async def is_storage_reachable(self) -> bool:
+        return await self._strategy.storage.check()
+
     async def check(self, limit: RateLimit, key: object) -> None:
         """Counts one use of `limit` by `key`, and raises `rate_limited` past any of its rates."""
+        try:
+            await self._count_use(limit, key)
+        except StorageError:
+            if not limit.should_fail_open:
+                raise
+
+    async def _count_use(self, limit: RateLimit, key: object) -> None:
         # Hashed, so that Redis holds no e-mail or network address as text.
         identifiers = (limit.name, hashlib.sha256(str(key).encode()).hexdigest())
         for base_rate in parse_many(limit.rates):
@@ -48,6 +61,3 @@ class RateLimiter:
                 window = await self._strategy.get_window_stats(rate, *identifiers)
                 delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
                 raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})
-
-    async def is_storage_reachable(self) -> bool:
-        return await self._strategy.storage.check()

@@ -57,7 +57,10 @@ def create_server_config(
 
 def open_listener(host: str, port: int) -> socket.socket:
     family = socket.AF_INET6 if ":" in host else socket.AF_INET
-    return socket.create_server((host, port), family=family)
+    listener = socket.create_server((host, port), family=family)
+    # Accepted sockets inherit this, so a keystroke's echo never waits for an acknowledgement.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
 
 
 def run_server(settings: Settings, listener: socket.socket, worker_count: int) -> None:

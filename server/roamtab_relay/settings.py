@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
+import jwt
 from pydantic import BeforeValidator, Field, FilePath, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -86,6 +87,16 @@ class Settings(DatabaseSettings):
         if "*" in trusted_proxies:
             raise ValueError("must list addresses: with *, a client chooses its own address")
         return trusted_proxies
+
+    @field_validator("apple_private_key_file")
+    @classmethod
+    def validate_apple_private_key(cls, key_path: Path | None) -> Path | None:
+        try:
+            if key_path is not None:
+                jwt.Key.load(key_path.read_bytes(), "ES256")
+        except (OSError, ValueError, jwt.InvalidKeyError) as error:
+            raise ValueError("must be a readable .p8 key from Apple") from error
+        return key_path
 
     @model_validator(mode="after")
     def validate_apple_settings(self) -> Self:

@@ -82,7 +82,7 @@ def decode_identity_token(settings: Settings, keys: jwt.PyJWKSet, token: str) ->
     try:
         return jwt.decode(
             token,
-            keys[jwt.get_unverified_header(token)["kid"]].key,
+            keys[jwt.get_unverified_header(token)["kid"]],
             algorithms=["RS256"],
             issuer=APPLE_ISSUER,
             audience=settings.apple_client_id,
@@ -122,8 +122,8 @@ def sign_client_secret(settings: Settings) -> str:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    private_key = settings.apple_private_key_file.read_text()
-    return jwt.encode(claims, private_key, "ES256", headers={"kid": settings.apple_key_id})
+    private_key = jwt.Key.load(settings.apple_private_key_file.read_bytes(), "ES256")
+    return jwt.encode(claims, private_key, headers={"kid": settings.apple_key_id})
 
 
 def create_cipher(settings: Settings) -> Fernet:

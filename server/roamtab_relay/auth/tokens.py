@@ -11,7 +11,6 @@ import jwt
 from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.settings import Settings
 
-ALGORITHM = "HS256"
 AUDIENCE = "roamtab-relay"
 SECRET_BYTE_COUNT = 32
 
@@ -31,6 +30,11 @@ def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> bytes:
     return hmac.digest(key, value.encode(), "sha256")
 
 
+def get_signing_key(settings: Settings) -> jwt.Key:
+    """The key is bound to HS256, so a token cannot choose another algorithm."""
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), "HS256")
+
+
 def create_access_token(settings: Settings, account_id: UUID, session_id: UUID) -> str:
     expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_lifetime_seconds)
     claims = {
@@ -40,7 +44,7 @@ def create_access_token(settings: Settings, account_id: UUID, session_id: UUID) 
         "exp": expires_at,
         "jti": secrets.token_hex(8),
     }
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(settings))
 
 
 def read_session_id(settings: Settings, access_token: str) -> UUID:
@@ -48,8 +52,7 @@ def read_session_id(settings: Settings, access_token: str) -> UUID:
     try:
         claims = jwt.decode(
             access_token,
-            settings.jwt_secret.get_secret_value(),
-            algorithms=[ALGORITHM],
+            get_signing_key(settings),
             audience=AUDIENCE,
             options={"require": ["exp", "sid"]},
         )

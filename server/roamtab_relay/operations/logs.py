@@ -33,6 +33,7 @@ def configure_logging(level: str) -> None:
     # Libraries stay at WARNING whatever `level` is. At INFO, uvicorn logs a WebSocket's query
     # string, with its token, and httpx logs URLs. At DEBUG, websockets logs frame contents.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     logging.getLogger("roamtab_relay").setLevel(level)
 
 

@@ -1,5 +1,6 @@
 """Plain ASGI middleware, which adds no work to the frames of a WebSocket."""
 
+import re
 import time
 from dataclasses import dataclass
 
@@ -15,6 +16,7 @@ logger = structlog.get_logger(__name__)
 
 # The largest real body, the order of 1,000 saved directories, has 39 kB.
 MAX_BODY_BYTES = 64 * 1024
+PORT_SUFFIX = re.compile(r":\d+$")
 POLLED_ROUTES = {"get_health", "get_readiness", "get_metrics"}
 
 
@@ -36,11 +38,12 @@ class RequestGuardMiddleware:
             return ApiError(ErrorCode.BODY_TOO_LARGE)
         if not self.allowed_hosts:
             return None
-        if connection.url.hostname not in self.allowed_hosts:
+        host = connection.headers.get("host", "").lower()
+        if PORT_SUFFIX.sub("", host).strip("[]") not in self.allowed_hosts:
             return ApiError(ErrorCode.FORBIDDEN, "The server does not answer at this address.")
         # React Native sends the relay's own address as the Origin, and the agent sends none.
         origin = connection.headers.get("origin")
-        if origin is not None and origin.partition("://")[2] != connection.headers.get("host"):
+        if origin is not None and origin.partition("://")[2].lower() != host:
             return ApiError(ErrorCode.FORBIDDEN, "The server does not answer other websites.")
         return None
 

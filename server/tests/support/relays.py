@@ -87,22 +87,30 @@ def create_environment(**variables):
 
 
 @asynccontextmanager
+async def run_embedded_server(config):
+    """Yields the port of a uvicorn server in the running event loop."""
+    server = EmbeddedServer(config)
+    listener = open_listener("127.0.0.1", 0)
+    task = asyncio.create_task(server.serve([listener]))
+    try:
+        await wait_until(lambda: server.started or task.done())
+        assert server.started, "the server's start-up failed"
+        yield listener.getsockname()[1]
+    finally:
+        server.should_exit = True
+        await task
+
+
+@asynccontextmanager
 async def run_relay(**overrides):
     defaults = {"jwt_secret": JWT_SECRET, "rate_limit_multiplier": RATE_LIMIT_MULTIPLIER}
     settings = IsolatedSettings(**defaults | overrides)
     app = create_app(settings)
-    server = EmbeddedServer(create_server_config(app, settings))
-    listener = open_listener("127.0.0.1", 0)
-    port = listener.getsockname()[1]
-    task = asyncio.create_task(server.serve([listener]))
-    try:
-        await wait_until(lambda: server.started or task.done())
-        assert server.started, "the relay's start-up failed"
-        async with create_http_client(port) as client:
-            yield Relay(port, client, app, settings)
-    finally:
-        server.should_exit = True
-        await task
+    async with (
+        run_embedded_server(create_server_config(app, settings)) as port,
+        create_http_client(port) as client,
+    ):
+        yield Relay(port, client, app, settings)
 
 
 @asynccontextmanager

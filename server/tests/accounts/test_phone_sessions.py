@@ -1,0 +1,20 @@
+from tests.support.clients import get_refusal, log_in, sign_in_computer, sign_up
+
+
+async def test_list_has_the_phones_with_the_current_one_first(relay):
+    phone = await sign_up(relay, deviceName="Pixel")
+    await log_in(relay, phone, deviceName="iPad")
+    await sign_in_computer(relay, phone)
+    sessions = (await phone.get("/sessions")).json()
+    assert [(session["deviceName"], session["isCurrent"]) for session in sessions] == [
+        ("Pixel", True),
+        ("iPad", False),
+    ]
+
+
+async def test_lost_phone_can_be_signed_out(relay, phone):
+    lost_phone = await log_in(relay, phone)
+    current_session, lost_session = (await phone.get("/sessions")).json()
+    assert (await phone.delete(f"/sessions/{lost_session['id']}")).status_code == 204
+    assert get_refusal(await lost_phone.get("/account")) == (401, "unauthorized")
+    assert (await phone.get("/sessions")).json() == [current_session]
