@@ -8,7 +8,7 @@ import { useKeySender } from '../../hooks/terminal/useKeySender';
 import { useScreenStream } from '../../hooks/terminal/useScreenStream';
 import { useTextSender } from '../../hooks/terminal/useTextSender';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
-import { terminalPalette, terminalSizes } from '../../theme';
+import { sizes, terminalPalette, terminalSizes } from '../../theme';
 import { TerminalGrid } from '../grid/TerminalGrid';
 import type { TerminalGridHandle } from '../grid/terminalGridProps';
 import { DesktopSizeBar } from './DesktopSizeBar';
@@ -51,6 +51,10 @@ export function TerminalBody({
   const grid = useRef<TerminalGridHandle>(null);
   const jumpToLive = useCallback(() => grid.current?.jumpToLive(), []);
   const sendKey = useKeySender(tab.id, jumpToLive);
+  const scrollProgram = useCallback(
+    (lineCount: number) => sendKey({ kind: 'scroll', data: String(lineCount) }),
+    [sendKey],
+  );
   const textSender = useTextSender(tab.id, stream, jumpToLive);
 
   const safeWidth = width - insets.left - insets.right;
@@ -77,10 +81,12 @@ export function TerminalBody({
           onFontSizeChange={setFontSize}
           onGridSizeChange={setGridSize}
           onLinkPress={setLinkUrl}
-          onProgramScroll={lineCount => sendKey({ kind: 'scroll', data: String(lineCount) })}
+          onProgramScroll={scrollProgram}
           onPress={Keyboard.dismiss}
         />
-        <TerminalStatus computer={computer} stream={stream} />
+        <View style={[styles.statusFrame, isSearchOpen && styles.belowSearchBar]}>
+          <TerminalStatus computer={computer} stream={stream} />
+        </View>
       </View>
       <TerminalDock
         tab={tab}
@@ -109,4 +115,6 @@ export function TerminalBody({
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden', backgroundColor: terminalPalette.background },
   gridFrame: { flex: 1 },
+  statusFrame: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  belowSearchBar: { top: sizes.searchBar },
 });

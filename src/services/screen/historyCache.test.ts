@@ -20,6 +20,10 @@ test('lines that the computer no longer has are not missing', () => {
   expect(createCache().findMissingRange(0, 150)).toBeNull();
 });
 
+test('an empty range is not widened by the alignment', () => {
+  expect(createCache().findMissingRange(350, 350)).toBeNull();
+});
+
 test('a new epoch empties the cache', () => {
   const cache = createCache();
 

@@ -49,6 +49,9 @@ export class HistoryCache {
 
   /** Returns the newest run of missing lines in the range, as one page, or null if none is missing. */
   findMissingRange(startIndex: number, endIndex: number): HistoryRange | null {
+    if (startIndex >= endIndex) {
+      return null;
+    }
     const alignedIndex = startIndex - (startIndex % PAGE_ALIGNMENT_LINE_COUNT);
     const lowestIndex = Math.max(alignedIndex, this.startIndex);
     let runEndIndex = Math.min(endIndex, this.endIndex);

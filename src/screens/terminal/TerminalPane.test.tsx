@@ -1,0 +1,91 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  createComputer,
+  createTab,
+  createWaitingTab,
+  OTHER_TAB_ID,
+  PROMPT_ID,
+  TAB_ID,
+} from '../../../test/fakeRelay/records';
+import { renderTerminal } from '../../../test/support/renderTerminal';
+
+test("the first resume carries the phone's size", async () => {
+  const { relay } = await renderTerminal();
+
+  expect(relay.getMessages('resume')).toMatchObject([
+    { tabId: TAB_ID, cols: expect.any(Number), rows: expect.any(Number) },
+  ]);
+});
+
+test('a dropped socket shows the banner with the attempt', async () => {
+  const { relay } = await renderTerminal();
+
+  act(() => relay.dropSocket());
+
+  expect(screen.getByText('Reconnecting (attempt 1)')).toBeOnTheScreen();
+});
+
+test('going to the background closes the stream, which returns the size to the desktop', async () => {
+  const { relay, setPhase } = await renderTerminal();
+
+  await setPhase('background');
+
+  expect(relay.getMessages('close_stream')).toHaveLength(1);
+});
+
+test('returning to the foreground resumes by seq, under the banner', async () => {
+  const { relay, setPhase } = await renderTerminal({ screenFields: { seq: 7 } });
+  await setPhase('background');
+
+  await setPhase('active');
+
+  expect(relay.getLastMessage('resume').seq).toBe(7);
+  expect(screen.getByText('Connecting')).toBeOnTheScreen();
+});
+
+test('a computer that goes offline disables the input and says so', async () => {
+  const { send } = await renderTerminal();
+
+  await send({ type: 'computers', computers: [createComputer({ online: false })] });
+
+  expect(await screen.findByText('Studio is offline')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Enter')).toBeDisabled();
+});
+
+test('a tab that closes has its own state', async () => {
+  const { send } = await renderTerminal();
+
+  await send({ type: 'tab_closed', tabId: TAB_ID });
+
+  expect(await screen.findByText('This tab was closed')).toBeOnTheScreen();
+});
+
+test("a prompt's option is answered with the prompt's id", async () => {
+  const { relay, press } = await renderTerminal({ tabs: [createWaitingTab()] });
+
+  await press('No');
+
+  expect(relay.getLastMessage('answer')).toMatchObject({
+    expectedPromptId: PROMPT_ID,
+    optionIndex: 1,
+  });
+});
+
+test('the header switches to another tab that waits', async () => {
+  const { press } = await renderTerminal({
+    tabs: [createTab(), createWaitingTab({ id: OTHER_TAB_ID, title: 'Review' })],
+  });
+
+  await press('Switch tab, 1 waiting');
+  await press(/Review/);
+
+  expect(await screen.findByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+});
+
+test('"Fit to phone" takes the size of a desktop-sized tab', async () => {
+  const { relay, press } = await renderTerminal({ screenFields: { cols: 160 } });
+
+  await press('Fit to phone');
+
+  expect(relay.getLastMessage('resize').shouldTakeSize).toBe(true);
+});
