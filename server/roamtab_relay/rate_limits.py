@@ -6,7 +6,7 @@ import time
 from dataclasses import dataclass
 
 from limits import parse_many
-from limits.aio.storage import MemoryStorage, RedisStorage
+from limits.aio.storage import MemoryStorage, RedisStorage, Storage
 from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
 
@@ -14,6 +14,8 @@ from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 2
+# MemoryStorage scans all of its keys for expired ones after every use, so the keys are spread out.
+MEMORY_SHARD_COUNT = 256
 
 
 @dataclass(frozen=True)
@@ -27,22 +29,11 @@ class RateLimit:
 
 class RateLimiter:
     def __init__(self, settings: Settings) -> None:
-        storage = (
-            RedisStorage(
-                f"async+{settings.redis_url}",
-                implementation="redispy",
-                wrap_exceptions=True,
-                socket_timeout=REDIS_TIMEOUT_SECONDS,
-                socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-            )
-            if settings.redis_url
-            else MemoryStorage()
-        )
-        self._strategy = FixedWindowRateLimiter(storage)
+        self._shards = [FixedWindowRateLimiter(storage) for storage in create_storages(settings)]
         self._multiplier = settings.rate_limit_multiplier
 
     async def is_storage_reachable(self) -> bool:
-        return await self._strategy.storage.check()
+        return await self._shards[0].storage.check()
 
     async def check(self, limit: RateLimit, key: object) -> None:
         """Counts one use of `limit` by `key`, and raises `rate_limited` past any of its rates."""
@@ -54,10 +45,25 @@ class RateLimiter:
 
     async def _count_use(self, limit: RateLimit, key: object) -> None:
         # Hashed, so that Redis holds no e-mail or network address as text.
-        identifiers = (limit.name, hashlib.sha256(str(key).encode()).hexdigest())
+        digest = hashlib.sha256(str(key).encode()).digest()
+        shard = self._shards[digest[0] % len(self._shards)]
+        identifiers = (limit.name, digest.hex())
         for base_rate in parse_many(limit.rates):
             rate = type(base_rate)(base_rate.amount * self._multiplier, base_rate.multiples)
-            if not await self._strategy.hit(rate, *identifiers):
-                window = await self._strategy.get_window_stats(rate, *identifiers)
+            if not await shard.hit(rate, *identifiers):
+                window = await shard.get_window_stats(rate, *identifiers)
                 delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
                 raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})
+
+
+def create_storages(settings: Settings) -> list[Storage]:
+    if settings.redis_url is None:
+        return [MemoryStorage() for _ in range(MEMORY_SHARD_COUNT)]
+    storage = RedisStorage(
+        f"async+{settings.redis_url}",
+        implementation="redispy",
+        wrap_exceptions=True,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    return [storage]
