@@ -40,7 +40,10 @@ export class SequenceAligner {
   /** Returns the held text and `chunk`, less a trailing incomplete sequence, which it holds. */
   alignChunk(chunk: string): string {
     const text = this.heldText + chunk;
-    this.heldText = INCOMPLETE_SEQUENCE_PATTERN.exec(text.slice(-MAX_HELD_LENGTH))?.[0] ?? '';
+    // An incomplete sequence has at most two ESCs: its own, and the start of its terminator.
+    const searchStart = text.lastIndexOf('\x1b', text.lastIndexOf('\x1b') - 1);
+    const tail = text.slice(Math.max(searchStart, text.length - MAX_HELD_LENGTH, 0));
+    this.heldText = INCOMPLETE_SEQUENCE_PATTERN.exec(tail)?.[0] ?? '';
     return text.slice(0, text.length - this.heldText.length);
   }
 }

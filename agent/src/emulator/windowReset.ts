@@ -7,9 +7,9 @@ const RESET_KITTY_FLAGS = '\x1b[<99u\x1b[=0u';
 export const WINDOW_RESET_SEQUENCE = [
   '\x18', // Cancels an unfinished sequence.
   '\x1b[?2026l',
-  RESET_KITTY_FLAGS,
-  // Leaving the alternate screen restores the saved cursor, even if that screen was not active.
-  '\x1b7\x1b[?1049l',
+  // Leaving the alternate screen restores a saved cursor even if that screen was not active, so it
+  // is entered first. Entering it twice keeps the normal screen's saved cursor.
+  `\x1b[?1049h${RESET_KITTY_FLAGS}\x1b[?1049l`,
   RESET_KITTY_FLAGS,
   '\x1b7\x1b[r\x1b8', // Resetting the scroll region moves the cursor.
   '\x1b[!p', // A soft reset turns origin mode off without moving the cursor.

@@ -5,6 +5,7 @@ import { LinkTable } from './linkTable';
 
 const WORDS_PER_CELL = 3;
 const COMBINED_CONTENT_FLAG = 0x200000;
+const WIDTH_SHIFT = 22;
 const UNDERLINE_FOREGROUND_FLAG = 0x10000000;
 const EXTENDED_BACKGROUND_FLAG = 0x10000000;
 
@@ -15,6 +16,8 @@ const MAX_REPEAT_COUNT = 1000;
 const MAX_CLUSTER_CODE_POINT_COUNT = MAX_CLUSTER_LENGTH / 2;
 /** In the result of `charProperties`: the character joins the preceding cell. */
 const JOIN_FLAG = 1;
+/** The result of `charProperties` for ASCII. ASCII never joins a cell after this one, or after 0. */
+const ASCII_PROPERTIES = 2;
 
 interface PrivateAttributes {
   fg: number;
@@ -22,8 +25,19 @@ interface PrivateAttributes {
   extended: { urlId: number };
 }
 
+type PrintHandler = (codePoints: Uint32Array, start: number, end: number) => void;
+
+interface PrivateLine {
+  _data: Uint32Array;
+}
+
 interface PrivateBuffer {
-  lines: { onTrim(listener: (lineCount: number) => void): IDisposable };
+  lines: {
+    get(index: number): PrivateLine;
+    onTrim(listener: (lineCount: number) => void): IDisposable;
+  };
+  x: number;
+  y: number;
   scrollTop: number;
   scrollBottom: number;
   savedX: number;
@@ -37,7 +51,8 @@ interface PrivateCore {
     normal: PrivateBuffer;
     onBufferActivate(listener: () => void): IDisposable;
   };
-  coreService: { isCursorHidden: boolean };
+  cols: number;
+  coreService: { isCursorHidden: boolean; modes: { insertMode: boolean } };
   coreMouseService: { activeEncoding: 'DEFAULT' | 'SGR' | 'SGR_PIXELS' };
   registerCsiHandler(
     id: { final: string },
@@ -48,7 +63,12 @@ interface PrivateCore {
   _inputHandler: {
     parse(data: string): void;
     _curAttrData: PrivateAttributes;
-    _parser: { reset(): void };
+    print: PrintHandler;
+    _parser: {
+      precedingJoinState: number;
+      setPrintHandler(handler: PrintHandler): void;
+      reset(): void;
+    };
   };
   _oscLinkService: {
     registerLink(link: { uri: string }): number;
@@ -74,6 +94,11 @@ export class XtermInternals {
     this.limitRepeatCounts();
     this.limitClusterLength();
     this.fixEraseAboveLastCell(terminal);
+    this.core._inputHandler._parser.setPrintHandler((codePoints, start, end) => {
+      if (!this.printAscii(codePoints, start, end)) {
+        this.core._inputHandler.print(codePoints, start, end);
+      }
+    });
     // xterm keeps a marker per printed link, without limit, and updates all of them on each scroll.
     this.core._oscLinkService.registerLink = ({ uri }) => this.links.addLink(uri);
     this.core._oscLinkService.addLineToLink = () => {};
@@ -140,13 +165,53 @@ export class XtermInternals {
    * contents mean equal cells. Returns null if the line has clusters or links, which are stored apart.
    */
   getCellWords(line: IBufferLine): Uint32Array | null {
-    const words = (line as unknown as { _line: { _data: Uint32Array } })._line._data;
+    const words = (line as unknown as { _line: PrivateLine })._line._data;
     for (let index = 0; index < words.length; index += WORDS_PER_CELL) {
       if (words[index]! & COMBINED_CONTENT_FLAG || words[index + 2]! & EXTENDED_BACKGROUND_FLAG) {
         return null;
       }
     }
     return words;
+  }
+
+  /**
+   * Stores ASCII text that fits its row and meets no wide cell, several times as fast as xterm's
+   * general `print`. Returns false, having changed nothing, for any other text.
+   */
+  private printAscii(codePoints: Uint32Array, start: number, end: number): boolean {
+    const { core } = this;
+    const { _curAttrData: attributes, _parser: parser } = core._inputHandler;
+    const buffer = core.buffers.active;
+    const endColumn = buffer.x + end - start;
+    if (
+      endColumn > core.cols ||
+      (parser.precedingJoinState | ASCII_PROPERTIES) !== ASCII_PROPERTIES ||
+      attributes.bg & EXTENDED_BACKGROUND_FLAG ||
+      core.coreService.modes.insertMode ||
+      core._charsetService.charset
+    ) {
+      return false;
+    }
+    for (let index = start; index < end; index += 1) {
+      if (codePoints[index]! > 0x7e) {
+        return false;
+      }
+    }
+    const words = buffer.lines.get(buffer.ybase + buffer.y)._data;
+    const isNarrowCell = (column: number): boolean =>
+      column < 0 || column >= core.cols || words[column * WORDS_PER_CELL]! >> WIDTH_SHIFT === 1;
+    if (!isNarrowCell(buffer.x - 1) || !isNarrowCell(endColumn)) {
+      return false;
+    }
+    const { fg, bg } = attributes;
+    for (let index = start, offset = buffer.x * WORDS_PER_CELL; index < end; index += 1) {
+      words[offset++] = codePoints[index]! | (1 << WIDTH_SHIFT);
+      words[offset++] = fg;
+      words[offset++] = bg;
+    }
+    buffer.x = endColumn;
+    parser.precedingJoinState = ASCII_PROPERTIES;
+    return true;
   }
 
   private countTrimmedLines(): void {
