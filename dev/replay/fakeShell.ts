@@ -41,6 +41,10 @@ export class FakeShell implements ShellProcess {
     return bytes.length;
   }
 
+  drainInput(): Buffer {
+    return Buffer.alloc(0);
+  }
+
   getForeground(): Foreground {
     return this.foreground;
   }

@@ -8,12 +8,13 @@ beforeEach(() => {
   jest.useFakeTimers();
   written = '';
   freeByteCount = Infinity;
-  writer = new InputWriter(bytes => {
+  const tryWrite = bytes => {
     const accepted = bytes.subarray(0, Math.min(freeByteCount, bytes.length));
     freeByteCount -= accepted.length;
     written += accepted.toString();
     return accepted.length;
-  });
+  };
+  writer = new InputWriter({ tryWrite, drainInput: () => Buffer.alloc(0) });
 });
 
 function resumeReading() {

@@ -1,5 +1,6 @@
 import { Timer } from '@roamtab/protocol';
 
+import type { PtyInput } from '../platform/shell/shellProcess';
 import { RequestError } from '../requestError';
 import { ENTER, INTERRUPT } from './encodeInput';
 import { WriteQueue } from './writeQueue';
@@ -27,8 +28,8 @@ export class InputWriter {
   private replyByteCount = 0;
   private readonly enterTimer = new Timer(() => this.releaseHeldInputs());
 
-  constructor(tryWrite: (bytes: Buffer) => number) {
-    this.queue = new WriteQueue(tryWrite);
+  constructor(pty: PtyInput) {
+    this.queue = new WriteQueue(pty);
   }
 
   writeFromPhone(data: string, isText: boolean): void {
@@ -58,7 +59,7 @@ export class InputWriter {
   }
 
   dispose(): void {
-    this.discardPendingInput();
+    this.enterTimer.cancel();
     this.queue.dispose();
   }
 

@@ -33,7 +33,7 @@ export class TabInput {
   private isDisposed = false;
 
   constructor(private readonly parts: TabParts) {
-    this.writer = new InputWriter(bytes => parts.shell.tryWrite(bytes));
+    this.writer = new InputWriter(parts.shell);
     parts.emulator.on('reply', data => this.writer.writeReply(data));
   }
 

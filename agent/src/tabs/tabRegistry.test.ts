@@ -150,6 +150,19 @@ describe('a tab', () => {
     expect(readFileSync(join(tabs.home, 'received'), 'utf8')).toBe(text);
   });
 
+  it.each([10_000, 800_000])('takes ^C behind %i unread bytes, and runs none', async byteCount => {
+    const tab = tabs.open({ launchCommand: 'sleep 100' });
+    await waitOnTab(tab, () => tab.toReport().programName === 'sleep');
+    await sendInput(tab, 'touch ran\n'.repeat(byteCount / 10), 'paste');
+
+    await sendInput(tab, 'interrupt', 'key');
+    await waitOnTab(tab, () => tab.toReport().state === 'exited');
+    await sendInput(tab, 'echo done-$((6*7))\r');
+
+    await waitForText(tab, 'done-42');
+    expect(existsSync(join(tabs.home, 'ran'))).toBe(false);
+  });
+
   it('stops a flood of random bytes on ^C, while another tab keeps working', async () => {
     const floodedTab = tabs.open({ launchCommand: 'cat /dev/urandom' });
     await waitOnTab(floodedTab, () => floodedTab.toReport().programName === 'cat');

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { writeSync } from 'node:fs';
+import { closeSync, constants, openSync, readSync, writeSync } from 'node:fs';
 
 import { Timer } from '@roamtab/protocol';
 import type { IPty } from 'node-pty';
@@ -10,6 +10,8 @@ import type { Foreground, GridSize, ProcessProbe, ShellProcess } from './shellPr
 
 const KILL_DELAY_MS = 3000;
 const STTY_TIMEOUT_MS = 2000;
+/** More than the kernel holds for a PTY. */
+const MAX_UNREAD_BYTE_COUNT = 128 * 1024;
 
 /** Members of node-pty's `UnixTerminal` that its typings omit. */
 interface UnixPty extends IPty {
@@ -61,6 +63,28 @@ export class PosixShell implements ShellProcess {
       // Any other error means that the PTY has no reader left.
       return (error as NodeJS.ErrnoException).code === 'EAGAIN' ? 0 : bytes.length;
     }
+  }
+
+  /** Node has no `tcflush`, so this reads the input from the program's side of the PTY. */
+  drainInput(): Buffer {
+    const buffer = Buffer.alloc(this.isOpen ? MAX_UNREAD_BYTE_COUNT : 0);
+    let byteCount = 0;
+    let descriptor: number | null = null;
+    try {
+      descriptor = openSync(
+        this.pty.ptsName,
+        constants.O_RDONLY | constants.O_NONBLOCK | constants.O_NOCTTY,
+      );
+      for (let readCount = -1; readCount !== 0; byteCount += readCount) {
+        readCount = readSync(descriptor, buffer.subarray(byteCount));
+      }
+    } catch {
+      // EAGAIN ends the input. After any other error there is nothing to drain.
+    }
+    if (descriptor !== null) {
+      closeSync(descriptor);
+    }
+    return buffer.subarray(0, byteCount);
   }
 
   getForeground(): Foreground | null {

@@ -19,12 +19,17 @@ export interface ProcessProbe {
   getDirectory(): string | null;
 }
 
-/** A shell in a PTY. */
-export interface ShellProcess extends ProcessProbe {
-  onOutput(listener: (data: string) => void): void;
-  onExit(listener: (exitCode: number) => void): void;
+export interface PtyInput {
   /** Never blocks. Returns the byte count that the PTY accepted. */
   tryWrite(bytes: Buffer): number;
+  /** Removes the input that the PTY accepted and the program has not read, and returns it. */
+  drainInput(): Buffer;
+}
+
+/** A shell in a PTY. */
+export interface ShellProcess extends ProcessProbe, PtyInput {
+  onOutput(listener: (data: string) => void): void;
+  onExit(listener: (exitCode: number) => void): void;
   /** True if the kernel buffers input until Enter; null if that is unknown. */
   readIsCanonical(): Promise<boolean | null>;
   resize(size: GridSize): void;

@@ -32,6 +32,10 @@ export class WindowsShell implements ShellProcess {
     return bytes.length;
   }
 
+  drainInput(): Buffer {
+    return Buffer.alloc(0);
+  }
+
   getForeground(): Foreground {
     return this.probe.getForeground();
   }
