@@ -149,6 +149,26 @@ describe('session', () => {
     expect(await requestAsPhone('GET', '/tabs')).toMatchObject([{ id: tabId }]);
   });
 
+  test.each([
+    ['stop closes the tabs for phones too', () => desktop.runCommand(['stop', '--force']), 0],
+    [
+      'a shutdown leaves phones the last known tabs',
+      async () => process.kill((await desktop.getStatus()).pid),
+      1,
+    ],
+  ])('%s', async (_title, stopAgent, expectedTabCount) => {
+    await desktop.openTab();
+    await bringOnline();
+
+    await stopAgent();
+
+    await waitUntil('offline', async () => !(await requestAsPhone('GET', '/computers'))[0].online);
+    await waitUntil(
+      'the stored tabs',
+      async () => (await requestAsPhone('GET', '/tabs')).length === expectedTabCount,
+    );
+  });
+
   test('a name given in the app shows in status', async () => {
     await bringOnline();
     const [{ id }] = await requestAsPhone('GET', '/computers');

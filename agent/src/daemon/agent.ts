@@ -41,9 +41,13 @@ export class Agent {
     await this.connection.start();
   }
 
-  stop(): void {
+  closeTabs(): void {
     this.tabs.closeAll();
+  }
+
+  stop(): void {
     this.connection.disconnect();
+    this.closeTabs();
     this.sleepInhibitor.release();
   }
 

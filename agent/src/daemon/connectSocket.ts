@@ -3,6 +3,7 @@ import { createConnection, type Socket } from 'node:net';
 
 import type { AgentPaths } from '../platform/agentPaths';
 import { ensurePrivateDirectory } from '../platform/privateDirectory';
+import { verifyListener } from './listenerProof';
 
 /** No socket file, one left by a killed process, or another kind of file in its place. */
 const NO_LISTENER_CODES = ['ENOENT', 'ECONNREFUSED', 'ENOTSOCK'];
@@ -15,11 +16,14 @@ export async function connectSocket(paths: AgentPaths): Promise<Socket | null> {
   const socket = createConnection(paths.socketPath);
   try {
     await once(socket, 'connect');
-    return socket;
   } catch (error) {
     if (NO_LISTENER_CODES.includes((error as NodeJS.ErrnoException).code ?? '')) {
       return null;
     }
     throw error;
   }
+  if (!paths.socketDirectory) {
+    await verifyListener(socket, paths);
+  }
+  return socket;
 }

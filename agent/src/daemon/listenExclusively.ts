@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { chmod, rm } from 'node:fs/promises';
-import type { Server } from 'node:net';
+import type { Server, Socket } from 'node:net';
 import path from 'node:path';
 
 import { lock } from 'proper-lockfile';
@@ -8,17 +8,23 @@ import { lock } from 'proper-lockfile';
 import type { AgentPaths } from '../platform/agentPaths';
 import { ensurePrivateDirectory } from '../platform/privateDirectory';
 import { connectSocket } from './connectSocket';
+import { addListenerProof } from './listenerProof';
+
+interface ListenerCallbacks {
+  /** Starts before the first connection is accepted. */
+  onListening(): Promise<void>;
+  onConnection(socket: Socket): void;
+}
 
 /**
  * Listens on the agent's socket; returns false if another background process already does.
  * The lock covers only probing, removing a stale socket file and listening. Without it, the second
  * of two simultaneous starts could remove the socket that the first has just created.
- * `onListening` starts before the first connection is accepted.
  */
 export async function listenExclusively(
   server: Server,
   paths: AgentPaths,
-  onListening: () => Promise<void>,
+  { onListening, onConnection }: ListenerCallbacks,
 ): Promise<boolean> {
   ensurePrivateDirectory(paths.stateDirectory);
   const releaseLock = await lock(paths.stateDirectory, {
@@ -34,6 +40,10 @@ export async function listenExclusively(
     if (paths.socketDirectory) {
       await rm(paths.socketPath, { force: true });
     }
+    server.on(
+      'connection',
+      paths.socketDirectory ? onConnection : addListenerProof(paths, onConnection),
+    );
     await once(server.listen(paths.socketPath), 'listening');
     await onListening();
     if (paths.socketDirectory) {

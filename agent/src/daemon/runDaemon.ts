@@ -8,7 +8,7 @@ import { listenExclusively } from './listenExclusively';
 import { serveConnection } from './serveConnection';
 
 const UPLOAD_CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
-/** Time for the last messages to reach the windows and the relay. */
+/** Time for the last messages to reach the windows. */
 const EXIT_DELAY_MS = 100;
 
 function cleanUploadDirectory(directory: string): void {
@@ -23,19 +23,29 @@ function cleanUploadDirectory(directory: string): void {
 export async function runDaemon(): Promise<void> {
   const paths = getAgentPaths();
   const agent = new Agent(paths);
-  const server = createServer(socket => serveConnection(socket, agent, stop));
-  function stop(): void {
+  const server = createServer();
+  const exit = (): void => {
     server.close();
     agent.stop();
     setTimeout(() => process.exit(), EXIT_DELAY_MS);
-  }
+  };
+  // After `roamtab stop`, phones see the tabs close. After a signal, such as a shutdown, they keep
+  // the last known tabs and learn that running programs were interrupted.
+  const handleStopRequest = (): void => {
+    agent.closeTabs();
+    exit();
+  };
 
-  if (!(await listenExclusively(server, paths, () => agent.start()))) {
+  const isListening = await listenExclusively(server, paths, {
+    onListening: () => agent.start(),
+    onConnection: socket => serveConnection(socket, agent, handleStopRequest),
+  });
+  if (!isListening) {
     console.log('Roamtab is already running.');
     return;
   }
   for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
-    process.on(signal, stop);
+    process.on(signal, exit);
   }
   // Exiting would end every program in every tab, which is worse than one failed operation.
   process.on('uncaughtException', error => logError('Unexpected error', error));
