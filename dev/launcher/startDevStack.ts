@@ -70,9 +70,10 @@ export async function startDevStack(
   mailSink.onMessage = ({ recipient, subject, text }) =>
     console.log(`\nMail to ${recipient}: ${subject}\n\n${text}`);
 
+  const agentDirectory = join(stateDirectory, 'agent');
   const agent = new Agent({
     name: 'Dev computer',
-    stateDirectory: join(stateDirectory, 'agent'),
+    stateDirectory: agentDirectory,
     workingDirectory: REPOSITORY_DIRECTORY,
   });
   await agent.signIn(relay.url, credentials);
@@ -97,6 +98,7 @@ export async function startDevStack(
       Password: credentials.password,
       Relay: phoneRelayUrl,
       ...(metroPort !== null && { Metro: `http://${phoneHost}:${metroPort}` }),
+      Agent: agentDirectory,
       Mail: 'printed here',
     },
   };

@@ -33,13 +33,17 @@ function describeServer(httpServer: HttpServer | null, stop: () => Promise<void>
   return { port, url: `http://${LOOPBACK_ADDRESS}:${port}`, stop };
 }
 
+/** Two servers that share a cache would invalidate each other's bundled dependencies. */
+export function getPreviewCacheDirectory(port: number): string {
+  return resolveRepositoryPath(`node_modules/.vite/${port}`);
+}
+
 /** Serves the preview from source, with hot reloading. */
 export async function startLivePreview(port: number, relayUrl: string): Promise<PreviewServer> {
   const { createServer } = await import('vite');
   const server = await createServer({
     configFile,
-    // Two servers that share a cache invalidate each other's bundled dependencies.
-    cacheDir: resolveRepositoryPath(`node_modules/.vite/${port}`),
+    cacheDir: getPreviewCacheDirectory(port),
     clearScreen: false,
     logLevel: 'warn',
     server: buildServerOptions(port, relayUrl),
