@@ -9,6 +9,8 @@ from roamtab_relay.computers.schemas import ComputerIdentity, OperatingSystem
 from roamtab_relay.schemas import CamelModel, sanitize_text
 
 MAX_DEVICE_NAME_LENGTH = 100
+# A coarse check that the app's forms share. `normalize_email` makes the full one.
+EMAIL_PATTERN = r"^[^\s@]+@[^\s@]+\.[^\s@]+$"
 
 
 def normalize_email(email: str) -> str:
@@ -34,7 +36,7 @@ def fit_device_name(device_name: str) -> str:
 
 Email = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, max_length=254, pattern=r"^[^\s@]+@[^\s@]+$"),
+    StringConstraints(strip_whitespace=True, max_length=254, pattern=EMAIL_PATTERN),
     AfterValidator(normalize_email),
 ]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256)]

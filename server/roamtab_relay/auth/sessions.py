@@ -33,6 +33,7 @@ class Principal:
     session_id: UUID
     account_id: UUID
     computer_id: UUID | None
+    device_name: str | None
 
 
 async def authenticate_token(
@@ -42,7 +43,7 @@ async def authenticate_token(
     session = await database.get(LoginSession, tokens.read_session_id(settings, access_token))
     if session is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    return Principal(session.id, session.account_id, session.computer_id)
+    return Principal(session.id, session.account_id, session.computer_id, session.device_name)
 
 
 async def find_live_session_ids(database: AsyncSession, session_ids: Collection[UUID]) -> set[UUID]:
@@ -60,6 +61,13 @@ async def find_live_session_ids(database: AsyncSession, session_ids: Collection[
     live_ids = set(await database.scalars(select(LoginSession.id).where(is_listed)))
     await database.commit()
     return live_ids
+
+
+async def save_device_name(database: AsyncSession, session_id: UUID, device_name: str) -> None:
+    await database.execute(
+        update(LoginSession).where(LoginSession.id == session_id).values(device_name=device_name)
+    )
+    await database.commit()
 
 
 async def lock_account(database: AsyncSession, account_id: UUID) -> Account:

@@ -63,7 +63,9 @@ async def test_concurrent_signups_create_one_account(relay):
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
 
-@pytest.mark.parametrize("email", ["", "name", "name@host", "a b@example.com", "a\0@example.com"])
+@pytest.mark.parametrize(
+    "email", ["", "name", "name@host", "a..b@example.com", "a b@example.com", "a\0@example.com"]
+)
 async def test_signup_names_a_malformed_address(relay, email):
     response = await post_signup(relay, email)
     assert get_refusal(response) == (422, "invalid_request")
