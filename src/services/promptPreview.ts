@@ -16,6 +16,10 @@ function truncateText(text: string, maxLength: number): string {
   return characters.length > maxLength ? `${characters.slice(0, maxLength).join('')}…` : text;
 }
 
+function truncateLines(lines: string[], maxLineCount: number): string[] {
+  return lines.length > maxLineCount ? [...lines.slice(0, maxLineCount), '…'] : lines;
+}
+
 export function getPromptText(prompt: Prompt): PromptText {
   return { question: prompt.question, context: prompt.contextLines.join('\n') };
 }
@@ -28,7 +32,7 @@ export function getPromptPreview(prompt: Prompt): PromptText & { isTruncated: bo
   // A command to approve reads from its start; a screen's last lines matter most at their end.
   const lines =
     prompt.options.length > 0
-      ? prompt.contextLines.slice(0, MAX_QUESTION_CONTEXT_LINE_COUNT)
+      ? truncateLines(prompt.contextLines, MAX_QUESTION_CONTEXT_LINE_COUNT)
       : prompt.contextLines.slice(-MAX_IDLE_CONTEXT_LINE_COUNT);
   const fullText = getPromptText(prompt);
   const question = truncateText(fullText.question, MAX_QUESTION_LENGTH);

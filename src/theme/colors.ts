@@ -1,3 +1,5 @@
+import { opacities } from './metrics';
+
 export const darkColors = {
   page: '#1E1E1E',
   containerLow: '#252526',
@@ -19,6 +21,12 @@ export const darkColors = {
   /** Primary as text: `primary` itself is under 4.5:1 on a dark sheet. */
   accent: '#4FC1FF',
   waiting: '#E5C36B',
+  /** Amber in both themes: the light theme's `waiting` turns grey as a tint. */
+  waitingTint: '#E5C36B1F',
+  waitingCard: '#E5C36B0A',
+  waitingBorder: '#E5C36B66',
+  waitingBadge: '#E5C36B',
+  onWaitingBadge: '#1E1E1E',
   success: '#73C991',
   error: '#F48771',
   outline: '#6E6E6E',
@@ -49,6 +57,11 @@ export const lightColors: Colors = {
   onPrimary: '#FFFFFF',
   accent: '#0051AE',
   waiting: '#7A5C00',
+  waitingTint: '#F5C5422E',
+  waitingCard: '#FFFCF3',
+  waitingBorder: '#D9B54F',
+  waitingBadge: '#F5C542',
+  onWaitingBadge: '#181C21',
   success: '#1E7A47',
   error: '#BA1A1A',
   outline: '#727785',
@@ -67,4 +80,17 @@ export type Tone = Extract<
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return `${color}${alpha.toString(16).padStart(2, '0')}`;
+}
+
+/** The fill and the border that go with text or an icon in `tone`. */
+export function getTint(
+  colors: Colors,
+  tone: Tone,
+): { backgroundColor: string; borderColor: string } {
+  return tone === 'waiting'
+    ? { backgroundColor: colors.waitingTint, borderColor: colors.waitingBorder }
+    : {
+        backgroundColor: applyOpacity(colors[tone], opacities.tint),
+        borderColor: applyOpacity(colors[tone], opacities.tintBorder),
+      };
 }

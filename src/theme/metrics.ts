@@ -45,10 +45,12 @@ export const sizes = {
   selectionHandle: 14,
   searchBar: 48,
   fontSample: 76,
+  switchThumb: 24,
+  switchTravel: 18,
   wideLayoutMinWidth: 900,
   wideLayoutMinHeight: 500,
   directoriesColumn: 240,
-  tabsColumn: 300,
+  tabsColumn: 310,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.45, tint: 0.1, tintBorder: 0.4 } as const;

@@ -1,6 +1,8 @@
-import type { Computer, Tab } from '@roamtab/protocol';
+import type { Computer, SavedDirectory, Tab } from '@roamtab/protocol';
+import { randomUUID } from 'node:crypto';
 
 export const COMPUTER_ID = '00000000-0000-4000-8000-0000000000c1';
+export const OTHER_COMPUTER_ID = '00000000-0000-4000-8000-0000000000c2';
 export const TAB_ID = '00000000-0000-4000-8000-0000000000a1';
 export const OTHER_TAB_ID = '00000000-0000-4000-8000-0000000000a2';
 export const PROMPT_ID = '00000000-0000-4000-8000-0000000000b1';
@@ -54,4 +56,16 @@ export function createWaitingTab(fields: Partial<Tab> = {}): Tab {
     },
     ...fields,
   });
+}
+
+export function createSavedDirectory(fields: Partial<SavedDirectory> = {}): SavedDirectory {
+  return {
+    id: randomUUID(),
+    computerId: COMPUTER_ID,
+    label: 'Shop',
+    path: '~/shop',
+    command: null,
+    sortOrder: 0,
+    ...fields,
+  };
 }

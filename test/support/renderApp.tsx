@@ -1,5 +1,13 @@
 import type { Computer, RelayToPhoneMessage, SavedDirectory, Tab } from '@roamtab/protocol';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import axios from 'axios';
 import { Dimensions } from 'react-native';
 import {
@@ -23,6 +31,12 @@ export const TOKENS = {
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
+// Time is virtual: `findBy…` and `waitFor` advance it inside `act`, so a loaded machine cannot fail
+// a test, and the app's own timers never fire between two steps.
+configure({ asyncUtilTimeout: 3000 });
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => act(() => jest.runOnlyPendingTimersAsync()));
+
 export interface RenderAppOptions {
   device?: FakeDeviceServices;
   isSignedIn?: boolean;
@@ -45,6 +59,8 @@ export interface RenderedApp {
   send(message: RelayToPhoneMessage): Promise<void>;
   /** Presses the button of that accessible name, once it is there and enabled. */
   press(name: string | RegExp, role?: 'button' | 'tab' | 'switch' | 'radio'): Promise<void>;
+  /** Replaces the text of the field with that label. */
+  fill(label: string, text: string): Promise<void>;
   setPhase(phase: AppPhase): Promise<void>;
 }
 
@@ -104,6 +120,10 @@ export async function renderApp({
     send: message => act(async () => relay.send(message)),
     press: async (name, role = 'button') =>
       user.press(await screen.findByRole(role, { name, disabled: false })),
+    async fill(label, text) {
+      const field = await screen.findByLabelText(label);
+      await act(async () => fireEvent.changeText(field, text));
+    },
     setPhase: phase => act(async () => device.lifecycle.setPhase(phase)),
   };
 }

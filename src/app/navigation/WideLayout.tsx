@@ -77,7 +77,7 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
             ]}
           >
             <InsetsOverride right={0} bottom={0}>
-              <DirectoriesScreen hasConnectionBanner={false} onOpenTab={openTab} />
+              <DirectoriesScreen isSideColumn onOpenTab={openTab} />
             </InsetsOverride>
             <View style={[styles.footer, { marginLeft: insets.left }]}>
               <ListRow

@@ -52,7 +52,7 @@ export function DirectoryBrowser({
       return (
         <>
           <InlineError message={getErrorMessage(error, computer.name)} />
-          <Button variant="outlined" label={t('common:retry')} onPress={refetch} />
+          <Button variant="outlined" label={t('common:retry')} onPress={() => refetch()} />
         </>
       );
     }

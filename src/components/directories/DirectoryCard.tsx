@@ -15,6 +15,8 @@ interface DirectoryCardProps {
   onOpen(): void;
   isDisabled: boolean;
   isOpening: boolean;
+  /** Leaves out the icon, for a narrow column. */
+  isCompact: boolean;
   /** Why the last attempt to open it failed. */
   error: string | undefined;
   accessory: ReactNode;
@@ -25,6 +27,7 @@ export function DirectoryCard({
   onOpen,
   isDisabled,
   isOpening,
+  isCompact,
   error,
   accessory,
 }: DirectoryCardProps): ReactElement {
@@ -37,7 +40,7 @@ export function DirectoryCard({
           onPress={onOpen}
           style={styles.summary}
         >
-          <View style={styles.badge}>{isOpening ? <Spinner /> : <IconBadge icon={Folder} />}</View>
+          {!isCompact && <IconBadge icon={Folder} />}
           <View style={styles.texts}>
             <AppText variant="title" numberOfLines={1}>
               {directory.label}
@@ -57,7 +60,13 @@ export function DirectoryCard({
             )}
           </View>
         </Touchable>
-        {accessory}
+        {isOpening ? (
+          <View style={styles.spinner}>
+            <Spinner />
+          </View>
+        ) : (
+          accessory
+        )}
       </View>
       {error !== undefined && (
         <View style={styles.error}>
@@ -78,7 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.card,
     paddingLeft: spacing.card,
   },
-  badge: { width: sizes.badge },
+  spinner: { width: sizes.touchTarget },
   texts: { flex: 1 },
   error: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
 });

@@ -23,6 +23,7 @@ import { ReorderButtons } from './ReorderButtons';
 
 interface DirectoryListProps {
   isReordering: boolean;
+  isCompact: boolean;
   onAdd(): void;
   onEdit(directory: SavedDirectory): void;
   onOpenTab(tabId: string, computerId: string): void;
@@ -30,6 +31,7 @@ interface DirectoryListProps {
 
 export function DirectoryList({
   isReordering,
+  isCompact,
   onAdd,
   onEdit,
   onOpenTab,
@@ -105,6 +107,7 @@ export function DirectoryList({
         <DirectoryCard
           key={directory.id}
           directory={directory}
+          isCompact={isCompact}
           isDisabled={isOffline}
           isOpening={pendingId === directory.id}
           error={failure?.id === directory.id ? failure.message : undefined}

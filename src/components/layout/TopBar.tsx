@@ -40,7 +40,7 @@ export function TopBar({
         ) : (
           leadingAction
         )}
-        <View style={styles.titles}>
+        <View style={[styles.titles, Boolean(onBack ?? leadingAction) && styles.indented]}>
           <AppText role="heading" variant="headline" {...textProps}>
             {title}
           </AppText>
@@ -71,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.topBar,
     paddingHorizontal: spacing.card,
   },
+  indented: { paddingLeft: spacing.sm },
   titles: { flex: 1, padding: spacing.xs },
 }));

@@ -32,7 +32,7 @@ export function QueryRowGroup<Data>({
         icon={TriangleAlert}
         tone="textMuted"
         title={errorTitle}
-        accessory={<Button variant="plain" label={t('retry')} onPress={query.refetch} />}
+        accessory={<Button variant="plain" label={t('retry')} onPress={() => query.refetch()} />}
       />
     </RowGroup>
   );

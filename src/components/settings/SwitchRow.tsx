@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { createThemedStyles, motion, opacities, radii, sizes, spacing } from '../../theme';
 import type { IconGlyph } from '../shared/Icon';
 import { ListRow } from '../shared/ListRow';
 import { Touchable } from '../shared/Touchable';
@@ -14,22 +15,24 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the control, because the system's switch is smaller than a touch target. */
+/**
+ * The whole row is the control. The indicator only follows `isOn`: a native switch moves when it is
+ * touched, and would show the lock as off before the user has authenticated.
+ */
 export function SwitchRow({
   isOn,
   isDisabled = false,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const translateX = isOn ? sizes.switchTravel : 0;
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(translateX, motion.spring) }],
+  }));
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        disabled={isDisabled}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-        thumbColor={colors.switchThumb}
-      />
+    <View style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabled]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
   return (
@@ -38,12 +41,28 @@ export function SwitchRow({
       aria-label={rowProps.title}
       accessibilityHint={rowProps.description}
       aria-checked={isOn}
-      aria-disabled={isDisabled}
-      onPress={() => !isDisabled && onChange(!isOn)}
+      disabled={isDisabled}
+      isDimmed={false}
+      onPress={() => onChange(!isOn)}
     >
       <ListRow {...rowProps} accessory={indicator} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    padding: spacing.xxs,
+    paddingRight: spacing.xxs + sizes.switchTravel,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  activeTrack: { backgroundColor: colors.primary },
+  disabled: { opacity: opacities.disabled },
+  thumb: {
+    width: sizes.switchThumb,
+    height: sizes.switchThumb,
+    borderRadius: radii.pill,
+    backgroundColor: colors.switchThumb,
+  },
+}));

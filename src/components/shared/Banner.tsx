@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import {
-  applyOpacity,
+  getTint,
   createThemedStyles,
-  opacities,
   radii,
   sizes,
   spacing,
@@ -34,8 +33,9 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const styles = useStyles();
-  const color = useTheme().colors[tone];
-  const borderColor = applyOpacity(color, opacities.tintBorder);
+  const { colors } = useTheme();
+  const color = colors[tone];
+  const { borderColor } = getTint(colors, tone);
   return (
     <View role="status" aria-live="polite" style={[styles.banner, { borderColor }, style]}>
       {isBusy ? (

@@ -1,15 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  applyOpacity,
-  maxFontScale,
-  opacities,
-  radii,
-  sizes,
-  spacing,
-  type Tone,
-  useTheme,
-} from '../../theme';
+import { getTint, maxFontScale, radii, sizes, spacing, type Tone, useTheme } from '../../theme';
 import { AppText } from './AppText';
 
 /** Each state has its own marker shape, so that colour is never the only cue. */
@@ -22,18 +13,16 @@ interface ChipProps {
 }
 
 export function Chip({ label, tone, marker = 'dot' }: ChipProps): ReactElement {
-  const color = useTheme().colors[tone];
-  const chipColors = {
-    backgroundColor: applyOpacity(color, opacities.tint),
-    borderColor: applyOpacity(color, opacities.tintBorder),
-  };
+  const { colors } = useTheme();
+  const color = colors[tone];
   const markerColors = marker === 'ring' ? { borderColor: color } : { backgroundColor: color };
   return (
-    <View style={[styles.chip, chipColors]}>
+    <View style={[styles.chip, getTint(colors, tone)]}>
       {marker !== 'none' && <View style={[styles[marker], markerColors]} />}
       <AppText
         variant="labelSmall"
-        tone={tone}
+        // Muted text on its own tint is under 4.5:1 in the dark theme.
+        tone={tone === 'textMuted' ? 'text' : tone}
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScale.compact}
       >

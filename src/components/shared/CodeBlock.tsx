@@ -4,7 +4,7 @@ import { darkTheme, radii, spacing, terminalPalette, ThemeOverride } from '../..
 import { AppText } from './AppText';
 
 interface CodeBlockProps {
-  text: string;
+  text: ReactNode;
   accessory?: ReactNode;
 }
 

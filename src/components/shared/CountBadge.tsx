@@ -15,7 +15,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
     <View aria-hidden style={styles.badge}>
       <AppText
         variant="caption"
-        tone="onPrimary"
+
         allowFontScaling={false}
         numberOfLines={1}
         style={styles.count}
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.waiting,
+    backgroundColor: colors.waitingBadge,
   },
-  count: { letterSpacing: 0 },
+  count: { color: colors.onWaitingBadge, letterSpacing: 0 },
 }));

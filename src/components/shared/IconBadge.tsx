@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, opacities, radii, sizes, type Tone, useTheme } from '../../theme';
+import { getTint, radii, sizes, type Tone, useTheme } from '../../theme';
 import { Icon, type IconGlyph } from './Icon';
 
 interface IconBadgeProps {
@@ -15,7 +15,7 @@ export function IconBadge({
   tone = 'accent',
   size = sizes.badge,
 }: IconBadgeProps): ReactElement {
-  const backgroundColor = applyOpacity(useTheme().colors[tone], opacities.tint);
+  const { backgroundColor } = getTint(useTheme().colors, tone);
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Icon glyph={icon} tone={tone} size={size / 2} />

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, motion, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetPanelProps {
   isOpen: boolean;
@@ -101,13 +102,7 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={contentStyle}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={contentStyle}>{children}</SheetScrollView>
           ) : (
             <View style={[contentStyle, styles.shrinkable]}>{children}</View>
           )}

@@ -8,8 +8,9 @@ import { getPromptPreview, getPromptText } from '../../services/promptPreview';
 import { spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { CodeBlock } from '../shared/CodeBlock';
+
 import { AnswerButtons } from './AnswerButtons';
+import { PromptContext } from './PromptContext';
 
 interface PromptDetailsProps {
   tabId: string;
@@ -36,7 +37,7 @@ export function PromptDetails({ tabId, prompt, onOpen }: PromptDetailsProps): Re
   return (
     <View style={styles.details}>
       {question !== '' && <AppText variant="label">{question}</AppText>}
-      {context !== '' && <CodeBlock text={context} />}
+      {context !== '' && <PromptContext text={context} />}
       {hasOptions ? (
         <>
           {expandButton}

@@ -1,13 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { AppText } from '../shared/AppText';
-import { Icon } from '../shared/Icon';
+import { createThemedStyles, radii } from '../../theme';
 import { IconButton } from '../shared/IconButton';
-import { Touchable } from '../shared/Touchable';
+import { PressSuppression } from '../shared/Touchable';
+import { SwipeCloseAction } from './SwipeCloseAction';
 import { TabCard, type TabCardProps } from './TabCard';
 
 interface SwipeableTabCardProps extends TabCardProps {
@@ -24,41 +23,36 @@ export function SwipeableTabCard({
   const { t } = useTranslation('tabs');
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  const optionsButton = (
+    <IconButton
+      variant="plain"
+      tone="textMuted"
+      icon={Ellipsis}
+      label={t('options', { title: cardProps.tab.title })}
+      onPress={onShowOptions}
+    />
+  );
   return (
     <ReanimatedSwipeable
       enabled={cardProps.computer.online}
       overshootRight={false}
-      onSwipeableWillOpen={() => setIsRevealed(true)}
-      onSwipeableWillClose={() => setIsRevealed(false)}
       childrenContainerStyle={styles.front}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Touchable
-          aria-hidden={!isRevealed}
+      renderRightActions={(_progress, translation, swipeable) => (
+        <SwipeCloseAction
+          translation={translation}
+          isRevealed={isRevealed}
+          onRevealedChange={setIsRevealed}
           onPress={() => {
             swipeable.close();
             onRequestClose();
           }}
-          style={styles.closeAction}
-        >
-          <Icon glyph={X} tone="onPrimary" />
-          <AppText variant="labelSmall" tone="onPrimary">
-            {t('close.swipe')}
-          </AppText>
-        </Touchable>
+        />
       )}
     >
-      <TabCard
-        {...cardProps}
-        accessory={
-          <IconButton
-            variant="plain"
-            tone="textMuted"
-            icon={Ellipsis}
-            label={t('options', { title: cardProps.tab.title })}
-            onPress={onShowOptions}
-          />
-        }
-      />
+      {/* A swipe that starts on an answer button must not end as a press of it. */}
+      <PressSuppression value={isRevealed}>
+        <TabCard {...cardProps} accessory={optionsButton} />
+      </PressSuppression>
     </ReanimatedSwipeable>
   );
 }
@@ -66,13 +60,4 @@ export function SwipeableTabCard({
 const useStyles = createThemedStyles(({ colors }) => ({
   // The card's fill is translucent, and would show the action under it.
   front: { backgroundColor: colors.page, borderRadius: radii.lg },
-  closeAction: {
-    width: sizes.swipeAction,
-    marginLeft: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.lg,
-    backgroundColor: colors.error,
-  },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { applyOpacity, createThemedStyles, opacities, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { Card } from '../shared/Card';
 import { Touchable } from '../shared/Touchable';
 import { PromptDetails } from './PromptDetails';
@@ -37,12 +37,10 @@ export function TabCard({
       isSelected={isSelected}
       style={tab.state === 'waiting' && styles.waiting}
     >
-      <View style={styles.header}>
-        <Touchable aria-selected={isSelected} onPress={onOpen} style={styles.summary}>
-          <TabSummary {...summaryProps} />
-        </Touchable>
-        <View style={styles.accessory}>{accessory}</View>
-      </View>
+      <Touchable aria-selected={isSelected} onPress={onOpen}>
+        <TabSummary {...summaryProps} />
+      </Touchable>
+      <View style={styles.accessory}>{accessory}</View>
       {tab.prompt && !isPromptHidden && (
         <PromptDetails key={tab.prompt.id} tabId={tab.id} prompt={tab.prompt} onOpen={onOpen} />
       )}
@@ -51,10 +49,8 @@ export function TabCard({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { flexDirection: 'row' },
-  summary: { flex: 1 },
-  accessory: { minWidth: spacing.card, paddingTop: spacing.xs },
-  waiting: { borderColor: applyOpacity(colors.waiting, opacities.tintBorder) },
+  accessory: { position: 'absolute', top: spacing.xs, right: 0 },
+  waiting: { backgroundColor: colors.waitingCard, borderColor: colors.waitingBorder },
 
-  offline: { paddingRight: spacing.card, backgroundColor: colors.transparent },
+  offline: { backgroundColor: colors.transparent },
 }));

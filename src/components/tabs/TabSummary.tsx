@@ -42,10 +42,21 @@ export function TabSummary({
         tone={computer.online ? TAB_STATE_APPEARANCES[tab.state].tone : 'textMuted'}
       />
       <View style={styles.texts}>
-        <AppText variant="title" tone={computer.online ? 'text' : 'textMuted'} numberOfLines={1}>
+        <AppText
+          variant="title"
+          tone={computer.online ? 'text' : 'textMuted'}
+          numberOfLines={1}
+          style={styles.besideAccessory}
+        >
           {tab.title}
         </AppText>
-        <AppText variant="monospaceSmall" tone="textMuted" numberOfLines={1} ellipsizeMode="middle">
+        <AppText
+          variant="monospaceSmall"
+          tone="textMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.besideAccessory}
+        >
           {hasComputerName ? `${computer.name} · ${path}` : path}
         </AppText>
         <View style={styles.status}>
@@ -63,10 +74,10 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     gap: spacing.card,
-    paddingVertical: spacing.card,
-    paddingLeft: spacing.card,
+    padding: spacing.card,
   },
   texts: { flex: 1 },
+  besideAccessory: { marginRight: spacing.xl },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,16 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { useSavedDirectories } from '../../api/savedDirectories';
 import { DirectoryFormSheet } from '../../components/directories/DirectoryFormSheet';
 import { DirectoryList } from '../../components/directories/DirectoryList';
-import { Page, type PageProps } from '../../components/layout/Page';
+import { Page } from '../../components/layout/Page';
 import { Button } from '../../components/shared/Button';
 import { IconButton } from '../../components/shared/IconButton';
 
-interface DirectoriesScreenProps extends Pick<PageProps, 'hasConnectionBanner'> {
+interface DirectoriesScreenProps {
+  /** True as the wide layout's first column. */
+  isSideColumn?: boolean;
   onOpenTab(tabId: string, computerId: string): void;
 }
 
 export function DirectoriesScreen({
-  hasConnectionBanner,
+  isSideColumn = false,
   onOpenTab,
 }: DirectoriesScreenProps): ReactElement {
   const { t } = useTranslation(['directories', 'common']);
@@ -38,10 +40,11 @@ export function DirectoriesScreen({
       title={t('title')}
       caption={count > 0 ? t('savedCount', { count }) : t('common:appName')}
       actions={actions}
-      hasConnectionBanner={hasConnectionBanner}
+      hasConnectionBanner={!isSideColumn}
     >
       <DirectoryList
         isReordering={isReordering}
+        isCompact={isSideColumn}
         onAdd={() => setForm({})}
         onEdit={directory => setForm({ directory })}
         onOpenTab={onOpenTab}

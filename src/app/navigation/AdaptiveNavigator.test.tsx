@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import {
+  createComputer,
+  createTab,
+  OTHER_COMPUTER_ID,
+  OTHER_TAB_ID,
+} from '../../../test/fakeRelay/records';
+import { PHONE_SIZE, renderApp, setWindowSize, TABLET_SIZE } from '../../../test/support/renderApp';
+
+test.each([
+  [{ width: 900, height: 1200 }, false, true],
+  [{ width: 899, height: 420 }, false, false],
+  [{ width: 850, height: 530 }, true, true],
+  [{ width: 820, height: 1180 }, true, false],
+])(
+  'at %j with isTablet %s, the wide layout is used: %s',
+  async (windowSize, isTablet, expected) => {
+    const device = createFakeDeviceServices();
+    device.deviceInfo.isTablet = isTablet;
+    await renderApp({ device, windowSize });
+    await screen.findByRole('heading', { name: 'Computers' });
+    expect(screen.queryByRole('heading', { name: 'Folders' }) !== null).toBe(expected);
+  },
+);
+
+test('rotation keeps the open tab, in both directions', async () => {
+  const { press } = await renderApp({ tabs: [createTab()] });
+  await press(/^Studio/);
+  await press(/^bash/);
+  for (const size of [TABLET_SIZE, PHONE_SIZE]) {
+    setWindowSize(size);
+    expect(await screen.findByTestId('terminal-pane')).toBeVisible();
+  }
+});
+
+test('a large phone in landscape gives the terminal the whole width', async () => {
+  const { press } = await renderApp({
+    tabs: [createTab()],
+    windowSize: { width: 932, height: 430 },
+  });
+  await press(/^bash/);
+  expect(screen.queryByRole('heading', { name: 'Folders' })).toBeNull();
+});
+
+test("the switcher shows another computer's tabs", async () => {
+  const { press } = await renderApp({
+    windowSize: TABLET_SIZE,
+    computers: [createComputer(), createComputer({ id: OTHER_COMPUTER_ID, name: 'Laptop' })],
+    tabs: [createTab({ id: OTHER_TAB_ID, computerId: OTHER_COMPUTER_ID, title: 'vim' })],
+  });
+  await press('Switch computer');
+  await press(/^Laptop/);
+  expect(await screen.findByText('vim')).toBeVisible();
+});
+
+test('the wide layout leads to Settings', async () => {
+  const { press } = await renderApp({ windowSize: TABLET_SIZE });
+  await press('Settings');
+  expect(await screen.findByText('dev@example.test')).toBeVisible();
+});

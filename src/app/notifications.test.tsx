@@ -1,0 +1,90 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { COMPUTER_ID, createTab, createWaitingTab, TAB_ID } from '../../test/fakeRelay/records';
+import { renderApp } from '../../test/support/renderApp';
+import { renderTerminal } from '../../test/support/renderTerminal';
+
+const TARGET = { computerId: COMPUTER_ID, tabId: TAB_ID };
+const NOTIFICATION = {
+  type: 'notification',
+  kind: 'waiting',
+  computerName: 'Studio',
+  directory: '~/shop',
+  ...TARGET,
+} as const;
+
+async function renderRegistered() {
+  const app = await renderApp({ tabs: [createWaitingTab()] });
+  await waitFor(() => expect(app.api.getBodies('POST /push/token')).toHaveLength(1));
+  return { ...app, pushGateway: app.device.pushGateway };
+}
+
+test('the device token is sent with the language', async () => {
+  const { api, pushGateway } = await renderRegistered();
+  expect(api.getBodies('POST /push/token')).toEqual([
+    { token: pushGateway.deviceToken, language: 'en' },
+  ]);
+});
+
+test('the background connection stays up outside the foreground', async () => {
+  const { pushGateway, setPhase } = await renderRegistered();
+  await setPhase('background');
+  expect(pushGateway.isBackgroundConnectionStarted).toBe(true);
+});
+
+test('turning the switch off removes the token, the background connection and local notifications', async () => {
+  const { api, pushGateway, press, send } = await renderRegistered();
+  await press('Settings', 'tab');
+  await press('Notifications', 'switch');
+  await send(NOTIFICATION);
+  await waitFor(() => expect(api.getBodies('DELETE /push/token')).toHaveLength(1));
+  expect(pushGateway).toMatchObject({ isBackgroundConnectionStarted: false, notifications: [] });
+});
+
+test('a notification names the computer and the directory', async () => {
+  const { pushGateway, send } = await renderRegistered();
+  await send(NOTIFICATION);
+  expect(pushGateway.notifications).toEqual([
+    { title: 'Waiting for you', body: 'Studio · ~/shop', target: TARGET },
+  ]);
+});
+
+test("an offline computer's notification leads to the computer", async () => {
+  const { pushGateway, send } = await renderRegistered();
+  await send({ ...NOTIFICATION, kind: 'computer_offline' });
+  expect(pushGateway.notifications).toMatchObject([
+    { title: 'Studio went offline', target: { tabId: null } },
+  ]);
+});
+
+test('a notification is withdrawn when its tab is answered elsewhere', async () => {
+  const { pushGateway, send } = await renderRegistered();
+  await send(NOTIFICATION);
+  await send({
+    type: 'state',
+    tabId: TAB_ID,
+    state: 'running',
+    tab: createTab({ state: 'running' }),
+  });
+  expect(pushGateway.notifications).toEqual([]);
+});
+
+test.each([
+  ['active', 0],
+  ['background', 1],
+] as const)(
+  "with the tab's terminal open and the app %s, %d notifications show",
+  async (phase, expectedCount) => {
+    const { device, send, setPhase } = await renderTerminal();
+    await setPhase(phase);
+    await send(NOTIFICATION);
+    expect(device.pushGateway.notifications).toHaveLength(expectedCount);
+  },
+);
+
+test('a tap opens the tab and closes an open sheet', async () => {
+  const { pushGateway, press } = await renderRegistered();
+  await press('Add a computer');
+  act(() => pushGateway.emitWaiting(TARGET));
+  await screen.findByTestId('terminal-pane');
+  expect(screen.queryByLabelText('Code', { includeHiddenElements: true })).toBeNull();
+});

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import { createNetworkError } from '../../../test/fakeRelay/FakeHttpApi';
+import { renderApp } from '../../../test/support/renderApp';
+
+async function renderSettings(options?) {
+  const app = await renderApp(options);
+  await app.press('Settings', 'tab');
+  return app;
+}
+
+const findSignInHeading = () => screen.findByRole('heading', { name: 'Sign in' });
+
+test.each([
+  ['success', false],
+  ['failure', true],
+  ['error', true],
+])("after a prompt's %s, the lock switch's checked state is %s", async (result, expected) => {
+  const { device, press } = await renderSettings({ settings: { lockEnabled: true } });
+  device.biometrics.result = result;
+  await press('Biometric lock', 'switch');
+  await screen.findByRole('switch', { name: 'Biometric lock', checked: expected });
+  expect(device.biometrics.prompts.at(-1).title).toBe('Turn off the Roamtab lock');
+});
+
+test('the lock is unavailable on a device without a passcode', async () => {
+  const device = createFakeDeviceServices();
+  device.biometrics.method = null;
+  await renderSettings({ device, settings: { lockEnabled: true } });
+  expect(
+    await screen.findByRole('switch', { name: 'Biometric lock', disabled: true }),
+  ).not.toBeChecked();
+});
+
+test('the font size stops at its maximum', async () => {
+  const { press } = await renderSettings({ settings: { fontSize: 21 } });
+  await press('Larger text');
+  expect(screen.getByLabelText('Sample at size 22')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Larger text' })).toBeDisabled();
+});
+
+test('refused notifications link to the system settings', async () => {
+  const device = createFakeDeviceServices();
+  device.pushGateway.permissionAnswer = 'denied';
+  const { press } = await renderSettings({ device });
+  await screen.findByText('Off in system settings');
+  await press('Open Settings');
+  expect(device.systemLinks.openSettingsCount).toBe(1);
+});
+
+test('a permission granted in the system settings shows on return', async () => {
+  const device = createFakeDeviceServices();
+  device.pushGateway.permission = 'denied';
+  const { setPhase } = await renderSettings({ device });
+  await setPhase('background');
+  device.pushGateway.permission = 'granted';
+  await setPhase('active');
+  expect(await screen.findByRole('switch', { name: 'Notifications', checked: true })).toBeVisible();
+});
+
+test('another phone can be signed out', async () => {
+  const phone = {
+    id: 'lost',
+    deviceName: 'Old phone',
+    lastSeenAt: '2027-01-01T12:00:00Z',
+    isCurrent: false,
+  };
+  const { api, press } = await renderSettings({
+    routes: { 'GET /sessions': () => [phone], 'DELETE /sessions/lost': () => null },
+  });
+  await press('Sign out Old phone');
+  api.routes['GET /sessions'] = () => [];
+  await press('Sign out');
+  await screen.findByText('No other phone is signed in');
+  expect(api.getBodies('DELETE /sessions/lost')).toHaveLength(1);
+});
+
+test('signing out removes the tokens and stops the background connection', async () => {
+  const { device, press } = await renderSettings({ routes: { 'POST /auth/logout': () => null } });
+  await press('Sign out');
+  await press('Sign out');
+  await findSignInHeading();
+  expect(await device.tokenStorage.load()).toBeNull();
+  expect(device.pushGateway.isBackgroundConnectionStarted).toBe(false);
+});
+
+test('an unreachable relay leaves the choice to sign out anyway', async () => {
+  const { press } = await renderSettings({
+    routes: { 'POST /auth/logout': () => Promise.reject(createNetworkError()) },
+  });
+  await press('Sign out');
+  await press('Sign out');
+  await press('Sign out anyway');
+  expect(await findSignInHeading()).toBeVisible();
+});
+
+test('deleting the account takes the typed word DELETE', async () => {
+  const { fill, press } = await renderSettings({ routes: { 'DELETE /account': () => null } });
+  await press('Delete account');
+  await fill('Type DELETE to confirm', 'DELET');
+  expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
+  await fill('Type DELETE to confirm', 'DELETE ');
+  await press('Delete forever');
+  expect(await findSignInHeading()).toBeVisible();
+});

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import {
+  COMPUTER_ID,
+  createComputer,
+  createSavedDirectory,
+  createTab,
+  OTHER_COMPUTER_ID,
+  TAB_ID,
+} from '../../../test/fakeRelay/records';
+import { renderApp } from '../../../test/support/renderApp';
+
+async function renderTabs(options?) {
+  const app = await renderApp({ tabs: [createTab()], ...options });
+  await app.press(/^Studio/);
+  return app;
+}
+
+test('a shell with nothing running reads as idle, in its directory', async () => {
+  await renderTabs();
+  expect(await screen.findByRole('button', { name: 'bash' })).toHaveTextContent(/~\/shop.*Idle/);
+});
+
+test('a tab is closed only after confirmation', async () => {
+  const { relay, press } = await renderTabs();
+  await press('Options for bash');
+  await press('Close tab');
+  await screen.findByText('Close bash?');
+  expect(relay.getMessages('close_tab')).toEqual([]);
+  await press('Close tab');
+  expect(relay.getMessages('close_tab')).toMatchObject([{ tabId: TAB_ID }]);
+});
+
+test("an offline computer's tabs are listed without controls", async () => {
+  await renderTabs({ computers: [createComputer({ online: false })] });
+  expect(await screen.findByText('bash')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /bash/ })).toBeNull();
+  expect(screen.getByRole('button', { name: 'New tab' })).toBeDisabled();
+});
+
+test('the picker opens a tab in the home directory', async () => {
+  const { relay, press, send } = await renderTabs();
+  await press('New tab');
+  await press(/Home folder/);
+  const request = relay.getLastMessage('open_tab');
+  expect(request).toMatchObject({ computerId: COMPUTER_ID, cwd: '~' });
+  await send({ type: 'tab_opened', tabId: TAB_ID, requestId: request.requestId });
+  expect(await screen.findByTestId('terminal-pane')).toBeVisible();
+});
+
+test("the picker leaves out another computer's directories", async () => {
+  const savedDirectories = [
+    createSavedDirectory({ label: 'Anywhere', computerId: null }),
+    createSavedDirectory({ label: 'Elsewhere', computerId: OTHER_COMPUTER_ID }),
+  ];
+  const { press } = await renderTabs({ savedDirectories });
+  await press('New tab');
+  expect(await screen.findByText('Anywhere')).toBeVisible();
+  expect(screen.queryByText('Elsewhere')).toBeNull();
+});
+
+test("a tab's directory is saved without its launch command", async () => {
+  const { api, press } = await renderTabs({
+    tabs: [createTab({ launchCommand: 'TOKEN=secret deploy' })],
+    routes: { 'POST /saved-directories': () => null },
+  });
+  await press('Options for bash');
+  await press(/Save to Folders/);
+  await screen.findByText('Saved to Folders');
+  expect(api.getBodies('POST /saved-directories')).toEqual([
+    { computerId: COMPUTER_ID, label: 'shop', path: '~/shop' },
+  ]);
+});
+
+test('a directory is not saved twice', async () => {
+  const { press } = await renderTabs({ savedDirectories: [createSavedDirectory()] });
+  await press('Options for bash');
+  await press(/Save to Folders/);
+  expect(await screen.findByText('Already in Folders')).toBeVisible();
+});
+
+test('a renamed computer shows its new name', async () => {
+  const computers = [createComputer()];
+  const rename = ({ name }) => (computers[0] = createComputer({ name }));
+  const { fill, press } = await renderTabs({
+    routes: { 'GET /computers': () => [...computers], [`PATCH /computers/${COMPUTER_ID}`]: rename },
+  });
+  await press('Computer options');
+  await fill('Name', ' Laptop ');
+  await press('Rename');
+  expect(await screen.findByRole('heading', { name: 'Laptop' })).toBeVisible();
+});
+
+test('removing the computer returns to Computers', async () => {
+  const { api, press } = await renderTabs({
+    routes: { [`DELETE /computers/${COMPUTER_ID}`]: () => null },
+  });
+  await press('Computer options');
+  await press('Remove computer');
+  api.routes['GET /computers'] = () => [];
+  await press('Remove');
+  expect(await screen.findByText('Connect your first computer')).toBeVisible();
+});
+
+test('a computer that is removed elsewhere says so', async () => {
+  const { send } = await renderTabs();
+  await send({ type: 'computers', computers: [] });
+  expect(await screen.findByText('This computer was removed')).toBeVisible();
+});
