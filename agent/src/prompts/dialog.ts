@@ -10,7 +10,7 @@ export const MAX_UNFRAMED_LINE_COUNT = 12;
 const QUESTION_END_PATTERN = /\S\?(?=\s|$)|？/;
 const SOLID_RULE_PATTERN = /^[─━═▀▄]+$/;
 /** The symbol with which a prompt library or a dialog's title begins. */
-const LEADING_SYMBOL_PATTERN = /^[?◆◇△⚠]\s+/;
+export const LEADING_SYMBOL_PATTERN = /^[?◆◇△⚠]\s+/;
 
 function isQuestionLine(line: Line): boolean {
   return QUESTION_END_PATTERN.test(line.text) && !line.text.trimStart().startsWith('$ ');

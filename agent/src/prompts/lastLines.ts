@@ -18,20 +18,21 @@ function hasWords(line: Line): boolean {
   return /[\p{L}\p{N}]/u.test(line.text);
 }
 
+/** The index of the first line of a chat tool's input box or of a REPL's input, or -1. */
+function findInputIndex({ lines, screen, cursorLineIndex }: ScreenText): number {
+  if (screen.isCursorVisible && lines[cursorLineIndex]?.borderColumn != null) {
+    return cursorLineIndex;
+  }
+  const lastLines = lines.filter(line => line.text !== '').slice(-INPUT_AREA_LINE_COUNT);
+  const inputLine = lastLines.findLast(line => INPUT_LINE_PATTERN.test(line.text));
+  return inputLine ? lines.indexOf(inputLine) : -1;
+}
+
 /** A chat tool's last lines are its input box and status lines; its answer is above them. */
 function dropInputArea(text: ScreenText): Line[] {
-  const { lines, screen, cursorLineIndex } = text;
-  const areaStartLine = lines.filter(line => line.text !== '').slice(-INPUT_AREA_LINE_COUNT)[0];
-  const inputIndex = screen.isCursorVisible
-    ? cursorLineIndex
-    : lines.findLastIndex(line => INPUT_LINE_PATTERN.test(line.text));
-  const inputLine = lines[inputIndex];
-  const isInputBox =
-    inputLine && (INPUT_LINE_PATTERN.test(inputLine.text) || inputLine.borderColumn !== null);
-  if (
-    !isInputBox ||
-    inputLine.rowIndex < (areaStartLine?.rowIndex ?? 0) - INPUT_HEADER_LINE_COUNT
-  ) {
+  const { lines, screen } = text;
+  const inputIndex = findInputIndex(text);
+  if (inputIndex === -1) {
     return lines;
   }
   const ruleIndex = lines.findIndex(
@@ -47,7 +48,8 @@ function dropInputArea(text: ScreenText): Line[] {
   return candidates.find(candidate => candidate.some(hasWords)) ?? lines;
 }
 
-export function readLastLines(text: ScreenText): LastLines {
+/** `isBlocked` tells that the screen ends with a dialog, not with an input box. */
+export function readLastLines(text: ScreenText, isBlocked: boolean): LastLines {
   const { screen, textBeforeCursor } = text;
   const isQuestion =
     !screen.isAlternate &&
@@ -55,7 +57,8 @@ export function readLastLines(text: ScreenText): LastLines {
     !INPUT_LINE_PATTERN.test(textBeforeCursor) &&
     /\p{L}/u.test(textBeforeCursor) &&
     /(?:[?:\]] |[？：])$/.test(textBeforeCursor);
-  const lines = isQuestion ? text.lines.slice(0, text.cursorLineIndex) : dropInputArea(text);
+  const outputLines = isBlocked ? text.lines : dropInputArea(text);
+  const lines = isQuestion ? text.lines.slice(0, text.cursorLineIndex) : outputLines;
   return {
     question: isQuestion ? textBeforeCursor.trim() : '',
     contextLines: getDedentedTexts(lines.filter(hasWords).slice(-LAST_LINE_COUNT)),

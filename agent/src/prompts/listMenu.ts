@@ -66,7 +66,7 @@ export function findRadioMenu({ lines, screen: { cols } }: ScreenText): Menu | n
   return { options, control, firstLineIndex, lastLineIndex, isSelectionStyled: true };
 }
 
-/** Aligned lines without numbers, of which one has a pointer and a style of its own. */
+/** Aligned lines without numbers, of which one has a pointer, and a style of its own on that or its label. */
 export function findPointerMenu({ lines, screen }: ScreenText): Menu | null {
   const pointerIndex = lines.findLastIndex(line => POINTER_PATTERN.test(line.text));
   const pointerLine = lines[pointerIndex];
@@ -93,7 +93,9 @@ export function findPointerMenu({ lines, screen }: ScreenText): Menu | null {
   if (
     mayBeWrapped ||
     otherStyleKeys.size !== 1 ||
-    otherStyleKeys.has(getStyleKey(pointerLine.styles[labelColumn]))
+    [pointerLine.indent, labelColumn].every(column =>
+      otherStyleKeys.has(getStyleKey(pointerLine.styles[column])),
+    )
   ) {
     return null;
   }

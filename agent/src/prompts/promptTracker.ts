@@ -54,7 +54,7 @@ export class PromptTracker {
     const { historyEpoch } = text.screen;
     const isSame = previous !== null && this.isSameOccurrence(previous, reading, historyEpoch);
     this.wasResized = isResizing;
-    const { question, contextLines } = reading ?? readLastLines(text);
+    const { question, contextLines } = reading ?? readLastLines(text, isBlocked);
     const { id, since } = isSame
       ? { id: previous.prompt.id, since: previous.since }
       : { id: randomUUID(), since: new Date() };

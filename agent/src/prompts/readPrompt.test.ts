@@ -138,6 +138,12 @@ describe('a menu without numbers', () => {
     });
   });
 
+  it('is read from a coloured pointer before a plain label', () => {
+    const lines = [RULE, ' Trust this folder?', ' /srv/app', '', ` ${blue('❯')} No`, '   Yes'];
+
+    expect(read([...lines, '', ' enter to confirm']).options).toEqual(['No', 'Yes']);
+  });
+
   it('is read from a row with one highlight', () => {
     const lines = ['┃ Permission required', '┃ $ ls', `┃  Allow  ${inverse(' Reject ')}`];
 
@@ -180,6 +186,7 @@ it.each([
     'a draft that is a list',
     ['Why?', RULE, '❯ 1. Add tests', '  2. Ship it', RULE, 'esc to clear'],
   ],
+  ['a draft in a titled box', ['Why?', '───── Fix sort ──', `${blue('❯')} one`, '  two', RULE]],
   ['a menu with later output', [...YES_NO_MENU, 'Installing packages']],
   ['a menu above a busy hint', [...YES_NO_MENU, 'Working (esc to interrupt)']],
   ['a menu scrolled past its first option', ['Which?', blue('❯ 4. Four'), '  5. Five']],

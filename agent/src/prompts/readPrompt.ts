@@ -10,6 +10,8 @@ import { readTypedPrompt } from './typedPrompt';
 const MENU_FINDERS = [findNumberedMenu, findRowMenu, findRadioMenu, findPointerMenu];
 const MAX_FOOTER_LINE_COUNT = 5;
 const KEY_HINT_PATTERN = /\b(?:enter|esc|arrows?)\b|\bconfirm|[↑↓⇆⏎↵]/i;
+/** The top of an input box, which may hold a title. The lines below it are a draft. */
+const INPUT_BOX_EDGE_PATTERN = /^╭?[─▄]{3}/;
 /** In a list of check boxes, Enter submits the list instead of choosing the selected option. */
 const CHECK_BOX_PATTERN = /^(?:\[[ x✓✔*]\]|[◻◼☐☑☒◯◉])/i;
 
@@ -32,6 +34,7 @@ function readMenuPrompt(text: ScreenText, menu: Menu): ScreenPrompt | null {
     footer.length > MAX_FOOTER_LINE_COUNT ||
     footer.some(line => INPUT_LINE_PATTERN.test(line.text) || BUSY_HINT_PATTERN.test(line.text)) ||
     menu.options.some(label => CHECK_BOX_PATTERN.test(label)) ||
+    INPUT_BOX_EDGE_PATTERN.test(text.lines[menu.firstLineIndex - 1]?.text ?? '') ||
     isCursorEditing(text, menu)
   ) {
     return null;

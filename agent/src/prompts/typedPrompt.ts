@@ -1,4 +1,4 @@
-import { MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
+import { LEADING_SYMBOL_PATTERN, MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
 import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
 import { findNumberedList } from './numberedMenu';
 import type { ScreenPrompt } from './screenPrompt';
@@ -30,7 +30,7 @@ function readYesNoPrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   if (yesReply === null) {
     return null;
   }
-  const question = text.textBeforeCursor.trim();
+  const question = text.textBeforeCursor.trim().replace(LEADING_SYMBOL_PATTERN, '');
   const linesAbove = text.readLinesAbove(line);
   const contextLines = getDedentedTexts(linesAbove.filter(hasText).slice(-MAX_UNFRAMED_LINE_COUNT));
   return {

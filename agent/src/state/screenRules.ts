@@ -4,6 +4,7 @@ import { BUSY_HINT_PATTERN, hasAttribute, hasText } from '../prompts/lines';
 import type { ScreenText } from '../prompts/screenText';
 
 const BUSY_HINT_LINE_COUNT = 3;
+const PAUSE_PATTERN = /press \W?(?:enter|return|any key)\W? to continue[ .…]*$/i;
 
 /** Line editors and full-screen tools turn bracketed paste on while they take text. */
 function isEditorIdle({ lines }: ScreenText): boolean {
@@ -29,9 +30,16 @@ function isPagerPrompt(text: ScreenText): boolean {
   return text.isCursorAtLineEnd && (line.text === ':' || (isInverse && !/\.{3}/.test(line.text)));
 }
 
+/** A list whose options cannot be read, or a pause. A server's "press h for help" is neither. */
+function hasKeyRequest({ lines, textBeforeCursor }: ScreenText): boolean {
+  const lastText = lines.findLast(hasText)?.text ?? '';
+  const isListHint = /↑[ /]?↓/.test(lastText) && /\benter\b|[⏎↵]/i.test(lastText);
+  return isListHint || PAUSE_PATTERN.test(textBeforeCursor);
+}
+
 /** True if a screen that has stopped changing looks like one that waits for the user. */
 export function isWaitingScreen(text: ScreenText): boolean {
   return text.screen.isBracketedPaste
     ? isEditorIdle(text)
-    : isLinePrompt(text) || isPagerPrompt(text);
+    : isLinePrompt(text) || isPagerPrompt(text) || hasKeyRequest(text);
 }

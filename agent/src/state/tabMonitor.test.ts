@@ -85,6 +85,10 @@ describe('an unchanged screen', () => {
     ['a line prompt', 'Password: ', 'waiting'],
     ['a line prompt in Chinese', '请输入密码：', 'waiting'],
     ['an unterminated line', 'Linking... ', 'running'],
+    ['check boxes', '❯◯ Lint\n ◯ Test\n↑↓ navigate • space select • ⏎ submit', 'waiting'],
+    ['a server', 'ready\npress h + enter to show help\n', 'running'],
+    ['a pause', 'Press [Enter] to continue...', 'waiting'],
+    ['a pause that has ended', 'Press [Enter] to continue...\n', 'running'],
     ['a pager', 'text\n\x1b[7m(END)\x1b[0m', 'waiting'],
     ['a pager that follows a file', '\x1b[7mWaiting for data... (interrupt to abort)', 'running'],
   ])('of %s has the expected state', (_name, output, state) => {
@@ -151,4 +155,16 @@ it("shows a chat tool's last answer, not its input box", () => {
   );
 
   expect(getPrompt()).toMatchObject({ isQuestion: false, contextLines: ['● Fixed.'], options: [] });
+});
+
+it('shows the end of a dialog whose options cannot be read', () => {
+  const { print, getPrompt } = openFakeTab();
+
+  print(`\x1b[?25lWhich?\n❯ 1. [ ] Lint\n  2. [x] Test${formatStatus('blocked')}`);
+
+  expect(getPrompt()).toMatchObject({
+    isQuestion: true,
+    contextLines: ['Which?', '❯ 1. [ ] Lint', '  2. [x] Test'],
+    options: [],
+  });
 });
