@@ -2,9 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { spawn } from 'node-pty';
-import { AGENT_SCRIPT_PATH } from '../../dev/stack/Agent';
 import { waitUntil } from '../../dev/stack/waitUntil';
+import { DesktopWindow } from '../support/DesktopWindow';
 import { expect, test } from '../support/fixtures';
 import { SHELL_PROMPT } from '../support/TestStack';
 
@@ -19,22 +18,14 @@ test('3. output of a command typed on the desktop appears while it runs', async 
   const tabId = await agent.openTab();
   await phone.launchSignedIn(account);
   await phone.openTab('bash');
-  const desktopWindow = spawn(process.execPath, [AGENT_SCRIPT_PATH, 'attach', tabId], {
-    env: { ...process.env, ...agent.environment },
-  });
-  let desktopOutput = '';
-  desktopWindow.onData(data => (desktopOutput += data));
+  const desktopWindow = new DesktopWindow(agent, tabId);
+  await desktopWindow.waitForOutput(SHELL_PROMPT);
 
-  try {
-    await waitUntil('the prompt in the desktop window', () => desktopOutput.includes(SHELL_PROMPT));
-    desktopWindow.write('for i in 1 2 3; do echo "step $i"; done; sleep 600\r');
+  desktopWindow.typeText('for i in 1 2 3; do echo "step $i"; done; sleep 600\r');
 
-    await expect(phone.getTerminalRow(/^step \d/)).toHaveText(['step 1', 'step 2', 'step 3']);
-    await expect(phone.getText('Running')).toBeVisible();
-    await expect.poll(() => desktopOutput).toContain('step 3');
-  } finally {
-    desktopWindow.kill();
-  }
+  await expect(phone.getTerminalRow(/^step \d/)).toHaveText(['step 1', 'step 2', 'step 3']);
+  await expect(phone.getText('Running')).toBeVisible();
+  await desktopWindow.waitForOutput('step 3');
 });
 
 test.describe(() => {
