@@ -12,8 +12,9 @@ function isEditorIdle({ lines }: ScreenText): boolean {
   return lastLines.length > 0 && !lastLines.some(line => BUSY_HINT_PATTERN.test(line.text));
 }
 
+/** Prompt libraries put their question mark first: `? Project name `. */
 function isLinePrompt({ screen, textBeforeCursor }: ScreenText): boolean {
-  return !screen.isAlternate && /(?:[?:>\]] |[？：] ?)$/.test(textBeforeCursor);
+  return !screen.isAlternate && /(?:[?:>\]] |[？：] ?|^\? \S.* )$/.test(textBeforeCursor);
 }
 
 /** A pager leaves the cursor on the last line, after a colon or an inverse label. */

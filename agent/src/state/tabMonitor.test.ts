@@ -89,6 +89,7 @@ describe('an unchanged screen', () => {
     ['a server', 'ready\npress h + enter to show help\n', 'running'],
     ['a pause', 'Press [Enter] to continue...', 'waiting'],
     ['a pause that has ended', 'Press [Enter] to continue...\n', 'running'],
+    ['a prompt library', '? Project name ', 'waiting'],
     ['a pager', 'text\n\x1b[7m(END)\x1b[0m', 'waiting'],
     ['a pager that follows a file', '\x1b[7mWaiting for data... (interrupt to abort)', 'running'],
   ])('of %s has the expected state', (_name, output, state) => {
