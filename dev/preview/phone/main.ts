@@ -12,9 +12,23 @@ window.device = deviceServices;
 window.parent.configureDevice?.(deviceServices);
 
 // The gesture handler pans only for a trackpad, which it recognises by a delta off the 120 grid.
-addEventListener('wheel', event => Object.defineProperty(event, 'wheelDeltaY', { value: 1 }), {
-  capture: true,
-});
+// It takes a delta for the finger's move, the opposite of a scroll, and spends a gesture's first
+// event on activation, so an empty one precedes each turn of the wheel.
+addEventListener(
+  'wheel',
+  event => {
+    Object.defineProperties(event, {
+      wheelDeltaY: { value: 1 },
+      deltaX: { value: -event.deltaX },
+      deltaY: { value: -event.deltaY },
+    });
+    if (event.isTrusted) {
+      const { clientX, clientY } = event;
+      event.target?.dispatchEvent(new WheelEvent('wheel', { bubbles: true, clientX, clientY }));
+    }
+  },
+  { capture: true },
+);
 
 await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), loadInterfaceFonts()]);
 // Skia reads the CanvasKit global when its module loads.
