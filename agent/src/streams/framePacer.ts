@@ -7,11 +7,9 @@ const URGENT_FRAMES_PER_INPUT = 3;
 const INPUT_RESPONSE_TIMEOUT_MS = 250;
 /** Key repeat and typing bursts are merged into frames this far apart. */
 const INPUT_BURST_INTERVAL_MS = 50;
-/** A change that comes this long after the last frame is sent at once. */
+/** A change that comes this long after the last frame is urgent. */
 const IDLE_MS = 250;
-const STREAMING_INTERVAL_MS = 100;
-/** Text counts as streaming for this long after the last frame that added some. */
-const STREAMING_TIMEOUT_MS = 300;
+const TEXT_INTERVAL_MS = 100;
 /** Leaves time before `MAX_HOLD_MS` for a synchronized update to end. */
 const REDRAW_HOLD_MS = 185;
 /** Timers fire late, so this stays below the promised 200 ms. */
@@ -19,7 +17,13 @@ const MAX_HOLD_MS = 195;
 const SYNCHRONIZED_OUTPUT_TIMEOUT_MS = 150;
 
 /** `text` grows or scrolls at a readable rate; `redraw` is a spinner, an animation or a flood. */
-export type FrameContent = 'unchanged' | 'text' | 'redraw';
+export type ChangeKind = 'none' | 'text' | 'redraw';
+
+export interface FrameSource {
+  /** Compares the current screen with the last published one. */
+  getChangeKind(): ChangeKind;
+  publishFrame(): void;
+}
 
 /** Decides when the screen of one tab is published. It has no timer while nothing is pending. */
 export class FramePacer {
@@ -30,12 +34,12 @@ export class FramePacer {
   private lastFrameMs = -Infinity;
   private lastInputMs = -Infinity;
   private synchronizedSinceMs: number | null = null;
-  private lastTextFrameMs = -Infinity;
+  /** When a pending change that is not urgent is next examined for text. */
+  private textCheckMs = -Infinity;
   private urgentFrameCount = 0;
-  private isAfterIdle = false;
   private isInputBurst = false;
 
-  constructor(private readonly publishFrame: () => FrameContent) {}
+  constructor(private readonly source: FrameSource) {}
 
   noteInput(): void {
     const nowMs = performance.now();
@@ -46,13 +50,10 @@ export class FramePacer {
 
   noteChange(isSynchronizedOutput: boolean): void {
     const nowMs = performance.now();
-    if (this.pendingSinceMs === null) {
-      this.pendingSinceMs = nowMs;
-      this.isAfterIdle = nowMs - this.lastFrameMs >= IDLE_MS;
-    }
+    this.pendingSinceMs ??= nowMs;
     this.lastChangeMs = nowMs;
     this.synchronizedSinceMs = isSynchronizedOutput ? (this.synchronizedSinceMs ?? nowMs) : null;
-    this.scheduleFrame(this.getDueMs(this.pendingSinceMs));
+    this.scheduleCheck(this.getDueMs(this.pendingSinceMs));
   }
 
   cancelFrame(): void {
@@ -62,54 +63,65 @@ export class FramePacer {
   }
 
   private getDueMs(pendingSinceMs: number): number {
+    const dueMs =
+      this.getUrgentDueMs(pendingSinceMs) ??
+      Math.min(this.textCheckMs, pendingSinceMs + REDRAW_HOLD_MS);
     const synchronizedUntilMs =
       (this.synchronizedSinceMs ?? -Infinity) + SYNCHRONIZED_OUTPUT_TIMEOUT_MS;
-    const dueMs = Math.max(this.getUnsynchronizedDueMs(pendingSinceMs), synchronizedUntilMs);
-    return Math.min(dueMs, pendingSinceMs + MAX_HOLD_MS);
+    return Math.min(Math.max(dueMs, synchronizedUntilMs), pendingSinceMs + MAX_HOLD_MS);
   }
 
-  private getUnsynchronizedDueMs(pendingSinceMs: number): number {
+  /** Returns null unless the pending change follows input or idle time. */
+  private getUrgentDueMs(pendingSinceMs: number): number | null {
+    const responseMs = this.lastChangeMs - this.lastInputMs;
     const isResponse =
-      this.urgentFrameCount > 0 &&
-      this.lastChangeMs >= this.lastInputMs &&
-      this.lastChangeMs - this.lastInputMs < INPUT_RESPONSE_TIMEOUT_MS;
+      this.urgentFrameCount > 0 && responseMs >= 0 && responseMs < INPUT_RESPONSE_TIMEOUT_MS;
     if (isResponse && this.isInputBurst) {
       return this.lastFrameMs + INPUT_BURST_INTERVAL_MS;
     }
-    if (isResponse || this.isAfterIdle) {
-      const urgentSinceMs = isResponse
-        ? Math.max(pendingSinceMs, this.lastInputMs)
-        : pendingSinceMs;
-      return Math.min(this.lastChangeMs + SETTLE_MS, urgentSinceMs + MAX_URGENT_DELAY_MS);
+    if (!isResponse && pendingSinceMs - this.lastFrameMs < IDLE_MS) {
+      return null;
     }
-    return pendingSinceMs - this.lastTextFrameMs < STREAMING_TIMEOUT_MS
-      ? this.lastFrameMs + STREAMING_INTERVAL_MS
-      : pendingSinceMs + REDRAW_HOLD_MS;
+    const urgentSinceMs = isResponse ? Math.max(pendingSinceMs, this.lastInputMs) : pendingSinceMs;
+    return Math.min(this.lastChangeMs + SETTLE_MS, urgentSinceMs + MAX_URGENT_DELAY_MS);
   }
 
   /** A timer that is already set to fire earlier is left alone, so a flood sets few timers. */
-  private scheduleFrame(dueMs: number): void {
+  private scheduleCheck(dueMs: number): void {
     if (dueMs < this.timerDueMs) {
       clearTimeout(this.timer);
       this.timerDueMs = dueMs;
-      this.timer = setTimeout(() => this.handleTimeout(), Math.max(dueMs - performance.now(), 0));
+      this.timer = setTimeout(() => this.checkChange(), Math.max(dueMs - performance.now(), 0));
     }
   }
 
-  private handleTimeout(): void {
-    const firedDueMs = Math.max(this.timerDueMs, performance.now());
+  private checkChange(): void {
+    // A timer can fire up to a millisecond early.
+    const nowMs = Math.max(this.timerDueMs, performance.now());
+    const pendingSinceMs = this.pendingSinceMs!;
     this.timerDueMs = Infinity;
-    const dueMs = this.getDueMs(this.pendingSinceMs!);
-    if (dueMs > firedDueMs) {
-      this.scheduleFrame(dueMs);
-      return;
+    if (this.getDueMs(pendingSinceMs) <= nowMs) {
+      const kind = this.source.getChangeKind();
+      const isHeld =
+        kind === 'redraw' &&
+        this.getUrgentDueMs(pendingSinceMs) === null &&
+        nowMs < pendingSinceMs + REDRAW_HOLD_MS;
+      if (!isHeld) {
+        this.finishChange(kind, nowMs);
+        return;
+      }
+      this.textCheckMs = nowMs + TEXT_INTERVAL_MS / 2;
     }
+    this.scheduleCheck(this.getDueMs(pendingSinceMs));
+  }
+
+  private finishChange(kind: ChangeKind, nowMs: number): void {
     this.pendingSinceMs = null;
-    const content = this.publishFrame();
-    if (content !== 'unchanged') {
-      this.lastFrameMs = performance.now();
-      this.lastTextFrameMs = content === 'text' ? this.lastFrameMs : this.lastTextFrameMs;
+    if (kind !== 'none') {
+      this.lastFrameMs = nowMs;
+      this.textCheckMs = nowMs + TEXT_INTERVAL_MS;
       this.urgentFrameCount = Math.max(this.urgentFrameCount - 1, 0);
+      this.source.publishFrame();
     }
   }
 }

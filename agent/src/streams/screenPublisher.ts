@@ -1,7 +1,7 @@
 import { type HistoryPage, isSameRow, type Screen } from '@roamtab/protocol';
 import type { Emulator } from '../emulator';
-import { classifyChange } from './frameContent';
-import { type FrameContent, FramePacer } from './framePacer';
+import { classifyChange } from './classifyChange';
+import { FramePacer } from './framePacer';
 
 /** Covers the screens in flight when a connection drops. Screens share their unchanged rows. */
 const RETAINED_SCREEN_COUNT = 16;
@@ -15,7 +15,10 @@ export interface ScreenViewer {
 export class ScreenPublisher {
   private readonly viewers = new Set<ScreenViewer>();
   private readonly retainedScreens = new Map<number, Screen>();
-  private readonly pacer = new FramePacer(() => this.publishScreen());
+  private readonly pacer = new FramePacer({
+    getChangeKind: () => classifyChange(this.publishedScreen!, this.emulator.getScreen()),
+    publishFrame: () => this.publishScreen(),
+  });
   private publishedScreen: Screen | null = null;
 
   constructor(private readonly emulator: Emulator) {}
@@ -88,14 +91,11 @@ export class ScreenPublisher {
     this.pacer.noteChange(this.emulator.getModes().isSynchronizedOutput);
   };
 
-  private publishScreen(): FrameContent {
-    const previous = this.publishedScreen!;
+  private publishScreen(): void {
     const screen = this.emulator.getScreen();
-    if (screen === previous) {
-      return 'unchanged';
+    if (screen !== this.publishedScreen) {
+      this.publishedScreen = screen;
+      this.viewers.forEach(viewer => viewer.showScreen(screen));
     }
-    this.publishedScreen = screen;
-    this.viewers.forEach(viewer => viewer.showScreen(screen));
-    return classifyChange(previous, screen);
   }
 }

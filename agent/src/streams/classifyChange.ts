@@ -1,12 +1,15 @@
 import { getRowText, type Screen } from '@roamtab/protocol';
-import type { FrameContent } from './framePacer';
+import type { ChangeKind } from './framePacer';
 
 function countLetters(texts: readonly string[]): number {
   return texts.reduce((sum, text) => sum + text.replace(/\P{L}+/gu, '').length, 0);
 }
 
 /** Tells text that grows or scrolls at a readable rate from a spinner or a flood. */
-export function classifyChange(previous: Screen, screen: Screen): FrameContent {
+export function classifyChange(previous: Screen, screen: Screen): ChangeKind {
+  if (screen === previous) {
+    return 'none';
+  }
   const previousTexts = previous.rows.map(getRowText);
   const texts = screen.rows.map(getRowText);
   const previousTextSet = new Set(previousTexts);
