@@ -4,8 +4,10 @@ import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
+from argon2 import PasswordHasher, profiles
 from hypothesis import settings as hypothesis_settings
 
+from roamtab_relay.auth import passwords
 from roamtab_relay.database import create_engine, create_session_factory
 from roamtab_relay.operations.schema import migrate_database
 from tests.support.clients import sign_up
@@ -19,6 +21,12 @@ from tests.support.sockets import SocketFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def use_cheap_password_hashes(monkeypatch):
+    """Nearly every test signs up. Relays in child processes keep the real cost."""
+    monkeypatch.setattr(passwords, "HASHER", PasswordHasher.from_parameters(profiles.CHEAPEST))
 
 
 @pytest.fixture(scope="session")

@@ -85,8 +85,10 @@ async def test_wrong_password_and_unknown_address_get_the_same_refusal(relay, ph
     assert wrong_password.json() == unknown_address.json()
 
 
-async def test_password_is_stored_as_argon2id(phone, database):
-    account = await database.get(Account, phone.account_id)
+async def test_password_is_stored_as_argon2id(relay, database, monkeypatch):
+    # Restores the cost that `use_cheap_password_hashes` lowered.
+    monkeypatch.undo()
+    account = await database.get(Account, (await sign_up(relay)).account_id)
     assert account.password_hash.startswith("$argon2id$v=19$m=19456,t=2,p=1$")
 
 
