@@ -3,6 +3,7 @@ import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import type { AgentStatus, ListedTab } from '../../agent/src/daemon/messages';
 import { TerminalWindow } from './TerminalWindow';
 
 export const ENTRY_FILE = path.resolve(__dirname, '../../agent/dist/roamtab.js');
@@ -66,11 +67,11 @@ export class Desktop {
     });
   }
 
-  async getStatus() {
+  async getStatus(): Promise<AgentStatus> {
     return JSON.parse((await this.runCommand(['status', '--json'])).stdout);
   }
 
-  async listTabs() {
+  async listTabs(): Promise<ListedTab[]> {
     return JSON.parse((await this.runCommand(['list', '--json'])).stdout);
   }
 

@@ -3,6 +3,8 @@ import type { Channel } from './channel';
 import { type DaemonMessage, type Size, windowMessageSchema } from './messages';
 import { WindowWriter } from './windowWriter';
 
+const CTRL_C = 0x03;
+
 /** Connects one attached window to its tab, until either closes. */
 export class WindowSession {
   readonly writer: WindowWriter;
@@ -25,6 +27,7 @@ export class WindowSession {
       size: windowSize,
       onOutput: output => this.writer.writeOutput(output),
       onClose: () => {
+        this.writer.flush();
         release();
         channel.sendMessage({ type: 'tab_closed' });
         channel.socket.resume().end();
@@ -35,6 +38,9 @@ export class WindowSession {
     emulator.on('change', this.redrawAfterResize);
 
     channel.on('bytes', bytes => {
+      if (bytes.includes(CTRL_C)) {
+        this.writer.dropBacklog();
+      }
       // A large paste waits in the window's process until the program has read it.
       channel.socket.pause();
       const resume = (): unknown => channel.socket.resume();

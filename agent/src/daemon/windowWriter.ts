@@ -4,8 +4,8 @@ import type { Emulator } from '../emulator';
 import type { Channel } from './channel';
 import type { DaemonMessage } from './messages';
 
-/** What a window may fall behind. It also bounds how much still scrolls by after Ctrl+C. */
-export const MAX_BACKLOG_BYTE_COUNT = 512 * 1024;
+/** How many characters a window may fall behind. A burst below this arrives whole. */
+export const MAX_BACKLOG_LENGTH = 512 * 1024;
 /** Serializing the scrollback is slow, so it waits until a flood has ended. */
 const SCROLLBACK_REDRAW_DELAY_MS = 1000;
 const NOTICE_DURATION_MS = 10_000;
@@ -15,9 +15,10 @@ const NOTICE_DURATION_MS = 10_000;
  * it skips output, and is redrawn from a snapshot once it reads again.
  */
 export class WindowWriter {
-  private isStalled = false;
-  /** The size of a snapshot that is still being sent, which does not count as backlog. */
-  private snapshotByteCount = 0;
+  /** Output that waits here and not in the socket, where it could not be dropped. */
+  private readonly backlog: string[] = [];
+  private backlogLength = 0;
+  private isSkipping = false;
   private readonly scrollbackTimer = new Timer(() => this.redraw({ includesScrollback: true }));
   private readonly noticeTimer = new Timer(() => this.redraw({ includesScrollback: false }));
 
@@ -25,20 +26,34 @@ export class WindowWriter {
     private readonly channel: Channel<DaemonMessage>,
     private readonly emulator: Pick<Emulator, 'serializeForWindow'>,
   ) {
-    channel.socket.on('drain', () => this.handleDrain());
+    channel.socket.on('drain', this.handleDrain);
   }
 
   writeOutput(output: string): void {
-    if (this.acceptsOutput()) {
-      this.channel.sendBytes(Buffer.from(output));
+    if (this.isSkipping) {
+      return;
+    }
+    this.backlog.push(output);
+    this.backlogLength += output.length;
+    this.sendBacklog();
+    if (this.backlogLength > MAX_BACKLOG_LENGTH) {
+      this.dropBacklog();
     }
   }
 
   redraw(options: { includesScrollback: boolean }): void {
-    if (this.acceptsOutput()) {
-      const snapshot = Buffer.from(this.emulator.serializeForWindow(options));
-      this.snapshotByteCount = Math.max(this.snapshotByteCount, snapshot.length);
-      this.channel.sendBytes(snapshot);
+    if (!this.isSkipping) {
+      this.writeOutput(this.emulator.serializeForWindow(options));
+    }
+  }
+
+  /** Skips to the current screen if the window is behind, as a terminal does on Ctrl+C. */
+  dropBacklog(): void {
+    if (this.backlog.length > 0) {
+      this.backlog.length = 0;
+      this.backlogLength = 0;
+      this.isSkipping = true;
+      this.scrollbackTimer.cancel();
     }
   }
 
@@ -54,26 +69,36 @@ export class WindowWriter {
     }
   }
 
+  /** Sends what is outstanding, so that a closing tab's last output stays in the window. */
+  flush(): void {
+    const lastOutput =
+      this.isSkipping || this.scrollbackTimer.isRunning
+        ? this.emulator.serializeForWindow({ includesScrollback: true })
+        : this.backlog.join('');
+    this.channel.sendBytes(Buffer.from(lastOutput));
+  }
+
   dispose(): void {
-    this.isStalled = false;
+    this.channel.socket.off('drain', this.handleDrain);
     this.scrollbackTimer.cancel();
     this.noticeTimer.cancel();
   }
 
-  private acceptsOutput(): boolean {
-    if (this.channel.socket.writableLength > MAX_BACKLOG_BYTE_COUNT + this.snapshotByteCount) {
-      this.isStalled = true;
-      this.scrollbackTimer.cancel();
+  private sendBacklog(): void {
+    while (this.backlog.length > 0 && !this.channel.socket.writableNeedDrain) {
+      const output = this.backlog.shift()!;
+      this.backlogLength -= output.length;
+      this.channel.sendBytes(Buffer.from(output));
     }
-    return !this.isStalled;
   }
 
-  private handleDrain(): void {
-    this.snapshotByteCount = 0;
-    if (this.isStalled) {
-      this.isStalled = false;
+  private readonly handleDrain = (): void => {
+    if (this.isSkipping) {
+      this.isSkipping = false;
       this.redraw({ includesScrollback: false });
       this.scrollbackTimer.start(SCROLLBACK_REDRAW_DELAY_MS);
+    } else {
+      this.sendBacklog();
     }
-  }
+  };
 }
