@@ -25,10 +25,11 @@ export function useKeySender(tabId: string, onSent: () => void): KeySender {
   return useCallback(
     input => {
       const isSent = inputSender.send(tabId, input);
-      if (isSent) {
-        onSent();
-      } else {
+      if (!isSent) {
         showErrorToast(createNotConnectedError());
+      } else if (input.kind !== 'scroll') {
+        // A scroll comes from a swipe, which `onSent` would interrupt.
+        onSent();
       }
       return isSent;
     },
