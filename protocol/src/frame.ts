@@ -4,6 +4,7 @@ export const FrameKind = {
   history: 3,
   uploadChunk: 4,
   list: 5,
+  message: 6,
 } as const;
 
 export type FrameKind = (typeof FrameKind)[keyof typeof FrameKind];
@@ -23,7 +24,7 @@ export function incrementUint16(value: number): number {
 }
 
 function isFrameKind(value: number): value is FrameKind {
-  return value >= FrameKind.snapshot && value <= FrameKind.list;
+  return value >= FrameKind.snapshot && value <= FrameKind.message;
 }
 
 export function encodeFrame({ kind, streamId, frameIndex, body }: Frame): Uint8Array {

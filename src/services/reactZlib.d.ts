@@ -23,7 +23,7 @@ declare module 'react-zlib-js' {
   }
   const zlib: {
     createInflateRaw(): InflateStream;
-    inflateSync(input: ZlibBuffer): ZlibBuffer;
+    inflateSync(input: ZlibBuffer, options?: { dictionary: ZlibBuffer }): ZlibBuffer;
   };
   export default zlib;
 }

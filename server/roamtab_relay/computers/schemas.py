@@ -14,6 +14,8 @@ MAX_PATH_LENGTH = 4096
 MAX_NAME_LENGTH = 255
 MAX_PROMPT_LINE_LENGTH = 2000
 MAX_PROMPT_LINE_COUNT = 200
+MIN_YEAR = 1000
+MAX_YEAR = 9000
 
 
 def create_text_truncator(max_length: int) -> AfterValidator:
@@ -22,10 +24,10 @@ def create_text_truncator(max_length: int) -> AfterValidator:
 
 
 def convert_to_utc(time: datetime) -> datetime:
-    try:
-        return time.astimezone(UTC)
-    except OverflowError as error:
-        raise ValueError("time is outside the years 1 to 9999 in UTC") from error
+    # The years 1 and 9999 can overflow in the conversion, and asyncpg stores them as infinity.
+    if not MIN_YEAR <= time.year <= MAX_YEAR:
+        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
+    return time.astimezone(UTC)
 
 
 ReportedName = Annotated[str, create_text_truncator(MAX_NAME_LENGTH)]

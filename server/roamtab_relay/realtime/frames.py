@@ -20,6 +20,7 @@ class FrameKind(IntEnum):
     HISTORY = 3
     UPLOAD_CHUNK = 4
     LIST = 5
+    MESSAGE = 6
 
 
 SCREEN_FRAME_KINDS = frozenset((FrameKind.SNAPSHOT, FrameKind.DELTA, FrameKind.HISTORY))

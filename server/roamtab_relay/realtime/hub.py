@@ -8,7 +8,7 @@ from uuid import UUID
 
 import httpx
 
-from roamtab_relay.auth.sessions import Principal, find_live_session_ids
+from roamtab_relay.auth.sessions import Principal, find_live_session_ids, save_device_name
 from roamtab_relay.computers.writer import ComputerWriter
 from roamtab_relay.database import SessionFactory
 from roamtab_relay.push.gateway import PushGateway
@@ -101,10 +101,21 @@ class Hub:
     ) -> PhoneConnection | AgentConnection:
         address = events.Address(self._bus.process_id, next(self._socket_counter))
         if principal.computer_id is None:
-            return PhoneConnection(address, principal, outbox, room.router, room.inventory)
+            return PhoneConnection(
+                address,
+                principal,
+                outbox,
+                room.router,
+                room.inventory,
+                lambda name: self._tasks.start(self._save_device_name(principal.session_id, name)),
+            )
         return AgentConnection(
             address, principal, outbox, room.router, room.inventory, self._writer, self._notifier
         )
+
+    async def _save_device_name(self, session_id: UUID, device_name: str) -> None:
+        async with self._create_database_session() as database:
+            await save_device_name(database, session_id, device_name)
 
     async def _close_timed_out_sockets(self) -> None:
         now = time.monotonic()

@@ -1,9 +1,5 @@
 """Rate limits of the socket, counted per session."""
 
-from contextlib import suppress
-
-from limits.errors import StorageError
-
 from roamtab_relay.errors import ApiError
 from roamtab_relay.rate_limits import RateLimit, RateLimiter
 from roamtab_relay.realtime.errors import CloseCode, SocketError
@@ -14,17 +10,20 @@ MESSAGES_PER_BATCH = 100
 # A large message counts once more for each of these.
 BYTES_PER_MESSAGE = 32 * 1024
 
-SOCKETS = RateLimit("sockets-by-session", "120/minute")
-PHONE_MESSAGE_BATCHES = RateLimit("phone-message-batches", "100 per 10 seconds")
-AGENT_MESSAGE_BATCHES = RateLimit("agent-message-batches", "500 per 10 seconds")
-NOTIFICATIONS = RateLimit("notifications-by-computer", "120/minute")
+# While Redis is down, signed-in clients keep working within one process.
+SOCKETS = RateLimit("sockets-by-session", "120/minute", should_fail_open=True)
+PHONE_MESSAGE_BATCHES = RateLimit(
+    "phone-message-batches", "100 per 10 seconds", should_fail_open=True
+)
+AGENT_MESSAGE_BATCHES = RateLimit(
+    "agent-message-batches", "500 per 10 seconds", should_fail_open=True
+)
+NOTIFICATIONS = RateLimit("notifications-by-computer", "120/minute", should_fail_open=True)
 
 
 async def is_within_limit(rate_limiter: RateLimiter, limit: RateLimit, key: object) -> bool:
-    """Allows the use while Redis is down: signed-in clients keep working within one process."""
     try:
-        with suppress(StorageError):
-            await rate_limiter.check(limit, key)
+        await rate_limiter.check(limit, key)
     except ApiError:
         return False
     return True

@@ -6,6 +6,7 @@ from collections import deque
 
 from fastapi import WebSocket
 
+from roamtab_relay.realtime.compression import MessageCompressor
 from roamtab_relay.realtime.errors import CloseCode
 from roamtab_relay.realtime.messages.base import Message
 
@@ -21,6 +22,7 @@ class Outbox:
         self._queued_bytes = 0
         self._has_work = asyncio.Event()
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
+        self.compressor: MessageCompressor | None = None
         self.send_started_at: float | None = None
         """The monotonic time at which the send in progress began."""
 
@@ -66,6 +68,9 @@ class Outbox:
                 continue
             payload = self._entries.popleft()
             self._queued_bytes -= len(payload) + ENTRY_OVERHEAD_BYTES
+            # Compressed only now, because a queued entry can still be discarded.
+            if self.compressor and isinstance(payload, str):
+                payload = self.compressor.compress_message(payload)
             self.send_started_at = time.monotonic()
             field_name = "bytes" if isinstance(payload, bytes) else "text"
             await websocket.send({"type": "websocket.send", field_name: payload})

@@ -1,10 +1,12 @@
 """The relay's end of a phone's socket."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from roamtab_relay.auth.sessions import Principal
 from roamtab_relay.realtime import events
 from roamtab_relay.realtime.authorization import PhoneAuthorizer
+from roamtab_relay.realtime.compression import MessageCompressor
 from roamtab_relay.realtime.connection import Connection
 from roamtab_relay.realtime.decoding import PHONE_MESSAGES, decode_message
 from roamtab_relay.realtime.errors import SocketError
@@ -40,10 +42,12 @@ class PhoneConnection(Connection):
         outbox: Outbox,
         router: EventRouter,
         inventory: Inventory,
+        save_device_name: Callable[[str], None],
     ) -> None:
         super().__init__(address, principal, outbox)
         self._router = router
         self._inventory = inventory
+        self._save_device_name = save_device_name
         self._authorizer = PhoneAuthorizer(inventory)
         self._process_ids_by_offer: dict[UUID, str] = {}
 
@@ -52,7 +56,7 @@ class PhoneConnection(Connection):
         self.check_message_order(is_hello=message.type == "hello")
         match message:
             case PhoneHelloMessage():
-                self._acknowledge_hello()
+                self._acknowledge_hello(message)
             case PingMessage():
                 self.outbox.put_message(PongMessage())
             case NotificationClaimMessage():
@@ -100,8 +104,12 @@ class PhoneConnection(Connection):
         for stream_id in stream_ids:
             self.outbox.put_message(StreamClosedMessage(stream_id=stream_id, reason=reason))
 
-    def _acknowledge_hello(self) -> None:
+    def _acknowledge_hello(self, hello: PhoneHelloMessage) -> None:
         self.is_ready = True
+        if hello.should_compress_messages:
+            self.outbox.compressor = MessageCompressor()
+        if hello.device_name and hello.device_name != self.principal.device_name:
+            self._save_device_name(hello.device_name)
         session_id = self.principal.session_id
         self._router.publish(events.PhoneConnected(phone=self.address, session_id=session_id))
         self.outbox.put_message(PhoneHelloAckMessage(account_id=self.principal.account_id))

@@ -64,7 +64,7 @@ class RedisBus(Bus):
         self._generation = 0
         self._account_ids: set[UUID] = set()
         self._sync_answers: dict[UUID, asyncio.Semaphore] = {}
-        self._last_received_at = 0.0
+        self._last_echo_at = 0.0
         self._has_tried_to_connect = asyncio.Event()
         self._tasks = BackgroundTasks()
 
@@ -129,6 +129,8 @@ class RedisBus(Bus):
                     await self._run_generation(link)
             except* LINK_ERRORS as errors:
                 logger.warning("redis_unavailable", error_type=type(errors.exceptions[0]).__name__)
+            except* Exception:
+                logger.exception("redis_link_failed")
             finally:
                 self._link = None
                 self._processes.forget_all()
@@ -136,7 +138,7 @@ class RedisBus(Bus):
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _run_generation(self, link: RedisLink) -> None:
-        """Returns if its own heartbeats stop arriving."""
+        """Returns if its own heartbeats, which test both connections, stop coming back."""
         async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
             await link.subscribe(HEARTBEAT_CHANNEL, get_process_channel(self.process_id))
             while missing_channels := self._list_missing_channels(link):
@@ -148,8 +150,8 @@ class RedisBus(Bus):
                 self.broadcast(account_id, event)
             self._publish(get_account_channel(account_id), account_id, Signal(type="sync_request"))
         self._has_tried_to_connect.set()
-        self._last_received_at = time.monotonic()
-        while time.monotonic() - self._last_received_at < PROCESS_TIMEOUT_SECONDS:
+        self._last_echo_at = time.monotonic()
+        while time.monotonic() - self._last_echo_at < PROCESS_TIMEOUT_SECONDS:
             self._processes.expire_silent(PROCESS_TIMEOUT_SECONDS)
             self._publish(HEARTBEAT_CHANNEL, None, Signal(type="heartbeat"))
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
@@ -158,12 +160,11 @@ class RedisBus(Bus):
         return set(map(get_account_channel, self._account_ids)) - link.channels
 
     def _receive(self, data: bytes) -> None:
-        self._last_received_at = time.monotonic()
         with log_failure("receive_envelope"):
             envelope = Envelope.model_validate_json(data)
             if envelope.process_id == self.process_id:
-                return
-            if not self._processes.record_message(envelope.process_id, envelope.generation):
+                self._last_echo_at = time.monotonic()
+            elif not self._processes.record_message(envelope.process_id, envelope.generation):
                 # The sender does not know that it was forgotten; a new generation tells it.
                 if self._link:
                     self._link.fail("a process that was presumed dead is alive")

@@ -12,7 +12,7 @@ from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 from redis.exceptions import RedisError
 
-CONNECT_TIMEOUT_SECONDS = 2
+CONNECT_TIMEOUT_SECONDS = 5
 MAX_QUEUED_BYTES = 64 * 1024 * 1024
 
 LINK_ERRORS = (RedisError, OSError)
@@ -128,7 +128,8 @@ async def open_link(redis_url: str, receive: Callable[[bytes], None]) -> AsyncIt
         retry=Retry(NoBackoff(), retries=0),
     )
     async with redis, redis.pubsub() as pubsub, asyncio.TaskGroup() as tasks:
-        await pubsub.connect()  # type: ignore[no-untyped-call]
+        async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+            await pubsub.connect()  # type: ignore[no-untyped-call]
         link = RedisLink(redis, pubsub, receive)
         task = tasks.create_task(link.run())
         yield link

@@ -5,6 +5,7 @@ from roamtab_relay.realtime.messages.base import PROTOCOL_VERSION
 from roamtab_relay.server import MAX_MESSAGE_BYTES
 from tests.support.clients import sign_in_computer
 from tests.support.sockets import PHONE_HELLO, create_agent_hello, create_tab
+from tests.support.waiting import wait_until
 
 
 async def test_a_phone_is_greeted_with_its_computers_and_their_tabs(relay, phone, sockets):
@@ -106,3 +107,14 @@ async def test_a_phones_new_socket_replaces_its_old_one(pair, sockets):
     await sockets.connect_phone(pair.agent_relay, pair.phone)
 
     assert await pair.phone_socket.receive_until_closed() == ([], 4409)
+
+
+async def test_hello_updates_the_phones_name(relay, phone, sockets):
+    socket = await sockets.open(relay, phone.access_token)
+
+    await socket.send(PHONE_HELLO | {"deviceName": "Pixel"})
+
+    async def get_device_name():
+        return (await phone.get("/sessions")).json()[0]["deviceName"]
+
+    assert await wait_until(get_device_name) == "Pixel"

@@ -16,6 +16,7 @@ import {
 } from '@roamtab/protocol';
 import { createNanoEvents } from 'nanoevents';
 import type { Unsubscribe } from '../deviceServices';
+import { MessageInflater } from './messageInflater';
 import { parseMessage } from './parseMessage';
 import { PendingRequests } from './pendingRequests';
 
@@ -61,6 +62,7 @@ export class RelayClient {
   private readonly events = createNanoEvents<RelayEvents>();
   private readonly pendingRequests = new PendingRequests();
   private readonly socket: ReconnectingSocket;
+  private messageInflater = new MessageInflater();
   private lastStreamId = 0;
   private lastReceivedAtMs = 0;
 
@@ -69,11 +71,13 @@ export class RelayClient {
       ...options,
       giveUpAfterMs: OFFLINE_AFTER_MS,
       onOpen: () => {
+        this.messageInflater = new MessageInflater();
         const { deviceName } = this;
         const hello: PhoneMessage = {
           type: 'hello',
           protocolVersion: PROTOCOL_VERSION,
           deviceName,
+          shouldCompressMessages: true,
         };
         this.socket.send(JSON.stringify(hello));
       },
@@ -145,8 +149,19 @@ export class RelayClient {
     const frame = decodeFrame(data);
     if (frame?.kind === FrameKind.list) {
       this.handleMessage(parseMessage(frame.body));
+    } else if (frame?.kind === FrameKind.message) {
+      this.handleCompressedMessage(frame.body);
     } else if (frame) {
       this.events.emit('frame', frame);
+    }
+  }
+
+  private handleCompressedMessage(body: Uint8Array): void {
+    const json = this.messageInflater.inflateMessage(body);
+    if (json === null) {
+      this.socket.drop();
+    } else {
+      this.handleMessage(parseMessage(json));
     }
   }
 

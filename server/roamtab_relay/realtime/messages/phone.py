@@ -3,7 +3,8 @@
 from typing import Literal
 from uuid import UUID
 
-from roamtab_relay.computers.schemas import Computer, ReportedName, Tab, TabState
+from roamtab_relay.auth.schemas import DeviceName
+from roamtab_relay.computers.schemas import Computer, Tab, TabState
 from roamtab_relay.push.schemas import Notification
 from roamtab_relay.realtime.messages.base import Message, Omittable, SafeUint
 from roamtab_relay.realtime.messages.common import (
@@ -19,7 +20,8 @@ from roamtab_relay.realtime.messages.requests import PhoneRequest
 class PhoneHelloMessage(Message):
     type: Literal["hello"] = "hello"
     protocol_version: SafeUint
-    device_name: Omittable[ReportedName] = None
+    device_name: Omittable[DeviceName] = None
+    should_compress_messages: Omittable[bool] = None
 
 
 class NotificationClaimMessage(Message):
