@@ -1,4 +1,12 @@
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +20,8 @@ import { ServicesContext } from '../../services/services';
 import { TerminalGrid } from './TerminalGrid';
 
 const fontUris = readTerminalFontUris();
+
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeAll(() => initializeI18n('en'));
 

@@ -9,6 +9,8 @@ import { MIN_FLING_SPEED, useFling } from './useFling';
 
 const OVERSCROLL_RESISTANCE = 0.4;
 const ACTIVATION_DISTANCE = 8;
+/** The strip at the left edge that stays free for the navigator's back swipe, in dp. */
+const BACK_SWIPE_WIDTH = 14;
 
 interface ScrollGestureOptions {
   onTouch(): void;
@@ -43,6 +45,7 @@ export function useScrollGesture(
 
   return usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
+    hitSlop: { left: -BACK_SWIPE_WIDTH },
     enableTrackpadTwoFingerGesture: true,
     onBegin: () => {
       'worklet';

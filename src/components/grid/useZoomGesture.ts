@@ -1,11 +1,16 @@
 import { usePinchGesture, type PinchGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../store/settingsStore';
 import type { GridPresenter } from '../../terminal/scene/gridPresenter';
 import { clamp, getScrollTop } from '../../terminal/scene/viewport';
 import { readViewport, stopFling, type ScrollState } from './scrollState';
+
+function endPinch(state: ScrollState): void {
+  'worklet';
+  state.pinchFontSize.set(null);
+}
 
 /** A pinch zooms an oversized screen about the fingers. On any other screen it sets the font size. */
 export function useZoomGesture(
@@ -17,12 +22,14 @@ export function useZoomGesture(
   const start = useSharedValue({ fontSize: 0, displayIndex: 0, col: 0 });
 
   const commitPinch = (fontSize: number, isZoom: boolean): void => {
-    presenter.setZoom(fontSize);
-    if (!isZoom) {
+    if (isZoom) {
+      presenter.setZoom(fontSize);
+    } else {
+      presenter.setFontSize(fontSize);
       onFontSizeChange(fontSize);
     }
     // This reaches the UI thread after the scene at the new size.
-    state.pinchFontSize.set(null);
+    scheduleOnUI(endPinch, state);
   };
 
   return usePinchGesture({

@@ -45,9 +45,11 @@ export class RowPainter {
     let col = startCol;
     const runs = row.spans.map(span => {
       const cells = getSpanCells(span);
-      const run = { span, cells, col, endCol: col + cells.length * span.cellWidth };
-      col = run.endCol;
-      return { ...run, ...getCellColors(span.style) };
+      const { foreground, background } = getCellColors(span.style);
+      const endCol = col + cells.length * span.cellWidth;
+      const run = { span, cells, col, endCol, foreground, background };
+      col = endCol;
+      return run;
     });
     // Backgrounds come first, or one would cut off the italic glyph that leans into it.
     for (const run of runs) {

@@ -123,7 +123,12 @@ export class DisplayLayout {
       this.wrapCols !== null && (rows.length > 1 || readRowText(row).colCount > this.cols);
     const lines = needsRewrap ? this.rewrapBlock(rows, startLineIndex) : [];
     if (lines.length > 0) {
-      return lines.map(line => ({ ...line, startLineIndex, endLineIndex }));
+      return lines.map(line => ({
+        row: line.row,
+        segments: line.segments,
+        startLineIndex,
+        endLineIndex,
+      }));
     }
     const segments = [{ rowOffset: 0, sourceCol: 0, col: 0, colCount: this.cols }];
     return [{ row, segments, startLineIndex, endLineIndex }];

@@ -26,7 +26,10 @@ function readBlockCells(buffer: LineBuffer, startIndex: number, endIndex: number
   for (let lineIndex = startIndex; lineIndex < endIndex; lineIndex++) {
     const row = buffer.getRow(lineIndex) ?? BLANK_ROW;
     const rowOffset = lineIndex - startIndex;
-    getRowCells(row).forEach(cell => cells.push({ ...cell, rowOffset }));
+    // Object spread would make this loop several times slower in Hermes.
+    for (const { text, col, width, isCluster, style } of getRowCells(row)) {
+      cells.push({ text, col, width, isCluster, style, rowOffset });
+    }
     const { colCount } = readRowText(row);
     const paddedColCount = colCount + getWrapPaddingCount(buffer, lineIndex);
     for (let col = colCount; col < paddedColCount; col++) {
@@ -48,6 +51,9 @@ function shrinkFillerRuns(cells: BlockCell[], cols: number): BlockCell[] {
       runs.push({ endIndex: index + 1, length });
     }
   });
+  if (runs.length === 0) {
+    return cells;
+  }
   let excessColCount = cells.reduce((colCount, cell) => colCount + cell.width, 0) - cols;
   const isRemoved = new Uint8Array(cells.length);
   for (const run of runs.sort((first, second) => second.length - first.length)) {
@@ -76,6 +82,18 @@ function findLineEnd(cells: BlockCell[], startIndex: number, cols: number): numb
   return cells.length;
 }
 
+function continuesRun(previous: BlockCell, cell: BlockCell | undefined): boolean {
+  return (
+    cell?.style === previous.style &&
+    cell.width === previous.width &&
+    !cell.isCluster &&
+    !previous.isCluster &&
+    cell.rowOffset === previous.rowOffset &&
+    cell.col === previous.col + previous.width
+  );
+}
+
+/** Each run of like, adjacent cells becomes one span and one segment. */
 function createLine(cells: BlockCell[], indent: number): WrappedLine {
   const spans: Span[] = [];
   const segments: Segment[] = [];
@@ -83,15 +101,17 @@ function createLine(cells: BlockCell[], indent: number): WrappedLine {
     spans.push({ text: ' '.repeat(indent), cellWidth: 1, isCluster: false, style: DEFAULT_STYLE });
   }
   let col = indent;
-  for (const { text, width, isCluster, style, rowOffset, col: sourceCol } of cells) {
-    appendSpan(spans, { text, cellWidth: width, isCluster, style });
-    const segment = segments[segments.length - 1];
-    if (segment?.rowOffset === rowOffset && segment.sourceCol + segment.colCount === sourceCol) {
-      segments[segments.length - 1] = { ...segment, colCount: segment.colCount + width };
-    } else {
-      segments.push({ rowOffset, sourceCol, col, colCount: width });
+  for (let index = 0; index < cells.length; index++) {
+    const { width, isCluster, style, rowOffset, col: sourceCol } = cells[index]!;
+    let { text } = cells[index]!;
+    let colCount = width;
+    while (continuesRun(cells[index]!, cells[index + 1])) {
+      text += cells[++index]!.text;
+      colCount += width;
     }
-    col += width;
+    appendSpan(spans, { text, cellWidth: width, isCluster, style });
+    segments.push({ rowOffset, sourceCol, col, colCount });
+    col += colCount;
   }
   return { row: { spans, isWrapped: false }, segments };
 }

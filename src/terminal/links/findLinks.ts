@@ -36,9 +36,9 @@ function readUnwrappedLine(buffer: LineBuffer, startIndex: number, endIndex: num
   const parts: LinePart[] = [];
   let rowOffset = 0;
   for (let lineIndex = startIndex; lineIndex < endIndex; lineIndex++) {
-    const part = readLinePart(buffer, lineIndex);
+    const { rowText, text } = readLinePart(buffer, lineIndex);
     const hardWrap = findHardWrap(buffer, lineIndex);
-    parts.push({ ...part, rowOffset, text: part.text.slice(rowOffset, hardWrap?.endOffset) });
+    parts.push({ lineIndex, rowText, rowOffset, text: text.slice(rowOffset, hardWrap?.endOffset) });
     if (!hardWrap && !buffer.getRow(lineIndex + 1)?.isWrapped) {
       break;
     }

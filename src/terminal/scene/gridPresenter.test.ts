@@ -115,6 +115,13 @@ describe('scrollback', () => {
   });
 });
 
+test('a pinched font size shows unscaled before the agent has resized the screen', () => {
+  const { presenter, getLayout } = startPresenter('');
+  presenter.setFontSize(18);
+  presenter.setView({ ...VIEW, fontSize: 18 });
+  expect(getLayout().metrics.fontSize).toBe(18);
+});
+
 describe('a desktop-sized screen', () => {
   test('is scaled to the width of the view', () => {
     const { metrics } = startPresenter('', { cols: 120 }).getLayout();

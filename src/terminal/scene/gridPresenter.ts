@@ -72,11 +72,10 @@ export class GridPresenter {
   }
 
   setView(view: ViewOptions): void {
-    // A pinch's size outlasts the font change that it causes, until the agent has resized the screen.
     const keepsZoom =
       view.width === this.view?.width &&
       view.isWrapToFit === this.view.isWrapToFit &&
-      (view.fontSize === this.view.fontSize || view.fontSize === this.zoomFontSize);
+      view.fontSize === this.view.fontSize;
     this.zoomFontSize = keepsZoom ? this.zoomFontSize : null;
     this.view = view;
     this.present();
@@ -85,6 +84,12 @@ export class GridPresenter {
   setZoom(fontSize: number): void {
     this.zoomFontSize = fontSize;
     this.present();
+  }
+
+  /** Shows a new font size at once, and keeps it unscaled until the agent has resized the screen. */
+  setFontSize(fontSize: number): void {
+    this.view &&= { ...this.view, fontSize };
+    this.setZoom(fontSize);
   }
 
   /** `top` is the display index at the view's top edge, or null while the view is live. */
