@@ -80,6 +80,7 @@ class InputMessage(TabRequest):
     input_id: Omittable[Annotated[str, Field(max_length=64)]] = None
     input_index: Omittable[SafeUint] = None
     is_run_start: Omittable[bool] = None
+    sender_id: Omittable[Annotated[str, Field(max_length=64)]] = None
 
 
 class AnswerMessage(TabRequest):
