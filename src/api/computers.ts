@@ -9,13 +9,18 @@ import {
 import { useServices } from '../services/services';
 import { createLiveQueryOptions, queryKeys } from './queryClient';
 
+function sortOnlineFirst(computers: Computer[]): Computer[] {
+  return [...computers].sort((first, second) => Number(second.online) - Number(first.online));
+}
+
 export function useComputers(): UseQueryResult<Computer[]> {
   const { session } = useServices();
-  return useQuery(
-    createLiveQueryOptions(queryKeys.computers, () =>
+  return useQuery({
+    ...createLiveQueryOptions(queryKeys.computers, () =>
       session.send<Computer[]>({ method: 'GET', path: '/computers' }),
     ),
-  );
+    select: sortOnlineFirst,
+  });
 }
 
 export function useComputer(computerId: string | undefined): Computer | undefined {

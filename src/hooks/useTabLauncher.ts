@@ -7,7 +7,7 @@ import { getErrorMessage } from '../i18n/errorMessage';
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface LaunchTarget {
-  /** Identifies the row that shows the progress and the error. */
+  /** Identifies the row that shows the progress. */
   id: string;
   path: string;
   command?: string | null;
@@ -15,7 +15,7 @@ interface LaunchTarget {
 
 interface TabLauncher {
   pendingId: string | null;
-  failure: { id: string; message: string } | null;
+  failure: { target: LaunchTarget; message: string } | null;
   launch(computer: Computer, target: LaunchTarget): void;
 }
 
@@ -25,21 +25,21 @@ export function useTabLauncher(onOpened: (tabId: string, computerId: string) => 
   const [failure, setFailure] = useState<TabLauncher['failure']>(null);
   const isInDoubleTapInterval = useRef(false);
 
-  function launch(computer: Computer, { id, path, command }: LaunchTarget): void {
+  function launch(computer: Computer, target: LaunchTarget): void {
     if (pendingId !== null || isInDoubleTapInterval.current) {
       return;
     }
     isInDoubleTapInterval.current = true;
     setTimeout(() => (isInDoubleTapInterval.current = false), DOUBLE_TAP_INTERVAL_MS);
-    setPendingId(id);
+    setPendingId(target.id);
     setFailure(null);
     mutate(
-      { computerId: computer.id, cwd: path, command: command ?? undefined },
+      { computerId: computer.id, cwd: target.path, command: target.command ?? undefined },
       {
         onSuccess: tabId => onOpened(tabId, computer.id),
         onError(error) {
           isInDoubleTapInterval.current = false;
-          setFailure({ id, message: getErrorMessage(error, computer.name) });
+          setFailure({ target, message: getErrorMessage(error, computer.name) });
         },
         onSettled: () => setPendingId(null),
       },

@@ -20,7 +20,7 @@ export const sizes = {
   chipPaddingVertical: 3,
   statusDot: 8,
   countBadge: 18,
-  topBar: 60,
+  topBar: 54,
   bottomBar: 54,
   bottomBarBumpWidth: 88,
   bottomBarBumpHeight: 14,

@@ -30,9 +30,7 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
     tabs => tabs.find(tab => tab.id === tabId)?.computerId ?? null,
   ).data;
   const computer =
-    computers.find(({ id }) => id === (location.computerId ?? tabComputerId)) ??
-    computers.find(({ online }) => online) ??
-    computers[0];
+    computers.find(({ id }) => id === (location.computerId ?? tabComputerId)) ?? computers[0];
 
   const navigate = (changes: Partial<AppLocation>): void =>
     onLocationChange({ ...location, section: 'Computers', ...changes });

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.card,
     paddingVertical: spacing.card,
     paddingLeft: spacing.card,
+    paddingRight: spacing.xs,
   },
   spinner: { width: sizes.touchTarget },
   texts: { flex: 1 },

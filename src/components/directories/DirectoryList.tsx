@@ -110,7 +110,8 @@ export function DirectoryList({
           isCompact={isCompact}
           isDisabled={isOffline}
           isOpening={pendingId === directory.id}
-          error={failure?.id === directory.id ? failure.message : undefined}
+          // Editing an entry replaces its object, which clears the error.
+          error={failure?.target === directory ? failure.message : undefined}
           accessory={renderAccessory(directory, index, siblings)}
           onOpen={() => openDirectory(directory, onlineComputers)}
         />

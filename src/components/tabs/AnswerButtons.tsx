@@ -5,13 +5,17 @@ import { usePromptAnswer } from '../../hooks/usePromptAnswer';
 import { sizes, spacing } from '../../theme';
 import { Button } from '../shared/Button';
 
-/** Options share a row if their labels have at most this many characters in all. */
+/** On a card, options share a row if their labels have at most this many characters in all. */
 const MAX_ROW_LENGTH = 24;
+/** Up to this many compact options shrink to fit, so that "No" is never out of view. More scroll. */
+const MAX_FITTED_OPTION_COUNT = 3;
+/** A label of up to this many characters, such as "Yes", keeps its width while the others shrink. */
+const MAX_UNSHRINKABLE_LENGTH = 6;
 
 interface AnswerButtonsProps {
   tabId: string;
   prompt: Prompt;
-  /** Sets the options in one scrolling row, for the space above the keypad. */
+  /** Sets the options in one row, for the space above the keypad. The terminal shows them in full. */
   isCompact?: boolean;
 }
 
@@ -21,7 +25,7 @@ export function AnswerButtons({
   isCompact = false,
 }: AnswerButtonsProps): ReactElement {
   const { pendingIndex, isDisabled, answer } = usePromptAnswer(tabId, prompt.id);
-  const isRow = prompt.options.join('').length <= MAX_ROW_LENGTH;
+  const isScrolling = isCompact && prompt.options.length > MAX_FITTED_OPTION_COUNT;
   // The prompt's id is in the key, so a press that began on one prompt cannot end on the next.
   const buttons = prompt.options.map((label, index) => (
     <Button
@@ -32,29 +36,42 @@ export function AnswerButtons({
       isDisabled={isDisabled}
       isSingleLine={isCompact}
       onPress={() => answer(index)}
-      style={[styles.button, isCompact && styles.compactButton]}
+      style={[
+        styles.button,
+        label.length > MAX_UNSHRINKABLE_LENGTH && styles.shrinkable,
+        isScrolling && styles.scrollingButton,
+      ]}
     />
   ));
-  return isCompact ? (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.compactRow}
-    >
+
+  if (isScrolling) {
+    return (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.scrollingRow}
+      >
+        {buttons}
+      </ScrollView>
+    );
+  }
+  const isRow = isCompact || prompt.options.join('').length <= MAX_ROW_LENGTH;
+  return (
+    <View style={[styles.stack, isRow && styles.row, isRow && !isCompact && styles.wrapping]}>
       {buttons}
-    </ScrollView>
-  ) : (
-    <View style={[styles.stack, isRow && styles.row]}>{buttons}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  compactRow: { flexGrow: 1, gap: spacing.sm },
+  scrollingRow: { flexGrow: 1, gap: spacing.sm },
   button: { flexGrow: 1 },
-  compactButton: { maxWidth: sizes.choiceMaxWidth },
+  shrinkable: { flexShrink: 1 },
+  scrollingButton: { maxWidth: sizes.choiceMaxWidth },
 });

@@ -6,8 +6,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useComputer } from '../../api/computers';
 import { useSaveTabDirectory } from '../../hooks/useSaveTabDirectory';
 import { useTabMute } from '../../hooks/useTabMute';
+import { getDisplayPath } from '../../services/displayPath';
 import { ListRow } from '../shared/ListRow';
 import { Sheet } from '../shared/Sheet';
 
@@ -27,6 +29,7 @@ export function TabOptionsSheet({
   children,
 }: TabOptionsSheetProps): ReactElement {
   const { t } = useTranslation(['tabs', 'directories']);
+  const homeDirectory = useComputer(tab?.computerId)?.homeDirectory;
   const toggleMute = useTabMute();
   const saveDirectory = useSaveTabDirectory();
 
@@ -44,7 +47,7 @@ export function TabOptionsSheet({
         <ListRow
           icon={FolderPlus}
           title={t('directories:saveCurrent')}
-          description={tab?.cwd}
+          description={tab && getDisplayPath(tab.cwd, homeDirectory)}
           isPath
           onPress={() => runAction(saveDirectory)}
         />

@@ -3,6 +3,7 @@ import { createNetworkError } from '../../../test/fakeRelay/FakeHttpApi';
 import {
   createComputer,
   createWaitingTab,
+  OTHER_COMPUTER_ID,
   OTHER_TAB_ID,
   PROMPT_ID,
   TAB_ID,
@@ -40,6 +41,17 @@ test('a computer that goes offline shows when it was last seen', async () => {
   const lastSeenAt = new Date(Date.now() - 3.5 * 3_600_000).toISOString();
   await send({ type: 'computers', computers: [createComputer({ online: false, lastSeenAt })] });
   expect(await screen.findByText(/Last seen 3 h ago/)).toBeVisible();
+});
+
+test('online computers come first', async () => {
+  await renderApp({
+    computers: [
+      createComputer({ id: OTHER_COMPUTER_ID, name: 'Attic', online: false }),
+      createComputer(),
+    ],
+  });
+  const [firstName] = await screen.findAllByText(/^(Attic|Studio)$/);
+  expect(firstName).toHaveTextContent('Studio');
 });
 
 test('a dropped socket shows the banner', async () => {
