@@ -1,6 +1,5 @@
 /** Lengths of the Terminal screen's controls, in dp. */
 export const terminalSizes = {
-  header: 48,
   keyInset: 3,
   composerRow: 48,
   progressBar: 2,

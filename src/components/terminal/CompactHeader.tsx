@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, maxFontScale, sizes, spacing, terminalSizes } from '../../theme';
+import { createThemedStyles, maxFontScale, sizes, spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
 
 interface CompactHeaderProps {
@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: terminalSizes.header,
+    height: sizes.topBar,
     paddingHorizontal: spacing.xxs,
   },
   texts: { flex: 1, paddingHorizontal: spacing.xs },
