@@ -13,6 +13,7 @@ import asyncpg
 CONNECT_TIMEOUT_SECONDS = 10
 SETUP_ERROR_EXIT_CODE = 3
 CREATE_ROLE_REMEDY = "run: sudo -u postgres createuser --createdb $USER (or set DATABASE_URL)"
+GRANT_REMEDY = 'run: sudo -u postgres psql -c "ALTER ROLE $USER CREATEDB"'
 
 
 async def execute_on_server(database_url: str, statement_template: str) -> None:
@@ -47,7 +48,7 @@ def run_action(action_name: str, database_url: str) -> str | None:
     except (OSError, asyncpg.CannotConnectNowError):
         return "PostgreSQL is unreachable: start it, or set DATABASE_URL to a running server"
     except asyncpg.InsufficientPrivilegeError:
-        return 'The role cannot create databases: run: sudo -u postgres psql -c "ALTER ROLE $USER CREATEDB"'
+        return f"The PostgreSQL role cannot create databases: {GRANT_REMEDY}"
     except asyncpg.InvalidAuthorizationSpecificationError as error:
         return f"PostgreSQL refused the login ({error.args[0]}): {CREATE_ROLE_REMEDY}"
     except (ValueError, asyncpg.InterfaceError) as error:
@@ -57,5 +58,5 @@ def run_action(action_name: str, database_url: str) -> str | None:
 
 if __name__ == "__main__":
     if failure := run_action(sys.argv[1], os.environ["DATABASE_URL"]):
-        print(failure)
+        sys.stdout.write(failure)
         sys.exit(SETUP_ERROR_EXIT_CODE)

@@ -3,7 +3,7 @@ import { pathToFileURL } from 'node:url';
 import { fs } from '../../test/support/fakeBlobUtil';
 import { fileReader } from './fileReader';
 
-jest.mock('react-native-blob-util', () => require('../../test/support/fakeBlobUtil'));
+jest.mock('react-native-blob-util', () => jest.requireActual('../../test/support/fakeBlobUtil'));
 
 const FILE_NAME = '截图 100%.png';
 const path = `${fs.dirs.CacheDir}/${FILE_NAME}`;

@@ -4,7 +4,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { fs } from '../../test/support/fakeBlobUtil';
 import { imagePicker } from './imagePicker';
 
-jest.mock('react-native-blob-util', () => require('../../test/support/fakeBlobUtil'));
+jest.mock('react-native-blob-util', () => jest.requireActual('../../test/support/fakeBlobUtil'));
 jest.mock('react-native-heic-converter', () => ({ convert: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 

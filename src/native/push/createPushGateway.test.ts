@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
 import { createPushGateway } from './createPushGateway';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 jest.mock('@react-native-community/push-notification-ios', () => ({
   addEventListener: jest.fn(),
   removeEventListener: jest.fn(),
