@@ -4,7 +4,7 @@ import type { Input } from '../../services/input/inputSender';
 import { getInputWarning, type InputWarning } from '../../services/input/inputWarning';
 import type { ScreenSource } from '../../services/screen/screenSource';
 import { useServices } from '../../services/services';
-import { removeSentText, useDraftStore } from '../../store/draftStore';
+import { submitDraft, useDraftStore } from '../../store/draftStore';
 import { showToast } from '../../store/toastStore';
 import { showErrorToast } from '../showErrorToast';
 
@@ -25,9 +25,9 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
   const [isSendingDraft, setIsSendingDraft] = useState(false);
   const [confirmation, setConfirmation] = useState<TextSender['confirmation']>(null);
 
-  function deliver(input: Input): Promise<void> {
+  function deliver(...inputs: Input[]): Promise<void> {
     onSent();
-    return inputSender.sendAcknowledged(tabId, input);
+    return inputSender.sendAcknowledged(tabId, ...inputs);
   }
 
   function confirmIfNeeded(text: string, send: () => Promise<void>): void {
@@ -51,8 +51,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
     confirmIfNeeded(draft.text, async () => {
       setIsSendingDraft(true);
       try {
-        await deliver({ kind: 'text', data: draft.text, inputId: draft.inputId });
-        removeSentText(tabId, draft);
+        await submitDraft(tabId, deliver);
       } finally {
         setIsSendingDraft(false);
       }

@@ -36,6 +36,19 @@ test('the input after a reported gap starts a new run', async () => {
   expect(fakeRelay.getLastMessage('input').isRunStart).toBe(true);
 });
 
+test('the senderId and the numbering continue on the next socket', async () => {
+  const { sender, fakeRelay } = await createSender();
+  sender.send(TAB_ID, enter);
+  fakeRelay.dropSocket();
+  await jest.advanceTimersByTimeAsync(1001);
+
+  sender.send(TAB_ID, enter);
+
+  const [firstInput, secondInput] = fakeRelay.getMessages('input');
+  expect(firstInput.senderId).toEqual(expect.any(String));
+  expect(secondInput).toMatchObject({ senderId: firstInput.senderId, inputIndex: 1 });
+});
+
 test('a keystroke while disconnected is refused and never sent later', async () => {
   const { sender, fakeRelay } = await createSender();
   fakeRelay.dropSocket();

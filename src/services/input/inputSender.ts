@@ -1,4 +1,5 @@
 import { type InputMessage, RequestError } from '@roamtab/protocol';
+import uuid from 'react-native-uuid';
 import type { RelayClient } from '../relay/relayClient';
 
 export const MAX_INPUT_LENGTH = 1_048_576;
@@ -24,6 +25,8 @@ export type Input = Pick<InputMessage, 'kind' | 'data' | 'inputId'>;
 
 /** Numbers each tab's inputs, so that the agent can refuse those that follow a lost one. */
 export class InputSender {
+  /** Lets the agent order this phone's inputs across its sockets. */
+  private readonly senderId = uuid.v4();
   private readonly nextIndexByTabId = new Map<string, number>();
   /** Tabs for which the agent knows the previous index. */
   private readonly tabIdsInRun = new Set<string>();
@@ -48,15 +51,17 @@ export class InputSender {
     return this.relay.isLive && this.relay.send(this.createMessage(tabId, input));
   }
 
-  /** Resolves once the agent has taken the input. Rejects with `RequestError`. */
-  async sendAcknowledged(tabId: string, input: Input): Promise<void> {
-    if (input.data.length > MAX_INPUT_LENGTH) {
+  /** Resolves once the agent has taken all `inputs`. Rejects with `RequestError`. */
+  async sendAcknowledged(tabId: string, ...inputs: Input[]): Promise<void> {
+    const length = inputs.reduce((sum, input) => sum + input.data.length, 0);
+    if (length > MAX_INPUT_LENGTH) {
       throw new RequestError(
         'input_too_long',
-        `The input has ${input.data.length} characters; the limit is ${MAX_INPUT_LENGTH}.`,
+        `The input has ${length} characters; the limit is ${MAX_INPUT_LENGTH}.`,
       );
     }
-    await this.relay.request(this.createMessage(tabId, input));
+    // Sent together, so that no keystroke comes between them.
+    await Promise.all(inputs.map(input => this.relay.request(this.createMessage(tabId, input))));
   }
 
   /** Starts the numbering afresh, for a tab that the user has just opened. */
@@ -66,11 +71,13 @@ export class InputSender {
 
   private createMessage(tabId: string, input: Input): InputMessage {
     const inputIndex = this.nextIndexByTabId.get(tabId) ?? 0;
-    const isRunStart = !this.tabIdsInRun.has(tabId) || undefined;
+    const runStart = this.tabIdsInRun.has(tabId)
+      ? {}
+      : { isRunStart: true, senderId: this.senderId };
     this.nextIndexByTabId.set(tabId, inputIndex + 1);
     if (this.relay.isLive) {
       this.tabIdsInRun.add(tabId);
     }
-    return { type: 'input', tabId, ...input, inputIndex, isRunStart };
+    return { type: 'input', tabId, ...input, inputIndex, ...runStart };
   }
 }
