@@ -57,3 +57,24 @@ it('numbers each phone on its own', () => {
 
   expect(written).toEqual(['a', 'b', 'c']);
 });
+
+it.each([
+  ['continues its run', { inputIndex: 1 }],
+  ['starts a run', { inputIndex: 1, isRunStart: true, senderId: 'phone' }],
+])("refuses an old socket's input that %s after the new socket's input", (_title, lateFields) => {
+  accept('a', { inputIndex: 0, isRunStart: true, senderId: 'phone' }, 1);
+  accept('c', { inputIndex: 2, isRunStart: true, senderId: 'phone' }, 2);
+
+  expect(() => accept('b', lateFields, 1)).toThrow(expect.objectContaining({ code: 'input_gap' }));
+  accept('d', { inputIndex: 3 }, 2);
+
+  expect(written).toEqual(['a', 'c', 'd']);
+});
+
+it('takes input numbered from 0 after the app restarts', () => {
+  accept('a', { inputIndex: 40, isRunStart: true, senderId: 'first launch' }, 1);
+
+  accept('b', { inputIndex: 0, isRunStart: true, senderId: 'second launch' }, 2);
+
+  expect(written).toEqual(['a', 'b']);
+});
