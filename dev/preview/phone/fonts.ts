@@ -7,6 +7,7 @@ import cjkRegular from '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_40
 import cjkSemiBold from '@expo-google-fonts/noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf?url';
 import symbols2 from '@expo-google-fonts/noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf?url';
 import symbols from '@expo-google-fonts/noto-sans-symbols/400Regular/NotoSansSymbols_400Regular.ttf?url';
+import mathSymbols from 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf?url';
 import monoBold from 'dejavu-fonts-ttf/ttf/DejaVuSansMono-Bold.ttf?url';
 import monoBoldItalic from 'dejavu-fonts-ttf/ttf/DejaVuSansMono-BoldOblique.ttf?url';
 import monoItalic from 'dejavu-fonts-ttf/ttf/DejaVuSansMono-Oblique.ttf?url';
@@ -30,7 +31,7 @@ export const terminalFontUris: TerminalFontUris = {
   italic: monoItalic,
   boldItalic: monoBoldItalic,
   symbols: [symbols2, symbols],
-  fallbacks: [cjkRegular, emoji],
+  fallbacks: [cjkRegular, emoji, mathSymbols],
 };
 
 /** Registers the bundled font families, with the fallbacks that a phone's system would supply. */
