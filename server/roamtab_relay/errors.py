@@ -30,7 +30,7 @@ class ErrorCode(StrEnum):
     SAVED_DIRECTORY_LIMIT_REACHED = auto()
 
 
-# Clients refresh on 401 and sign out when the refresh gets 401 too, so no other fault has it.
+# Clients refresh on 401 and sign out when the refresh gets 401 too, so an outage never has it.
 STATUSES_AND_MESSAGES: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.INVALID_REQUEST: (422, "The request is not valid."),
     ErrorCode.UNAUTHORIZED: (401, "Your session has ended. Sign in again."),

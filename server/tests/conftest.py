@@ -31,7 +31,7 @@ def use_cheap_password_hashes(monkeypatch):
 
 @pytest.fixture(scope="session")
 async def database_url():
-    """Tests share one database, and stay apart by each creating its own accounts."""
+    """Tests share one database, and each creates its own accounts for isolation."""
     async with create_temporary_database() as url:
         await asyncio.to_thread(migrate_database, url)
         yield url

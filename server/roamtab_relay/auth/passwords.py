@@ -23,13 +23,13 @@ async def hash_password(password: str) -> str:
 async def verify_password(password_hash: str | None, password: str) -> bool:
     """Takes as long without a `password_hash`, so that timing does not reveal an account."""
 
-    def verify() -> bool:
+    def compare_hash() -> bool:
         try:
-            return HASHER.verify(password_hash or get_decoy_hash(), normalize_password(password))
+            return HASHER.verify(password_hash or get_dummy_hash(), normalize_password(password))
         except VerificationError:
             return False
 
-    return await asyncio.get_running_loop().run_in_executor(EXECUTOR, verify)
+    return await asyncio.get_running_loop().run_in_executor(EXECUTOR, compare_hash)
 
 
 def normalize_password(password: str) -> str:
@@ -38,5 +38,5 @@ def normalize_password(password: str) -> str:
 
 
 @cache
-def get_decoy_hash() -> str:
+def get_dummy_hash() -> str:
     return HASHER.hash(secrets.token_hex())

@@ -14,7 +14,7 @@ EMAIL_PATTERN = r"^[^\s@]+@[^\s@]+\.[^\s@]+$"
 
 
 def normalize_email(email: str) -> str:
-    """Returns the one spelling under which an address is stored and looked up."""
+    """Returns the canonical form under which an address is stored and looked up."""
     # test_environment admits the reserved .test domain and changes nothing else here.
     result = validate_email(
         unicodedata.normalize("NFKC", email), check_deliverability=False, test_environment=True
@@ -29,7 +29,7 @@ def normalize_code(code: object) -> object:
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", code))).upper()
 
 
-def fit_device_name(device_name: str) -> str:
+def sanitize_device_name(device_name: str) -> str:
     """The system supplies this name, so it is repaired instead of failing the sign-in."""
     return sanitize_text(device_name).strip()[:MAX_DEVICE_NAME_LENGTH]
 
@@ -41,7 +41,7 @@ Email = Annotated[
 ]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=256)]
-DeviceName = Annotated[str, AfterValidator(fit_device_name)]
+DeviceName = Annotated[str, AfterValidator(sanitize_device_name)]
 OpaqueToken = Annotated[str, StringConstraints(min_length=1, max_length=8192)]
 ResetCodeText = Annotated[
     str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(normalize_code)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from roamtab_relay.auth.dependencies import CurrentPhone
 from roamtab_relay.auth.models import LoginSession
@@ -37,12 +37,12 @@ async def list_computers(
 @router.patch("/computers/{computer_id}")
 async def rename_computer(
     computer_id: UUID,
-    request: RenameComputerRequest,
+    body: RenameComputerRequest,
     phone: CurrentPhone,
     database: Database,
     hub: RealtimeHub,
 ) -> Computer:
-    await service.rename_computer(database, phone.account_id, computer_id, request.name)
+    await service.rename_computer(database, phone.account_id, computer_id, body.name)
     await hub.publish_computers(phone.account_id)
     inventory = await load_inventory(database, hub, phone.account_id)
     if computer_id not in inventory.computers:
@@ -50,12 +50,9 @@ async def rename_computer(
     return inventory.computers[computer_id].record
 
 
-@router.delete("/computers/{computer_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/computers/{computer_id}", status_code=204)
 async def remove_computer(
-    computer_id: UUID,
-    phone: CurrentPhone,
-    database: Database,
-    hub: RealtimeHub,
+    computer_id: UUID, phone: CurrentPhone, database: Database, hub: RealtimeHub
 ) -> None:
     await lock_account(database, phone.account_id)
     session_ids = await delete_sessions(
@@ -73,10 +70,10 @@ async def list_tabs(phone: CurrentPhone, database: Database, hub: RealtimeHub) -
     return [tab for computer in computers for tab in inventory.list_tabs(computer)]
 
 
-@router.patch("/tabs/{tab_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.patch("/tabs/{tab_id}", status_code=204)
 async def update_tab(
     tab_id: UUID,
-    request: UpdateTabRequest,
+    body: UpdateTabRequest,
     phone: CurrentPhone,
     database: Database,
     hub: RealtimeHub,
@@ -85,5 +82,5 @@ async def update_tab(
     tab = inventory.find_tab(tab_id)
     if tab is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    await save_tab_mute(database, tab, is_muted=request.is_muted)
+    await save_tab_mute(database, tab, is_muted=body.is_muted)
     await hub.publish_computers(phone.account_id)

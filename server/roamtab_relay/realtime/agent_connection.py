@@ -108,8 +108,8 @@ class AgentConnection(Connection):
             self._phones_by_peer_id[peer_id] = phone
         self.outbox.put_message(FromPhoneMessage(peer_id=peer_id, message=request))
 
-    def forget_phones(self, should_forget: Callable[[Address], bool]) -> None:
-        for phone in list(filter(should_forget, self._peer_ids_by_phone)):
+    def detach_phones(self, should_detach: Callable[[Address], bool]) -> None:
+        for phone in list(filter(should_detach, self._peer_ids_by_phone)):
             peer_id = self._peer_ids_by_phone.pop(phone)
             del self._phones_by_peer_id[peer_id]
             self.outbox.put_message(PeerLeftMessage(peer_id=peer_id))

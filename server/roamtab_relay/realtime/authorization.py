@@ -120,7 +120,7 @@ class PhoneAuthorizer:
 
     def _record_request(self, request_id: int, agent: Address) -> None:
         self._agents_by_request_id[request_id] = agent
-        # Some requests have no reply, so the oldest are forgotten.
+        # Some requests have no reply, so the oldest are evicted.
         if len(self._agents_by_request_id) > MAX_PENDING_REQUESTS:
             del self._agents_by_request_id[next(iter(self._agents_by_request_id))]
 

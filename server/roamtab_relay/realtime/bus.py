@@ -14,7 +14,7 @@ class BusListener(Protocol):
     def describe_local_agents(self, account_id: UUID) -> Iterable[Event]:
         """Returns the events from which another process learns this one's part of the account."""
 
-    def forget_process(self, process_id: str) -> None:
+    def detach_process(self, process_id: str) -> None:
         """The process died, or messages to or from it may have been lost."""
 
 

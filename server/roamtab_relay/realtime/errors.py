@@ -6,7 +6,6 @@ from roamtab_relay.realtime.messages.base import ErrorMessage, SocketErrorCode
 
 class CloseCode(IntEnum):
     NORMAL = 1000
-    POLICY_VIOLATION = 1008
     INTERNAL_ERROR = 1011
     TRY_AGAIN_LATER = 1013
     INVALID_TOKEN = 4401

@@ -31,7 +31,7 @@ from roamtab_relay.realtime.messages.replies import (
 from roamtab_relay.realtime.outbox import Outbox
 from roamtab_relay.realtime.routing import EventRouter
 
-MAX_REMEMBERED_OFFERS = 256
+MAX_PENDING_OFFERS = 256
 
 
 class PhoneConnection(Connection):
@@ -84,15 +84,15 @@ class PhoneConnection(Connection):
 
     def offer_notification(self, offer: events.NotificationOffered) -> None:
         self._process_ids_by_offer[offer.notification_id] = offer.process_id
-        if len(self._process_ids_by_offer) > MAX_REMEMBERED_OFFERS:
+        if len(self._process_ids_by_offer) > MAX_PENDING_OFFERS:
             del self._process_ids_by_offer[next(iter(self._process_ids_by_offer))]
         self.outbox.put_message(NotificationOfferMessage(notification_id=offer.notification_id))
 
-    def forget_tab(self, tab_id: UUID) -> None:
+    def close_tab_streams(self, tab_id: UUID) -> None:
         stream_ids = self._authorizer.remove_streams(lambda stream: stream.tab_id == tab_id)
         self._send_streams_closed(stream_ids, StreamCloseReason.TAB_CLOSED)
 
-    def forget_agent(self, agent: Address, computer_name: str, reason: StreamCloseReason) -> None:
+    def detach_agent(self, agent: Address, computer_name: str, reason: StreamCloseReason) -> None:
         stream_ids = self._authorizer.remove_streams(lambda stream: stream.agent == agent)
         self._send_streams_closed(stream_ids, reason)
         code = SocketErrorCode.COMPUTER_OFFLINE

@@ -74,7 +74,7 @@ class Presence:
         if computer and computer.agent == event.agent:
             self._inventory.remove_tab(event.tab_id)
             for phone in self._phones.values():
-                phone.forget_tab(event.tab_id)
+                phone.close_tab_streams(event.tab_id)
             self._send_to_phones(TabClosedMessage(tab_id=event.tab_id))
 
     def merge_stored_state(self, state: StoredState, known_ids: Collection[UUID]) -> None:
@@ -120,7 +120,7 @@ class Presence:
     def _detach_agent(self, computer: ComputerEntry, reason: StreamCloseReason) -> None:
         if computer.agent:
             for phone in self._phones.values():
-                phone.forget_agent(computer.agent, computer.record.name, reason)
+                phone.detach_agent(computer.agent, computer.record.name, reason)
             computer.agent = None
 
     def _send_computers(self) -> None:

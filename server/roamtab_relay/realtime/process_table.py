@@ -8,8 +8,8 @@ MAX_EXPIRED_GENERATIONS = 1000
 
 
 class ProcessTable:
-    def __init__(self, forget_process: Callable[[str], None]) -> None:
-        self._forget_process = forget_process
+    def __init__(self, detach_process: Callable[[str], None]) -> None:
+        self._detach_process = detach_process
         self._generations: dict[str, int] = {}
         self._last_seen_times: dict[str, float] = {}
         self._expired_generations = deque[tuple[str, int]](maxlen=MAX_EXPIRED_GENERATIONS)
@@ -20,22 +20,22 @@ class ProcessTable:
             if (process_id, generation) in self._expired_generations:
                 return False
             if process_id in self._generations:
-                self._forget_process(process_id)
+                self._detach_process(process_id)
             self._generations[process_id] = generation
         self._last_seen_times[process_id] = time.monotonic()
         return True
 
-    def expire_silent(self, timeout_seconds: float) -> None:
+    def expire_processes(self, timeout_seconds: float) -> None:
         deadline = time.monotonic() - timeout_seconds
         for process_id, last_seen_at in list(self._last_seen_times.items()):
             if last_seen_at < deadline:
                 self._expired_generations.append((process_id, self._generations.pop(process_id)))
                 del self._last_seen_times[process_id]
-                self._forget_process(process_id)
+                self._detach_process(process_id)
 
-    def forget_all(self) -> None:
+    def detach_all(self) -> None:
         for process_id in self._generations:
-            self._forget_process(process_id)
+            self._detach_process(process_id)
         self._generations.clear()
         self._last_seen_times.clear()
         self._expired_generations.clear()

@@ -2,8 +2,8 @@
 
 Each process listens on a channel of its own, on one for heartbeats, and on one for each account
 that has a room in it. Pub/sub can lose messages, so a process counts its connections to Redis as
-generations. When a generation ends, all processes forget what they knew through it, and the next
-one announces its agents again.
+generations. When a generation ends, all processes discard the state that arrived through it, and
+the next one announces its agents again.
 """
 
 import asyncio
@@ -70,8 +70,8 @@ class RedisBus(Bus):
 
     async def start(self, listener: BusListener) -> None:
         self._listener = listener
-        self._processes = ProcessTable(listener.forget_process)
-        self._tasks.start(self._stay_connected())
+        self._processes = ProcessTable(listener.detach_process)
+        self._tasks.start(self._run_reconnect_loop())
         await self._has_tried_to_connect.wait()
 
     async def stop(self) -> None:
@@ -122,7 +122,7 @@ class RedisBus(Bus):
             payload=payload,
         ).model_dump_json()
 
-    async def _stay_connected(self) -> None:
+    async def _run_reconnect_loop(self) -> None:
         while True:
             try:
                 async with open_link(self._redis_url, self._receive) as link:
@@ -133,7 +133,7 @@ class RedisBus(Bus):
                 logger.exception("redis_link_failed")
             finally:
                 self._link = None
-                self._processes.forget_all()
+                self._processes.detach_all()
                 self._has_tried_to_connect.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
@@ -152,7 +152,7 @@ class RedisBus(Bus):
         self._has_tried_to_connect.set()
         self._last_echo_at = time.monotonic()
         while time.monotonic() - self._last_echo_at < PROCESS_TIMEOUT_SECONDS:
-            self._processes.expire_silent(PROCESS_TIMEOUT_SECONDS)
+            self._processes.expire_processes(PROCESS_TIMEOUT_SECONDS)
             self._publish(HEARTBEAT_CHANNEL, None, Signal(type="heartbeat"))
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
 
@@ -165,7 +165,7 @@ class RedisBus(Bus):
             if envelope.process_id == self.process_id:
                 self._last_echo_at = time.monotonic()
             elif not self._processes.record_message(envelope.process_id, envelope.generation):
-                # The sender does not know that it was forgotten; a new generation tells it.
+                # The sender does not know that it was detached; a new generation tells it.
                 if self._link:
                     self._link.fail("a process that was presumed dead is alive")
             elif envelope.account_id:

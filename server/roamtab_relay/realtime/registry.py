@@ -52,6 +52,6 @@ class RoomRegistry:
         room = self._rooms.get(account_id)
         return room.describe_local_agents() if room else ()
 
-    def forget_process(self, process_id: str) -> None:
+    def detach_process(self, process_id: str) -> None:
         for room in self._rooms.values():
-            room.forget_process(process_id)
+            room.detach_process(process_id)

@@ -84,7 +84,7 @@ class Room:
                 self._close_replaced_phones(event)
             case events.PhoneDisconnected():
                 for agent in self._agents.values():
-                    agent.forget_phones(lambda address: address == event.phone)
+                    agent.detach_phones(lambda address: address == event.phone)
             case events.SessionsRevoked():
                 for connection in self.router.connections.values():
                     if connection.principal.session_id in event.session_ids:
@@ -111,12 +111,12 @@ class Room:
                     tabs=list(computer.tabs.values()),
                 )
 
-    def forget_process(self, process_id: str) -> None:
+    def detach_process(self, process_id: str) -> None:
         for computer_id, computer in self.inventory.computers.items():
             if computer.agent and computer.agent.process_id == process_id:
                 self._presence.disconnect_agent(computer_id, computer.agent)
         for agent in self._agents.values():
-            agent.forget_phones(lambda address: address.process_id == process_id)
+            agent.detach_phones(lambda address: address.process_id == process_id)
 
     def _close_replaced_phones(self, event: events.PhoneConnected) -> None:
         """Input that lingers in an old socket must not overtake the input of the new one."""

@@ -65,7 +65,7 @@ async def delete_saved_directory(
 async def reorder_saved_directories(
     database: AsyncSession, account_id: UUID, directory_ids: list[UUID]
 ) -> None:
-    """The listed directories trade their sort orders, and all others keep theirs."""
+    """The listed directories permute their sort orders, and all others keep theirs."""
     await lock_account(database, account_id)
     directories = await lock_saved_directories(database, account_id, directory_ids)
     sort_orders = sorted(directory.sort_order for directory in directories)

@@ -79,7 +79,7 @@ async def test_outage_at_apple_is_not_a_refusal_of_the_user(apple, post_credenti
     assert get_refusal(await post_credential(apple.authorize())) == (503, "apple_unavailable")
 
 
-async def test_relay_without_apple_settings_says_so(start_relay, apple):
+async def test_missing_apple_settings_are_reported(start_relay, apple):
     relay = await start_relay()
     response = await relay.client.post("/auth/apple", json=apple.authorize())
     assert get_refusal(response) == (503, "apple_not_configured")

@@ -53,10 +53,10 @@ async def test_approved_computer_cannot_act_as_a_phone(relay, phone, codes, poll
 
 
 @pytest.mark.parametrize(
-    "respell", [str, str.lower, " {} ".format, lambda code: code.replace("-", " \u2013 ")]
+    "reformat", [str, str.lower, " {} ".format, lambda code: code.replace("-", " \u2013 ")]
 )
-async def test_lookup_names_the_computer_however_the_code_is_typed(phone, codes, respell):
-    body = {"userCode": respell(codes["userCode"])}
+async def test_lookup_names_the_computer_however_the_code_is_typed(phone, codes, reformat):
+    body = {"userCode": reformat(codes["userCode"])}
     response = await phone.post("/auth/device/lookup", json=body)
     assert response.json() == {"name": "Studio", "os": "macos"}
 

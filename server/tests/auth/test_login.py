@@ -34,11 +34,11 @@ async def test_login_opens_a_session_of_the_same_account(relay, phone):
 
 
 @pytest.mark.parametrize(
-    "respell",
+    "reformat",
     [str.upper, " {}\t\r\n".format, lambda email: email.replace("example", "\uff45xample")],
 )
-async def test_email_matches_regardless_of_case_spaces_and_width(relay, phone, respell):
-    response = await post_login(relay, respell(phone.email))
+async def test_email_matches_regardless_of_case_spaces_and_width(relay, phone, reformat):
+    response = await post_login(relay, reformat(phone.email))
     assert response.json()["accountId"] == phone.account_id
 
 

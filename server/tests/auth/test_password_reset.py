@@ -48,12 +48,12 @@ def confirm_code(relay, phone):
 
 
 @pytest.fixture
-def guess_wrongly(confirm_code):
-    async def guess(code, guess_count):
+def submit_wrong_codes(confirm_code):
+    async def submit(code, guess_count):
         wrong_code = f"{(int(code) + 1) % 10**6:06d}"
         await asyncio.gather(*(confirm_code(wrong_code) for _ in range(guess_count)))
 
-    return guess
+    return submit
 
 
 @pytest.fixture
@@ -62,7 +62,7 @@ def wait_for_failure():
         yield lambda: wait_until(lambda: any(entry["event"] == "mail_failed" for entry in entries))
 
 
-async def age_codes(database, phone, age):
+async def backdate_codes(database, phone, age):
     statement = update(ResetCode).filter_by(account_id=phone.account_id)
     await database.execute(statement.values(expires_at=ResetCode.expires_at - age))
     await database.commit()
@@ -113,30 +113,30 @@ async def test_code_expires_after_15_minutes(
     phone, database, request_code, confirm_code, age_minutes, expected_status
 ):
     code = await request_code()
-    await age_codes(database, phone, timedelta(minutes=age_minutes))
+    await backdate_codes(database, phone, timedelta(minutes=age_minutes))
     assert (await confirm_code(code)).status_code == expected_status
 
 
 @pytest.mark.parametrize(("guess_count", "expected_status"), [(4, 200), (5, 400)])
 async def test_code_stops_working_at_five_wrong_guesses(
-    request_code, confirm_code, guess_wrongly, guess_count, expected_status
+    request_code, confirm_code, submit_wrong_codes, guess_count, expected_status
 ):
     code = await request_code()
-    await guess_wrongly(code, guess_count)
+    await submit_wrong_codes(code, guess_count)
     assert (await confirm_code(code)).status_code == expected_status
 
 
 async def test_ten_wrong_guesses_pause_resets_for_a_day(
-    relay, phone, database, mailbox, request_code, confirm_code, guess_wrongly
+    relay, phone, database, mailbox, request_code, confirm_code, submit_wrong_codes
 ):
     for guess_count in (4, 4, 2):
         code = await request_code()
-        await guess_wrongly(code, guess_count)
+        await submit_wrong_codes(code, guess_count)
     assert get_refusal(await confirm_code(code)) == INVALID_CODE
     await post_reset(relay, phone.email)
     assert "Too many wrong reset codes" in await mailbox.take_text(phone.email)
 
-    await age_codes(database, phone, timedelta(hours=25))
+    await backdate_codes(database, phone, timedelta(hours=25))
     assert (await confirm_code(await request_code())).status_code == 200
 
 
@@ -153,7 +153,7 @@ async def test_apple_account_is_told_how_to_sign_in(relay, apple, mailbox):
     assert "Sign in with Apple" in await mailbox.take_text(email)
 
 
-async def test_relay_without_smtp_says_so(start_relay, phone):
+async def test_missing_smtp_settings_are_reported(start_relay, phone):
     response = await post_reset(await start_relay(), phone.email)
     assert get_refusal(response) == (503, "reset_not_configured")
 

@@ -62,8 +62,8 @@ async def test_no_credential_reaches_the_log_or_the_database(
     assert "sign_up" in [json.loads(line).get("route") for line in log_text.splitlines()]
     stored_text = log_text + await dump_rows(database_url)
     # PostgreSQL prints a binary column as hexadecimal.
-    spellings = [*secrets, *(secret.encode().hex() for secret in [*secrets, reset_code])]
-    assert [spelling for spelling in spellings if spelling in stored_text] == []
+    encodings = [*secrets, *(secret.encode().hex() for secret in [*secrets, reset_code])]
+    assert [encoding for encoding in encodings if encoding in stored_text] == []
     # Six digits also occur by chance, inside a hash or as a timestamp's microseconds.
     assert re.search(rf"(?<![\w.]){reset_code}\b", stored_text) is None
 

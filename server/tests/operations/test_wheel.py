@@ -19,7 +19,7 @@ async def run_command(*arguments, **options):
 
 def create_virtual_environment(environment_directory):
     venv.create(environment_directory, symlinks=True)
-    # Lends the dependencies, so that no index is needed. Python does not read the .pth files of
+    # Reuses the dependencies, so that no index is needed. Python does not read the .pth files of
     # a directory that a .pth file adds, so the checkout's editable install stays invisible.
     site_packages = sysconfig.get_path("purelib", "venv", {"base": str(environment_directory)})
     Path(site_packages, "dependencies.pth").write_text(sysconfig.get_path("purelib"))

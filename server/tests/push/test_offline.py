@@ -26,7 +26,7 @@ def connect_registered_pair(sockets, relays):
 
 
 @pytest.fixture
-def list_settled_pushes(connect_registered_pair, gateway):
+def list_pushes_after_barrier(connect_registered_pair, gateway):
     """Returns a tab's pushes, once a computer that goes offline now has been notified."""
 
     async def list_pushes(tab_id):
@@ -39,14 +39,14 @@ def list_settled_pushes(connect_registered_pair, gateway):
 
 
 async def test_a_computer_that_stays_offline_with_a_running_tab_is_notified_once(
-    connect_registered_pair, gateway, list_settled_pushes
+    connect_registered_pair, gateway, list_pushes_after_barrier
 ):
     pair = await connect_registered_pair()
 
     await pair.agent_socket.close()
 
     await gateway.wait_for_tab(pair.tab_id)
-    [push] = await list_settled_pushes(pair.tab_id)
+    [push] = await list_pushes_after_barrier(pair.tab_id)
     assert push["title"] == "Desk is offline"
 
 
@@ -60,24 +60,26 @@ async def test_each_absence_is_notified(connect_registered_pair, gateway, socket
     assert len(await gateway.wait_for_tab(pair.tab_id, count=2)) == 2
 
 
-async def test_an_online_computer_is_not_notified(connect_registered_pair, list_settled_pushes):
+async def test_an_online_computer_is_not_notified(
+    connect_registered_pair, list_pushes_after_barrier
+):
     pair = await connect_registered_pair()
 
-    assert await list_settled_pushes(pair.tab_id) == []
+    assert await list_pushes_after_barrier(pair.tab_id) == []
 
 
 async def test_a_computer_with_an_idle_shell_is_not_notified(
-    connect_registered_pair, list_settled_pushes
+    connect_registered_pair, list_pushes_after_barrier
 ):
     pair = await connect_registered_pair(state="exited")
 
     await pair.agent_socket.close()
 
-    assert await list_settled_pushes(pair.tab_id) == []
+    assert await list_pushes_after_barrier(pair.tab_id) == []
 
 
 async def test_a_computer_whose_running_tab_is_muted_is_not_notified(
-    connect_registered_pair, list_settled_pushes
+    connect_registered_pair, list_pushes_after_barrier
 ):
     pair = await connect_registered_pair()
     await pair.phone.patch(f"/tabs/{pair.tab_id}", json={"isMuted": True})
@@ -85,14 +87,14 @@ async def test_a_computer_whose_running_tab_is_muted_is_not_notified(
 
     await pair.agent_socket.close()
 
-    assert await list_settled_pushes(pair.tab_id) == []
+    assert await list_pushes_after_barrier(pair.tab_id) == []
 
 
 async def test_a_computer_that_signed_out_is_not_notified(
-    connect_registered_pair, list_settled_pushes
+    connect_registered_pair, list_pushes_after_barrier
 ):
     pair = await connect_registered_pair()
 
     await pair.computer.post("/auth/logout")
 
-    assert await list_settled_pushes(pair.tab_id) == []
+    assert await list_pushes_after_barrier(pair.tab_id) == []

@@ -46,7 +46,7 @@ async def test_a_phone_that_stops_reading_is_dropped_after_the_send_timeout(pair
     assert await pair.agent_socket.receive() == {"type": "peer_left", "peerId": peer_id}
 
 
-async def test_a_stalled_phone_does_not_hold_up_another_phone(relay, pair, sockets, monkeypatch):
+async def test_a_stalled_phone_does_not_block_another_phone(relay, pair, sockets, monkeypatch):
     monkeypatch.setattr(outbox, "MAX_QUEUED_BYTES", 2**30)
     monkeypatch.setattr(connection, "SEND_TIMEOUT_SECONDS", 3600)
     await flood_stalled_phone(pair, SOCKET_BUFFER_MEBIBYTES)

@@ -8,7 +8,7 @@ from tests.support.sockets import PHONE_HELLO, create_agent_hello, create_tab
 from tests.support.waiting import wait_until
 
 
-async def test_a_phone_is_greeted_with_its_computers_and_their_tabs(relay, phone, sockets):
+async def test_a_phones_hello_is_answered_with_its_computers_and_their_tabs(relay, phone, sockets):
     computer = await sign_in_computer(relay, phone)
     tab = create_tab()
     await sockets.connect_agent(relay, computer, tab)
@@ -22,7 +22,7 @@ async def test_a_phone_is_greeted_with_its_computers_and_their_tabs(relay, phone
     assert tabs["tabs"] == [tab | {"computerId": computer.computer_id, "isMuted": False}]
 
 
-async def test_an_agent_is_greeted_with_its_computers_name(relay, phone, sockets):
+async def test_an_agents_hello_is_answered_with_its_computers_name(relay, phone, sockets):
     computer = await sign_in_computer(relay, phone, name="Studio")
     socket = await sockets.open(relay, computer.access_token, is_agent=True)
 

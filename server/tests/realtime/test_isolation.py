@@ -165,7 +165,7 @@ async def test_a_phone_cannot_send_an_agents_messages(pair):
     assert set(codes.values()) == {"invalid_message"}
 
 
-async def test_a_computer_hears_nothing_of_another_computer(pair, sibling):
+async def test_a_computer_receives_no_report_of_another_computer(pair, sibling):
     socket, _ = sibling
 
     await pair.agent_socket.report_tab(create_waiting_tab(pair.tab))
@@ -194,7 +194,7 @@ async def test_a_computer_cannot_take_over_a_tab_in_its_hello(pair, sockets):
     assert tab["computerId"] == pair.computer.computer_id
 
 
-async def test_a_computer_cannot_reply_in_another_computers_place(pair, peer_id, sibling):
+async def test_a_computer_cannot_impersonate_another_in_a_reply(pair, peer_id, sibling):
     socket, sibling_peer_id = sibling
     cases = create_reply_cases(pair)
 

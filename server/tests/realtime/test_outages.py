@@ -29,14 +29,14 @@ async def postgres_server(exit_stack):
 
 
 @pytest.fixture
-async def split_pair(start_relay, start_relay_process, redis_url, sockets, monkeypatch):
+async def cross_process_pair(start_relay, start_relay_process, redis_url, sockets, monkeypatch):
     """The agent's relay is a child process, which the phone's relay presumes dead after 5 s."""
     monkeypatch.setattr(redis_bus, "PROCESS_TIMEOUT_SECONDS", 5)
     agent_relay = await start_relay_process(REDIS_URL=redis_url)
     return await connect_pair(sockets, await start_relay(redis_url=redis_url), agent_relay)
 
 
-async def assert_frames_flow(pair):
+async def assert_frame_is_forwarded(pair):
     frame = create_frame(FrameKind.SNAPSHOT, 77)
     await pair.agent_socket.send(address_frame(await pair.open_stream(77), frame))
     assert frame in await pair.drain_phone()
@@ -53,25 +53,27 @@ async def test_a_killed_relay_leaves_no_computer_online(start_relay_process, rel
     assert not (await pair.phone.get("/computers")).json()[0]["online"]
 
 
-async def test_killing_one_of_two_processes_costs_its_clients_a_reconnect(split_pair, sockets):
-    pair = split_pair
+async def test_killing_one_of_two_processes_costs_its_clients_a_reconnect(
+    cross_process_pair, sockets
+):
+    pair = cross_process_pair
 
     pair.agent_relay.process.kill()
 
     await pair.phone_socket.wait_for_presence(online=False)
     pair.agent_socket = await sockets.connect_agent(pair.phone_relay, pair.computer, pair.tab)
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
 
 
-async def test_a_process_that_was_presumed_dead_is_used_again(split_pair):
-    pair = split_pair
+async def test_a_process_that_was_presumed_dead_is_used_again(cross_process_pair):
+    pair = cross_process_pair
     pair.agent_relay.process.send_signal(signal.SIGSTOP)
     await pair.phone_socket.wait_for_presence(online=False)
 
     pair.agent_relay.process.send_signal(signal.SIGCONT)
 
     await pair.phone_socket.wait_for_presence(online=True)
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
 
 
 async def test_a_process_that_shuts_down_reports_its_computers_offline(
@@ -98,7 +100,7 @@ async def test_sockets_survive_a_redis_restart(start_relay, redis_server, socket
 
     await pair.phone_socket.wait_for_presence(online=True)
     assert (await pair.phone_socket.wait_for("tabs"))["tabs"][0]["title"] == "changed meanwhile"
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
 
 
 async def test_one_process_keeps_routing_while_redis_is_down(start_relay, redis_server, sockets):
@@ -108,7 +110,7 @@ async def test_one_process_keeps_routing_while_redis_is_down(start_relay, redis_
     await redis_server.kill()
 
     pair.phone_socket = await sockets.connect_phone(relay, pair.phone)
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
 
 
 async def test_sockets_and_tab_writes_survive_a_postgresql_restart(
@@ -121,14 +123,14 @@ async def test_sockets_and_tab_writes_survive_a_postgresql_restart(
 
     await postgres_server.stop()
     await pair.agent_socket.report_tab(pair.tab | {"cwd": "/during-the-outage"})
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
     await postgres_server.start()
 
     async def is_tab_written():
         return "/during-the-outage" in await dump_rows(postgres_server.url)
 
     await wait_until(is_tab_written)
-    await assert_frames_flow(pair)
+    await assert_frame_is_forwarded(pair)
 
 
 async def test_a_new_socket_is_told_to_retry_while_postgresql_is_down(

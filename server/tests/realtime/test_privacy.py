@@ -22,7 +22,7 @@ async def dump_redis(redis_url):
         return repr([(key, await redis.dump(key)) async for key in redis.scan_iter()])
 
 
-async def send_marker_everywhere(pair):
+async def send_marker_in_every_field(pair):
     body = MARKER.encode()
     peer_id = await pair.open_stream(1)
     await pair.open_upload(2)
@@ -42,7 +42,7 @@ async def send_marker_everywhere(pair):
         await socket.drain()
 
 
-async def test_a_full_run_leaves_no_terminal_text_or_secret_behind(
+async def test_a_full_run_stores_and_logs_no_terminal_text_or_secret(
     start_relay_process, exit_stack, sockets, mailbox, database_url, redis_url
 ):
     gateway = await exit_stack.enter_async_context(run_fake_push_gateway())
@@ -52,7 +52,7 @@ async def test_a_full_run_leaves_no_terminal_text_or_secret_behind(
     pair = await connect_pair(sockets, *relays, title=MARKER, launchCommand=MARKER)
     await pair.phone.post("/push/token", json={"token": secrets.token_hex()})
 
-    await send_marker_everywhere(pair)
+    await send_marker_in_every_field(pair)
     pushes = await gateway.wait_for_tab(pair.tab_id)
     await sockets.open(relays[0], MARKER)
     await relays[0].client.post("/auth/reset", json={"email": pair.phone.email})

@@ -139,7 +139,7 @@ class Socket:
 
 
 async def keep_agent_alive(socket):
-    """Sends frames for a phone that does not exist, because pongs would upset `drain`."""
+    """Sends frames for a phone that does not exist, because pongs would end `drain` early."""
     with suppress(ConnectionClosed):
         while True:
             await asyncio.sleep(KEEP_ALIVE_INTERVAL_SECONDS)
@@ -165,7 +165,7 @@ class SocketFactory:
         return self._sockets[-1]
 
     async def connect_phone(self, relay, phone):
-        """Returns a socket whose greeting and initial lists have been read."""
+        """Returns a socket whose `hello_ack` and initial lists have been read."""
         socket = await self.open(relay, phone.access_token)
         await socket.send(PHONE_HELLO)
         await socket.drain()

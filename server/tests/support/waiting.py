@@ -1,7 +1,7 @@
 import asyncio
 import inspect
 
-# Generous, because it only bounds a failing test.
+# Long, because it only bounds a failing test.
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.01
 
