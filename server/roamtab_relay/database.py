@@ -1,11 +1,14 @@
 """The connection to PostgreSQL, and the base of every table."""
 
+from collections.abc import Collection
 from datetime import datetime
 from functools import partial
 from typing import Any, ClassVar
+from uuid import UUID
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import ColumnElement, DateTime, MetaData, Text, Uuid, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -14,7 +17,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 # Both are below the clients' request timeout of 15 s, so that an outage is answered with 503.
 CONNECT_TIMEOUT_SECONDS = 5
@@ -73,3 +76,8 @@ def create_engine(
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def match_ids(column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, with one array parameter: PostgreSQL allows at most 32,767 in a statement."""
+    return column == any_(literal(list(ids), ARRAY(Uuid())))

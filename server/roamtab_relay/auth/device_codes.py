@@ -55,10 +55,7 @@ async def find_pending_computer(
 async def approve_computer(
     database: AsyncSession, settings: Settings, phone: sessions.Principal, user_code: str
 ) -> None:
-    # Holds the phone's session until the commit, so that the foreign key stays valid.
-    session_lock = {"read": True, "key_share": True}
-    if await database.get(LoginSession, phone.session_id, with_for_update=session_lock) is None:
-        raise ApiError(ErrorCode.UNAUTHORIZED)
+    await sessions.lock_session(database, phone.session_id)
     authorization = await lock_by_user_code(database, settings, phone, user_code)
     authorization.approving_session_id = phone.session_id
     await database.commit()

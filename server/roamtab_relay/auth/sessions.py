@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, delete, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.accounts.models import Account
@@ -16,6 +15,7 @@ from roamtab_relay.auth.schemas import TokenResponse
 from roamtab_relay.computers.schemas import ComputerIdentity
 from roamtab_relay.computers.service import register_computer
 from roamtab_relay.context import RelayContext
+from roamtab_relay.database import match_ids
 from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.session_events import RevokeReason, SessionEvents
 from roamtab_relay.settings import Settings
@@ -48,8 +48,7 @@ async def authenticate_token(
 
 async def find_live_session_ids(database: AsyncSession, session_ids: Collection[UUID]) -> set[UUID]:
     """Returns those of `session_ids` that still exist, and commits that they were seen now."""
-    # One array parameter, because PostgreSQL allows at most 32,767 in a statement.
-    is_listed = LoginSession.id == any_(literal(list(session_ids), ARRAY(Uuid())))
+    is_listed = match_ids(LoginSession.id, session_ids)
     stale_ids = (
         select(LoginSession.id)
         .where(is_listed, LoginSession.last_seen_at < func.now() - LAST_SEEN_RESOLUTION)
@@ -78,6 +77,13 @@ async def lock_account(database: AsyncSession, account_id: UUID) -> Account:
     if account is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
     return account
+
+
+async def lock_session(database: AsyncSession, session_id: UUID) -> None:
+    """Keeps the session from ending until the commit. Raises `unauthorized` if it has ended."""
+    statement = select(LoginSession.id).where(LoginSession.id == session_id)
+    if await database.scalar(statement.with_for_update(key_share=True)) is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED)
 
 
 async def open_phone_session(

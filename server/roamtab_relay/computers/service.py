@@ -57,3 +57,14 @@ async def delete_computer(database: AsyncSession, account_id: UUID, computer_id:
     if deleted_id is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     await database.commit()
+
+
+async def lock_computer(database: AsyncSession, account_id: UUID, computer_id: UUID | None) -> None:
+    """Keeps the computer from being removed until the commit, or raises `not_found`."""
+    if computer_id is None:
+        return
+    statement = select(StoredComputer.id).where(
+        StoredComputer.id == computer_id, StoredComputer.account_id == account_id
+    )
+    if await database.scalar(statement.with_for_update(read=True, key_share=True)) is None:
+        raise ApiError(ErrorCode.NOT_FOUND, "This computer is no longer in your account.")

@@ -1,14 +1,14 @@
 """Writes what agents report to PostgreSQL in batches, so that no message waits for a query."""
 
 import asyncio
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, bindparam, delete, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.computers.models import StoredComputer, StoredTab
@@ -19,7 +19,7 @@ from roamtab_relay.computers.storage import (
     create_computer_record,
     get_stored_fields,
 )
-from roamtab_relay.database import DATABASE_ERRORS, SessionFactory
+from roamtab_relay.database import DATABASE_ERRORS, SessionFactory, match_ids
 
 
 @dataclass(slots=True)
@@ -116,16 +116,11 @@ class ComputerWriter:
                 write.tabs = failed_write.tabs | write.tabs
 
 
-def match_computer_ids(computer_ids: Collection[UUID]) -> ColumnElement[bool]:
-    # One array parameter, because PostgreSQL allows at most 32,767 in a statement.
-    return StoredComputer.id == any_(literal(list(computer_ids), ARRAY(Uuid())))
-
-
 async def apply_writes(database: AsyncSession, writes: dict[UUID, PendingWrite]) -> None:
     """Skips computers that were removed, or that have connected again since."""
     rows = await database.execute(
         select(StoredComputer.id, StoredComputer.connected_at)
-        .where(match_computer_ids(writes))
+        .where(match_ids(StoredComputer.id, writes))
         .order_by(StoredComputer.id)
         .with_for_update(key_share=True)
     )
@@ -133,7 +128,7 @@ async def apply_writes(database: AsyncSession, writes: dict[UUID, PendingWrite])
     connection = await database.connection()
     await connection.execute(
         update(StoredComputer)
-        .where(match_computer_ids(computer_ids))
+        .where(match_ids(StoredComputer.id, computer_ids))
         .values(last_seen_at=func.now(), is_offline_notification_armed=True)
     )
     saved_rows, deleted_keys = [], []

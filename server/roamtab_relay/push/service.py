@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.auth.models import LoginSession
-from roamtab_relay.errors import ApiError, ErrorCode
+from roamtab_relay.auth.sessions import lock_session
 from roamtab_relay.push.models import PushToken
 from roamtab_relay.push.schemas import PushTokenRequest
 
@@ -15,11 +15,7 @@ async def save_push_token(
     database: AsyncSession, session_id: UUID, request: PushTokenRequest
 ) -> None:
     """A token belongs to the session that registered it last, so a device is notified once."""
-    locked_session_id = await database.scalar(
-        select(LoginSession.id).where(LoginSession.id == session_id).with_for_update(key_share=True)
-    )
-    if locked_session_id is None:
-        raise ApiError(ErrorCode.UNAUTHORIZED)
+    await lock_session(database, session_id)
     await database.execute(delete(PushToken).where(PushToken.session_id == session_id))
     values = {"session_id": session_id, "language": request.language}
     await database.execute(

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.auth.sessions import lock_account
-from roamtab_relay.computers.models import StoredComputer
+from roamtab_relay.computers.service import lock_computer
 from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.saved_directories.models import SavedDirectory
 from roamtab_relay.saved_directories.schemas import MAX_SAVED_DIRECTORY_COUNT, SavedDirectoryRequest
@@ -87,14 +87,3 @@ async def lock_saved_directories(
     if len(directories_by_id) < len(directory_ids):
         raise ApiError(ErrorCode.NOT_FOUND, "This folder no longer exists.")
     return [directories_by_id[directory_id] for directory_id in directory_ids]
-
-
-async def lock_computer(database: AsyncSession, account_id: UUID, computer_id: UUID | None) -> None:
-    """Keeps the computer from being removed until the commit, or raises `not_found`."""
-    if computer_id is None:
-        return
-    statement = select(StoredComputer.id).where(
-        StoredComputer.id == computer_id, StoredComputer.account_id == account_id
-    )
-    if await database.scalar(statement.with_for_update(read=True, key_share=True)) is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "This computer is no longer in your account.")
