@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Roamtab</title>
-    <link rel="icon" href="../../assets/logo.svg" />
+    <link rel="icon" href="/logo.svg" />
   </head>
   <body>
     <div id="root"></div>

@@ -9,10 +9,10 @@ const extensions = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTEN
 const moduleTypes = { '.js': 'jsx' } as const;
 
 const WORKLET_LIBRARY_PATH =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@shopify\/react-native-skia)\/.*\.[jt]sx?$/;
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|keyboard-controller)\/.*\.[jt]sx?$/;
 const APP_SOURCE_PATH = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
 const WORKLET_SYNTAX =
-  /worklet|reanimated|Gesture|useAnimated|useDerivedValue|useFrameCallback|OnUI|with(Timing|Spring|Decay|Repeat|Callback)/;
+  /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|\w+OnUI\w*|with(Timing|Spring|Decay|Repeat|Callback))\(/;
 
 /** Without the worklets Babel plugin, animations and gestures silently do nothing. */
 function createWorkletsPlugin(): Plugin {
@@ -42,6 +42,7 @@ export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: String(mode === 'development') };
   return {
     root: resolvePath('.'),
+    publicDir: resolvePath('../../assets'),
     appType: 'mpa',
     plugins: [createWorkletsPlugin(), react()],
     define,
