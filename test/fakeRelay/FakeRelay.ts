@@ -24,6 +24,7 @@ export class FakeRelay {
   readonly receivedMessages: PhoneMessage[] = [];
   readonly receivedFrames: Frame[] = [];
   isReachable = true;
+  shouldAcknowledgeHello = true;
   private client: SocketHandlers | null = null;
 
   readonly openSocket: SocketOpener = (_url, client) => {
@@ -88,7 +89,7 @@ export class FakeRelay {
     const message = JSON.parse(data);
     zPhoneMessage.parse(message);
     this.receivedMessages.push(message);
-    if (message.type === 'hello') {
+    if (message.type === 'hello' && this.shouldAcknowledgeHello) {
       this.send({ type: 'hello_ack', accountId: FAKE_ACCOUNT_ID });
     } else if (message.type === 'ping') {
       this.send({ type: 'pong' });

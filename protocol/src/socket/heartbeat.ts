@@ -33,6 +33,13 @@ export class Heartbeat {
     this.replyTimer.cancel();
   }
 
+  /** Restarts the interval of a running heartbeat: data that arrives makes a ping needless. */
+  postponePing(): void {
+    if (this.pingTimer.isRunning) {
+      this.pingTimer.start(PING_INTERVAL_MS);
+    }
+  }
+
   stop(): void {
     this.pingTimer.cancel();
     this.replyTimer.cancel();

@@ -1,9 +1,14 @@
 import { CloseCode, ReconnectingSocket } from './reconnectingSocket';
 
-function startSocket() {
+function createToken(lifetimeSeconds) {
+  const claims = JSON.stringify({ exp: Date.now() / 1000 + lifetimeSeconds });
+  return `header.${Buffer.from(claims).toString('base64url')}.signature`;
+}
+
+function startSocket(accessToken = 'first') {
   const connections = [];
   const session = {
-    accessToken: 'first',
+    accessToken,
     refresh: jest.fn(async () => void (session.accessToken = 'second')),
   };
   const onMessage = jest.fn();
@@ -111,6 +116,20 @@ test('a rejected token is refreshed and used at once', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(connections[1].url).toMatch(/token=second$/);
+});
+
+test('an expired token is refreshed before the first handshake', async () => {
+  const { connections } = startSocket(createToken(-1));
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(connections.map(({ url }) => url)).toEqual([expect.stringMatching(/token=second$/)]);
+});
+
+test('a token that has not expired is not refreshed', () => {
+  const { session } = startSocket(createToken(60));
+
+  expect(session.refresh).not.toHaveBeenCalled();
 });
 
 test('a token rejected right after its refresh backs off instead of looping', async () => {

@@ -1,3 +1,4 @@
+import { isTokenExpired } from '../auth/accessToken';
 import { buildSocketUrl } from '../auth/relayUrl';
 import type { TokenSession } from '../auth/tokenSession';
 import { Timer } from '../timer';
@@ -50,7 +51,7 @@ export interface ReconnectingSocketOptions {
 export class ReconnectingSocket {
   private currentState = IDLE_CONNECTION;
   private socket: Socket | null = null;
-  private isOpen = false;
+  private isSocketOpen = false;
   private readonly retryTimer = new Timer(() => this.connect());
   private readonly connectTimer = new Timer(() => this.drop());
   private readonly stableTimer = new Timer(() => this.dispatch('stayed_up'));
@@ -66,6 +67,10 @@ export class ReconnectingSocket {
     return this.currentState;
   }
 
+  get isOpen(): boolean {
+    return this.isSocketOpen;
+  }
+
   /** Connects without waiting for the backoff. A live connection is probed instead. */
   start(): void {
     switch (this.state.status) {
@@ -73,13 +78,13 @@ export class ReconnectingSocket {
         this.heartbeat.probe(PROBE_TIMEOUT_MS);
         break;
       case 'reconnecting':
-        this.connect();
+        this.connectWithValidToken();
         break;
       case 'idle':
       case 'offline':
       case 'incompatible':
         this.dispatch('started');
-        this.connect();
+        this.connectWithValidToken();
         break;
     }
   }
@@ -96,6 +101,11 @@ export class ReconnectingSocket {
     this.dispatch('acknowledged');
   }
 
+  /** Only for a phone: the relay drops an agent that sends nothing, whatever it receives. */
+  postponePing(): void {
+    this.heartbeat.postponePing();
+  }
+
   /** Abandons the current socket, if there is one, and reconnects after the backoff. */
   drop(): void {
     if (this.socket) {
@@ -105,10 +115,20 @@ export class ReconnectingSocket {
 
   /** Returns false if `data` was not sent. */
   send(data: SocketData): boolean {
-    if (this.isOpen) {
+    if (this.isSocketOpen) {
       this.socket?.send(data);
     }
-    return this.isOpen;
+    return this.isSocketOpen;
+  }
+
+  /** Saves the three round trips of a handshake that the relay would close with 4401. */
+  private connectWithValidToken(): void {
+    const { accessToken } = this.options.session;
+    if (accessToken !== null && isTokenExpired(accessToken)) {
+      void this.refreshAndConnect(accessToken);
+    } else {
+      this.connect();
+    }
   }
 
   private connect({ isTokenFresh = false } = {}): void {
@@ -123,7 +143,7 @@ export class ReconnectingSocket {
     const socket = this.options.openSocket(buildSocketUrl(this.options.relayUrl, accessToken), {
       onOpen: () => {
         if (this.socket === socket) {
-          this.isOpen = true;
+          this.isSocketOpen = true;
           this.options.onOpen();
         }
       },
@@ -193,7 +213,7 @@ export class ReconnectingSocket {
   private disconnect(): void {
     const { socket } = this;
     this.socket = null;
-    this.isOpen = false;
+    this.isSocketOpen = false;
     this.retryTimer.cancel();
     this.connectTimer.cancel();
     this.stableTimer.cancel();

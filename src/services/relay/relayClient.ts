@@ -25,6 +25,8 @@ const OFFLINE_AFTER_MS = 5 * 60_000;
 const SUSPENSION_SILENCE_MS = 15_000;
 
 interface RelayEvents {
+  /** `hello` has been sent on a new socket. */
+  open(): void;
   connection(state: ConnectionState): void;
   message(message: RelayToPhoneMessage): void;
   frame(frame: Frame): void;
@@ -79,7 +81,8 @@ export class RelayClient {
           deviceName,
           shouldCompressMessages: true,
         };
-        this.socket.send(JSON.stringify(hello));
+        this.send(hello);
+        this.events.emit('open');
       },
       onMessage: data => this.handleData(data),
       onStateChange: state => {
@@ -89,6 +92,11 @@ export class RelayClient {
         this.events.emit('connection', state);
       },
     });
+  }
+
+  /** True from `hello` on, which is one round trip before `isLive`. */
+  get isOpen(): boolean {
+    return this.socket.isOpen;
   }
 
   get isLive(): boolean {
@@ -121,9 +129,9 @@ export class RelayClient {
     return this.lastStreamId;
   }
 
-  /** Returns false if the connection is not live. Nothing is queued. */
+  /** Returns false if the socket is not open. Nothing is queued. */
   send(message: PhoneMessage): boolean {
-    return this.isLive && this.socket.send(JSON.stringify(message));
+    return this.socket.send(JSON.stringify(message));
   }
 
   sendFrame(frame: Frame): boolean {
@@ -142,6 +150,7 @@ export class RelayClient {
 
   private handleData(data: SocketData): void {
     this.lastReceivedAtMs = Date.now();
+    this.socket.postponePing();
     if (typeof data === 'string') {
       this.handleMessage(parseMessage(data));
       return;

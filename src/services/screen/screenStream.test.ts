@@ -61,6 +61,70 @@ test('the screen is stale from a dropped socket until the first frame after the 
   expect(stream.store.getState()).toEqual({ screen: secondScreen, isCurrent: true });
 });
 
+test('a new socket resumes without waiting for hello_ack', async () => {
+  const { fakeRelay } = await openStream();
+  fakeRelay.shouldAcknowledgeHello = false;
+
+  fakeRelay.dropSocket();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(fakeRelay.receivedMessages.slice(-2).map(({ type }) => type)).toEqual(['hello', 'resume']);
+});
+
+test('a stream that is closed before hello_ack is closed on the agent too', async () => {
+  const { stream, fakeRelay } = await openStream();
+  fakeRelay.shouldAcknowledgeHello = false;
+  fakeRelay.dropSocket();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  stream.close();
+
+  expect(fakeRelay.getLastMessage('close_stream').streamId).toBe(2);
+});
+
+describe('while small frames arrive every 4 s for 36 s', () => {
+  async function streamFrames() {
+    const opened = await openStream();
+    for (let index = 0; index < 9; index++) {
+      await jest.advanceTimersByTimeAsync(4000);
+      await opened.deliver(opened.script.createDelta(firstScreen, firstScreen));
+    }
+    return opened;
+  }
+
+  test('neither the socket nor the stream is pinged', async () => {
+    const { fakeRelay } = await streamFrames();
+
+    expect([...fakeRelay.getMessages('ping'), ...fakeRelay.getMessages('stream_ping')]).toEqual([]);
+  });
+
+  test("acks forestall the agent's silence timeout", async () => {
+    const { fakeRelay } = await streamFrames();
+
+    expect(fakeRelay.getMessages('ack').map(ack => ack.frameIndex)).toEqual([3, 6, 9]);
+  });
+
+  test('the stream is pinged 10 s after the last one', async () => {
+    const { fakeRelay } = await streamFrames();
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(fakeRelay.getMessages('stream_ping')).toHaveLength(1);
+  });
+});
+
+test('a lost history request is repeated while frames arrive', async () => {
+  const { stream, fakeRelay, script, deliver } = await openStream();
+  stream.requestHistory(4900, 5000);
+
+  for (let index = 0; index < 2; index++) {
+    await jest.advanceTimersByTimeAsync(6000);
+    await deliver(script.createDelta(firstScreen, firstScreen));
+  }
+
+  expect(fakeRelay.getMessages('history')).toHaveLength(2);
+});
+
 test('reopening resumes from the last seq on a new stream', async () => {
   const { stream, fakeRelay } = await openStream();
 

@@ -28,7 +28,7 @@ export class ScreenStream implements ScreenSource {
   private requestedHistory = { startIndex: 0, endIndex: 0 };
   private size: GridSize | undefined;
   private subscription: StreamSubscription | null = null;
-  private unsubscribeConnection: Unsubscribe | null = null;
+  private relaySubscriptions: Unsubscribe[] | null = null;
   private failureCount = 0;
   private isSnapshotNeeded = false;
   private readonly resumeTimer = new Timer(() => this.resume());
@@ -58,18 +58,18 @@ export class ScreenStream implements ScreenSource {
 
   open(): void {
     this.failureCount = 0;
-    this.unsubscribeConnection ??= this.relay.on('connection', () => {
-      if (!this.relay.isLive || !this.subscription) {
-        this.resume();
-      }
-    });
+    this.relaySubscriptions ??= [
+      // `resume` follows `hello` without waiting for `hello_ack`, which saves a round trip.
+      this.relay.on('open', () => this.resume()),
+      this.relay.on('connection', () => this.relay.isOpen || this.suspend()),
+    ];
     this.resume();
   }
 
   /** Keeps the last screen, so that reopening the tab costs only a delta. */
   close(): void {
-    this.unsubscribeConnection?.();
-    this.unsubscribeConnection = null;
+    this.relaySubscriptions?.forEach(unsubscribe => unsubscribe());
+    this.relaySubscriptions = null;
     this.subscription?.close();
     this.suspend();
   }
@@ -92,7 +92,7 @@ export class ScreenStream implements ScreenSource {
 
   private resume(): void {
     this.suspend();
-    if (!this.relay.isLive) {
+    if (!this.relay.isOpen) {
       return;
     }
     this.stableTimer.start(STABLE_STREAM_MS);

@@ -7,11 +7,17 @@ import {
   type RelayToPhoneMessage,
   type ResumeMessage,
   type Screen,
+  Timer,
 } from '@roamtab/protocol';
 import type { Unsubscribe } from '../deviceServices';
 import type { RelayClient } from '../relay/relayClient';
 import { FrameDecoder } from './frameDecoder';
 import type { HistoryRange } from './historyCache';
+
+/** The agent closes a stream after 30 s without a message, and no ping is sent while frames arrive. */
+const MAX_ACK_INTERVAL_MS = 10_000;
+/** After this long, a history request is taken to be lost and may be repeated. */
+const HISTORY_TIMEOUT_MS = 10_000;
 
 interface StreamSubscriptionOptions {
   relay: RelayClient;
@@ -30,8 +36,11 @@ export class StreamSubscription {
   private readonly heartbeat: Heartbeat;
   private readonly subscriptions: Unsubscribe[];
   private unackedByteCount = 0;
+  private isAckDue = false;
   private isHistoryPending = false;
   private isClosed = false;
+  private readonly ackTimer = new Timer(() => (this.isAckDue = true));
+  private readonly historyTimer = new Timer(() => (this.isHistoryPending = false));
 
   constructor(private readonly options: StreamSubscriptionOptions) {
     const { relay, target, baseScreen } = options;
@@ -39,11 +48,7 @@ export class StreamSubscription {
     this.streamId = streamId;
     this.decoder = new FrameDecoder(baseScreen);
     this.heartbeat = new Heartbeat(
-      () => {
-        // The request or its page may have been lost, so it may be repeated.
-        this.isHistoryPending = false;
-        relay.send({ type: 'stream_ping', streamId });
-      },
+      () => relay.send({ type: 'stream_ping', streamId }),
       () => this.fail(false),
     );
     this.subscriptions = [
@@ -51,6 +56,7 @@ export class StreamSubscription {
       relay.on('message', message => this.handleMessage(message)),
     ];
     this.heartbeat.start();
+    this.ackTimer.start(MAX_ACK_INTERVAL_MS);
     relay.send({ type: 'resume', ...target, streamId, seq: baseScreen?.seq });
   }
 
@@ -61,6 +67,7 @@ export class StreamSubscription {
 
   requestHistory(range: HistoryRange): void {
     this.isHistoryPending = true;
+    this.historyTimer.start(HISTORY_TIMEOUT_MS);
     this.options.relay.send({ type: 'history', streamId: this.streamId, ...range });
   }
 
@@ -68,6 +75,8 @@ export class StreamSubscription {
   abandon(): void {
     this.isClosed = true;
     this.heartbeat.stop();
+    this.ackTimer.cancel();
+    this.historyTimer.cancel();
     this.subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
@@ -78,6 +87,7 @@ export class StreamSubscription {
 
   private async handleFrame(frame: Frame): Promise<void> {
     this.heartbeat.recordActivity();
+    this.heartbeat.postponePing();
     const decodedFrame = await this.decoder.decode(frame).catch(() => null);
     if (!decodedFrame) {
       this.fail(true);
@@ -91,8 +101,10 @@ export class StreamSubscription {
   /** Follows decoding, so that a phone which falls behind is sent fewer screens. */
   private acknowledge({ frameIndex, body }: Frame): void {
     this.unackedByteCount += FRAME_HEADER_BYTE_COUNT + body.length;
-    if (this.unackedByteCount >= ACK_THRESHOLD_BYTE_COUNT) {
+    if (this.unackedByteCount >= ACK_THRESHOLD_BYTE_COUNT || this.isAckDue) {
       this.unackedByteCount = 0;
+      this.isAckDue = false;
+      this.ackTimer.start(MAX_ACK_INTERVAL_MS);
       this.options.relay.send({ type: 'ack', streamId: this.streamId, frameIndex });
     }
   }
