@@ -10,6 +10,7 @@ import httpx
 import jwt
 import structlog
 from cryptography.fernet import Fernet, InvalidToken
+from pydantic import BaseModel
 
 from roamtab_relay.auth.schemas import AppleLoginRequest, normalize_email
 from roamtab_relay.auth.tokens import compute_keyed_hash
@@ -22,6 +23,11 @@ logger = structlog.get_logger(__name__)
 APPLE_ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 CLOCK_LEEWAY = timedelta(minutes=1)
+
+
+class Grant(BaseModel):
+    id_token: str
+    refresh_token: str
 
 
 @dataclass(frozen=True)
@@ -43,9 +49,10 @@ async def verify_login(context: RelayContext, request: AppleLoginRequest) -> App
             raise ApiError(ErrorCode.INVALID_APPLE_TOKEN)
         # The code works once, which also stops a replay of the identity token.
         grant = await exchange_code(context, request.authorization_code)
-        if decode_identity_token(settings, keys, grant["id_token"])["sub"] != claims["sub"]:
+        if decode_identity_token(settings, keys, grant.id_token)["sub"] != claims["sub"]:
             raise ApiError(ErrorCode.INVALID_APPLE_TOKEN)
-    except httpx.HTTPError as error:
+    # The last two are a response that is not the expected JSON, such as a maintenance page.
+    except (httpx.HTTPError, jwt.PyJWKSetError, ValueError) as error:
         logger.warning("apple_unavailable", error_type=type(error).__name__)
         raise ApiError(ErrorCode.APPLE_UNAVAILABLE) from error
 
@@ -54,7 +61,7 @@ async def verify_login(context: RelayContext, request: AppleLoginRequest) -> App
     return AppleIdentity(
         subject=claims["sub"],
         email=normalize_email(claims["email"]) if has_verified_email else None,
-        encrypted_grant=create_cipher(settings).encrypt(grant["refresh_token"].encode()),
+        encrypted_grant=create_cipher(settings).encrypt(grant.refresh_token.encode()),
     )
 
 
@@ -74,7 +81,7 @@ async def revoke_grant(context: RelayContext, encrypted_grant: bytes) -> bool:
 
 async def fetch_keys(context: RelayContext) -> jwt.PyJWKSet:
     """Uncached: a sign-in calls Apple anyway, and a rotated key then needs no handling."""
-    response = await context.http_client.get(f"{context.settings.apple_base_url}/auth/keys")
+    response = await context.http_client.get(build_url(context.settings, "/auth/keys"))
     return jwt.PyJWKSet.from_json(response.raise_for_status().text)
 
 
@@ -93,22 +100,26 @@ def decode_identity_token(settings: Settings, keys: jwt.PyJWKSet, token: str) ->
         raise ApiError(ErrorCode.INVALID_APPLE_TOKEN) from error
 
 
-async def exchange_code(context: RelayContext, authorization_code: str) -> dict[str, str]:
+async def exchange_code(context: RelayContext, authorization_code: str) -> Grant:
     response = await post_form(
         context, "/auth/token", grant_type="authorization_code", code=authorization_code
     )
     if response.status_code == httpx.codes.BAD_REQUEST:
-        # `invalid_client` here means that the APPLE_… settings are wrong.
-        logger.warning("apple_refused_code", error=response.json().get("error"))
+        if response.json().get("error") == "invalid_client":
+            logger.error("apple_settings_refused")
+            raise ApiError(ErrorCode.APPLE_NOT_CONFIGURED)
         raise ApiError(ErrorCode.INVALID_APPLE_TOKEN)
-    grant: dict[str, str] = response.raise_for_status().json()
-    return grant
+    return Grant.model_validate_json(response.raise_for_status().content)
 
 
 async def post_form(context: RelayContext, path: str, **fields: str) -> httpx.Response:
     settings = context.settings
     client = {"client_id": settings.apple_client_id, "client_secret": sign_client_secret(settings)}
-    return await context.http_client.post(settings.apple_base_url + path, data=client | fields)
+    return await context.http_client.post(build_url(settings, path), data=client | fields)
+
+
+def build_url(settings: Settings, path: str) -> str:
+    return str(settings.apple_base_url).rstrip("/") + path
 
 
 def sign_client_secret(settings: Settings) -> str:

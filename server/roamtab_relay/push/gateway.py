@@ -41,7 +41,7 @@ class PushGateway:
             tokens = await list_push_tokens(database, account_id, excluded_session_ids)
         if not tokens:
             return
-        base_url = self._settings.push_gateway_url.rstrip("/").removesuffix(GORUSH_PUSH_PATH)
+        base_url = str(self._settings.push_gateway_url).rstrip("/").removesuffix(GORUSH_PUSH_PATH)
         body = {"notifications": [self._create_entry(token, notification) for token in tokens]}
         try:
             response = await self._http_client.post(base_url + GORUSH_PUSH_PATH, json=body)

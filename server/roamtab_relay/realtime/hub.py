@@ -25,9 +25,9 @@ from roamtab_relay.realtime.phone_connection import PhoneConnection
 from roamtab_relay.realtime.redis_bus import RedisBus
 from roamtab_relay.realtime.registry import RoomRegistry
 from roamtab_relay.realtime.room import Room
-from roamtab_relay.realtime.tasks import BackgroundTasks
 from roamtab_relay.session_events import RevokeReason
 from roamtab_relay.settings import Settings
+from roamtab_relay.tasks import BackgroundTasks
 
 TIMEOUT_CHECK_INTERVAL_SECONDS = 1.0
 SESSION_CHECK_INTERVAL_SECONDS = 15.0
@@ -144,7 +144,7 @@ async def run_hub(
     rate_limiter: RateLimiter,
     http_client: httpx.AsyncClient,
 ) -> AsyncIterator[Hub]:
-    bus = RedisBus(settings.redis_url) if settings.redis_url else Bus()
+    bus = RedisBus(str(settings.redis_url)) if settings.redis_url else Bus()
     gateway = PushGateway(settings, create_database_session, http_client)
     hub = Hub(bus, create_database_session, rate_limiter, gateway)
     await hub.start()

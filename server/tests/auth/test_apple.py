@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from fastapi import Response
 
 from roamtab_relay.operations.cleanup import retry_apple_revocations
 from tests.support.clients import PASSWORD, create_client, create_email, get_refusal
@@ -74,13 +75,26 @@ async def test_code_of_another_user_is_refused(apple, post_credential):
     assert get_refusal(await post_credential(credential)) == INVALID_TOKEN
 
 
-async def test_outage_at_apple_is_not_a_refusal_of_the_user(apple, post_credential, monkeypatch):
-    monkeypatch.setattr(apple, "is_available", False)
+@pytest.mark.parametrize(
+    "response",
+    [Response(status_code=503), Response("<html>Maintenance</html>"), Response("{}")],
+    ids=["error status", "not JSON", "no keys"],
+)
+async def test_outage_at_apple_is_not_a_refusal_of_the_user(
+    apple, post_credential, monkeypatch, response
+):
+    monkeypatch.setattr(apple, "forced_response", response)
     assert get_refusal(await post_credential(apple.authorize())) == (503, "apple_unavailable")
 
 
 async def test_missing_apple_settings_are_reported(start_relay, apple):
     relay = await start_relay()
+    response = await relay.client.post("/auth/apple", json=apple.authorize())
+    assert get_refusal(response) == (503, "apple_not_configured")
+
+
+async def test_wrong_apple_settings_are_not_a_refusal_of_the_user(start_relay, apple):
+    relay = await start_relay(**apple.relay_settings | {"apple_team_id": "OTHER12345"})
     response = await relay.client.post("/auth/apple", json=apple.authorize())
     assert get_refusal(response) == (503, "apple_not_configured")
 
@@ -104,9 +118,9 @@ async def test_deletion_revokes_the_grant(apple, log_in_with_apple):
 async def test_revocation_is_retried_after_an_outage(relay, apple, log_in_with_apple, monkeypatch):
     subject = uuid4().hex
     phone = await log_in_with_apple(sub=subject)
-    monkeypatch.setattr(apple, "is_available", False)
+    monkeypatch.setattr(apple, "forced_response", Response(status_code=503))
     assert (await phone.delete("/account")).status_code == 204
 
-    apple.is_available = True
+    apple.forced_response = None
     await retry_apple_revocations(relay.app.state.context)
     assert not apple.has_grant(subject)

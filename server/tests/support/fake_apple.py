@@ -29,7 +29,8 @@ def generate_signing_key():
 
 class FakeApple:
     def __init__(self):
-        self.is_available = True
+        self.forced_response = None
+        """When set, it answers every request."""
         self.relay_settings = {}
         self.client_key = ec.generate_private_key(ec.SECP256R1())
         self.subjects_by_grant = {}
@@ -59,8 +60,8 @@ class FakeApple:
         app.post("/auth/revoke")(self._revoke_grant)
 
         @app.middleware("http")
-        async def simulate_outage(request, call_next):
-            return await call_next(request) if self.is_available else Response(status_code=503)
+        async def apply_forced_response(request, call_next):
+            return self.forced_response or await call_next(request)
 
         return app
 
@@ -74,7 +75,10 @@ class FakeApple:
         return {"keys": [key | {"kid": SIGNING_KEY_ID, "use": "sig", "alg": "RS256"}]}
 
     async def _exchange_code(self, request: Request):
-        form = await self._read_form(request)
+        try:
+            form = await self._read_form(request)
+        except jwt.InvalidTokenError:
+            return JSONResponse({"error": "invalid_client"}, status_code=400)
         subject = self._subjects_by_code.pop(form["code"], None)
         if subject is None or form["grant_type"] != "authorization_code":
             return JSONResponse({"error": "invalid_grant"}, status_code=400)
@@ -112,9 +116,9 @@ async def run_fake_apple(key_directory):
             serialization.NoEncryption(),
         )
     )
-    async with run_embedded_server(uvicorn.Config(apple.create_app(), log_config=None)) as port:
+    async with run_embedded_server(uvicorn.Config(apple.create_app(), log_config=None)) as server:
         apple.relay_settings = {
-            "apple_base_url": f"http://127.0.0.1:{port}",
+            "apple_base_url": f"http://127.0.0.1:{server.port}",
             "apple_client_id": CLIENT_ID,
             "apple_team_id": TEAM_ID,
             "apple_key_id": CLIENT_KEY_ID,

@@ -35,6 +35,6 @@ async def run_fake_push_gateway():
     gateway = FakePushGateway()
     app = FastAPI()
     app.post("/api/push")(gateway.handle_push)
-    async with run_embedded_server(uvicorn.Config(app, log_config=None)) as port:
-        gateway.url = f"http://127.0.0.1:{port}"
+    async with run_embedded_server(uvicorn.Config(app, log_config=None)) as server:
+        gateway.url = f"http://127.0.0.1:{server.port}"
         yield gateway

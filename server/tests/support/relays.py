@@ -34,6 +34,8 @@ class IsolatedSettings(Settings):
 
 
 class EmbeddedServer(uvicorn.Server):
+    port: int
+
     def capture_signals(self):
         """Leaves Ctrl+C to pytest."""
         return nullcontext()
@@ -57,6 +59,7 @@ class RelayAddress:
 class Relay(RelayAddress):
     app: FastAPI
     settings: Settings
+    tcp_connections: set
 
 
 @dataclass
@@ -88,14 +91,15 @@ def create_environment(**variables):
 
 @asynccontextmanager
 async def run_embedded_server(config):
-    """Yields the port of a uvicorn server in the running event loop."""
+    """Yields a uvicorn server that runs in this event loop."""
     server = EmbeddedServer(config)
     listener = open_listener("127.0.0.1", 0)
+    server.port = listener.getsockname()[1]
     task = asyncio.create_task(server.serve([listener]))
     try:
         await wait_until(lambda: server.started or task.done())
         assert server.started, "the server's start-up failed"
-        yield listener.getsockname()[1]
+        yield server
     finally:
         server.should_exit = True
         await task
@@ -107,10 +111,10 @@ async def run_relay(**overrides):
     settings = IsolatedSettings(**defaults | overrides)
     app = create_app(settings)
     async with (
-        run_embedded_server(create_server_config(app, settings)) as port,
-        create_http_client(port) as client,
+        run_embedded_server(create_server_config(app, settings)) as server,
+        create_http_client(server.port) as client,
     ):
-        yield Relay(port, client, app, settings)
+        yield Relay(server.port, client, app, settings, server.server_state.connections)
 
 
 @asynccontextmanager
