@@ -36,6 +36,7 @@ def migrate() -> None:
     settings = load_settings(DatabaseSettings)
     with report_database_errors():
         migrate_database(settings.database_url)
+    click.echo("The database's schema is up to date.")
 
 
 @main.command()

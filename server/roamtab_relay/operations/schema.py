@@ -1,5 +1,7 @@
 """Applies the migrations that ship inside the package, and checks that they were applied."""
 
+import asyncio
+
 from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
@@ -16,7 +18,9 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+    # Alembic would fail on a newer release's revision, and keep this host from restarting.
+    if asyncio.run(has_pending_migrations(database_url)):
+        command.upgrade(create_alembic_config(database_url), "head")
 
 
 async def has_pending_migrations(database_url: str) -> bool:

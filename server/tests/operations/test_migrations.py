@@ -1,5 +1,6 @@
 import asyncio
 
+import asyncpg
 from alembic import command
 
 from roamtab_relay.operations.schema import (
@@ -22,3 +23,15 @@ async def test_migrations_can_be_reverted_and_applied_again():
         assert await has_pending_migrations(url)
         await asyncio.to_thread(migrate_database, url)
         assert not await has_pending_migrations(url)
+
+
+async def test_schema_of_a_newer_release_is_left_unchanged():
+    async with create_temporary_database() as url:
+        await asyncio.to_thread(migrate_database, url)
+        connection = await asyncpg.connect(url)
+        await connection.execute("UPDATE alembic_version SET version_num = 'newer'")
+
+        await asyncio.to_thread(migrate_database, url)
+
+        assert await connection.fetchval("SELECT version_num FROM alembic_version") == "newer"
+        await connection.close()
