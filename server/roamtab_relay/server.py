@@ -2,16 +2,21 @@
 
 import os
 import socket
+import sys
 from tempfile import TemporaryDirectory
 
+import structlog
 import uvicorn
 from fastapi import FastAPI
+from prometheus_client.multiprocess import mark_process_dead
 from uvicorn.supervisors import Multiprocess
 
 from roamtab_relay.app import create_app
 from roamtab_relay.operations.logs import configure_logging
 from roamtab_relay.operations.metrics import MULTIPROCESS_DIRECTORY_VARIABLE
 from roamtab_relay.settings import Settings
+
+logger = structlog.get_logger(__name__)
 
 MAX_MESSAGE_BYTES = 4 * 1024 * 1024
 # A silent peer is dropped within the sum of these, inside the 30 s for showing it as offline.
@@ -20,11 +25,25 @@ PING_TIMEOUT_SECONDS = 10
 # Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# Longer than the timeouts of a socket, which close it with a code first.
+UNACKNOWLEDGED_DATA_TIMEOUT_MS = 30_000
+
+
+class WorkerSupervisor(Multiprocess):
+    """uvicorn replaces a dead worker silently, and its sockets would stay in the gauges."""
+
+    def keep_subprocess_alive(self) -> None:
+        earlier_workers = set(self.processes)
+        super().keep_subprocess_alive()
+        for worker in earlier_workers.difference(self.processes):
+            mark_process_dead(worker.pid)  # type: ignore[no-untyped-call]
+            logger.error("worker_replaced", pid=worker.pid, exit_code=worker.exitcode)
 
 
 def create_worker_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
+    logger.info("worker_started", pid=os.getpid())
     return create_app(settings)
 
 
@@ -60,6 +79,12 @@ def open_listener(host: str, port: int) -> socket.socket:
     listener = socket.create_server((host, port), family=family)
     # Accepted sockets inherit this, so a keystroke's echo never waits for an acknowledgement.
     listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    if sys.platform == "linux":
+        # uvicorn closes a connection only once its buffer is sent, so a peer that never reads
+        # again would keep the buffer and the descriptor forever.
+        listener.setsockopt(
+            socket.IPPROTO_TCP, socket.TCP_USER_TIMEOUT, UNACKNOWLEDGED_DATA_TIMEOUT_MS
+        )
     return listener
 
 
@@ -71,4 +96,4 @@ def run_server(settings: Settings, listener: socket.socket, worker_count: int) -
         return
     with TemporaryDirectory(prefix="roamtab-metrics-") as metrics_directory:
         os.environ[MULTIPROCESS_DIRECTORY_VARIABLE] = metrics_directory
-        Multiprocess(config, sockets=[listener]).run()
+        WorkerSupervisor(config, sockets=[listener]).run()

@@ -1,15 +1,19 @@
 """A client that floods or stops reading costs bounded memory and delays nobody else."""
 
+import sys
+
 import pytest
 from sqlalchemy import event
 from sqlalchemy.engine import Engine
 
+from roamtab_relay import server
 from roamtab_relay.rate_limits import RateLimit
 from roamtab_relay.realtime import connection, limits, outbox
 from roamtab_relay.realtime.frames import FrameKind
 from tests.support.clients import log_in, sign_up
 from tests.support.pairs import connect_pair
 from tests.support.sockets import address_frame, create_frame
+from tests.support.waiting import wait_until
 
 LARGE_BODY = bytes(1024 * 1024)
 # More than the kernel's socket buffers on loopback hold.
@@ -44,6 +48,20 @@ async def test_a_phone_that_stops_reading_is_dropped_after_the_send_timeout(pair
     monkeypatch.setattr(connection, "SEND_TIMEOUT_SECONDS", 0.5)
 
     assert await pair.agent_socket.receive() == {"type": "peer_left", "peerId": peer_id}
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="TCP_USER_TIMEOUT is Linux's")
+async def test_a_dropped_phone_that_never_reads_loses_its_connection(
+    start_relay, sockets, monkeypatch
+):
+    monkeypatch.setattr(server, "UNACKNOWLEDGED_DATA_TIMEOUT_MS", 5000)
+    relay = await start_relay()
+    pair = await connect_pair(sockets, relay, relay)
+    phone_address = pair.phone_socket.connection.local_address
+
+    await flood_stalled_phone(pair, FLOOD_MEBIBYTES)
+
+    await wait_until(lambda: phone_address not in [item.client for item in relay.tcp_connections])
 
 
 async def test_a_stalled_phone_does_not_block_another_phone(relay, pair, sockets, monkeypatch):
