@@ -80,7 +80,6 @@ async def update_tab(
 ) -> None:
     inventory = await load_inventory(database, hub, phone.account_id)
     tab = inventory.find_tab(tab_id)
-    if tab is None:
+    if tab is None or not await save_tab_mute(database, tab, is_muted=body.is_muted):
         raise ApiError(ErrorCode.NOT_FOUND)
-    await save_tab_mute(database, tab, is_muted=body.is_muted)
     await hub.publish_computers(phone.account_id)

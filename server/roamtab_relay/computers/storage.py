@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -70,30 +70,35 @@ async def load_stored_state(database: AsyncSession, account_id: UUID) -> StoredS
     return state
 
 
-async def save_tab_mute(database: AsyncSession, tab: Tab, *, is_muted: bool) -> None:
-    """Inserts the row if its delayed write is still pending, and commits."""
-    await database.execute(
-        insert(StoredTab)
-        .values(**get_stored_fields(tab), computer_id=tab.computer_id, is_muted=is_muted)
-        .on_conflict_do_update(index_elements=TAB_KEY, set_={"is_muted": is_muted})
-    )
-    await database.commit()
+async def save_tab_mute(database: AsyncSession, tab: Tab, *, is_muted: bool) -> bool:
+    """Returns False if the tab's computer was removed."""
+    return await upsert_tab(database, tab, {"is_muted": is_muted})
 
 
 async def claim_prompt_notification(database: AsyncSession, tab: Tab, prompt_id: UUID) -> bool:
     """Returns True once for `prompt_id` among all processes, and never for a muted tab."""
-    claimed_tab_id = await database.scalar(
+    is_due = ~StoredTab.is_muted & StoredTab.notified_prompt_id.is_distinct_from(prompt_id)
+    return await upsert_tab(database, tab, {"notified_prompt_id": prompt_id}, is_due)
+
+
+async def upsert_tab(
+    database: AsyncSession,
+    tab: Tab,
+    changes: dict[str, Any],
+    condition: ColumnElement[bool] | None = None,
+) -> bool:
+    """Inserts the row if its delayed write is still pending. Returns whether it wrote."""
+    computer = select(StoredComputer.id).where(StoredComputer.id == tab.computer_id)
+    if await database.scalar(computer.with_for_update(read=True, key_share=True)) is None:
+        return False
+    tab_id = await database.scalar(
         insert(StoredTab)
-        .values(**get_stored_fields(tab), computer_id=tab.computer_id, notified_prompt_id=prompt_id)
-        .on_conflict_do_update(
-            index_elements=TAB_KEY,
-            set_={"notified_prompt_id": prompt_id},
-            where=~StoredTab.is_muted & StoredTab.notified_prompt_id.is_distinct_from(prompt_id),
-        )
+        .values(**get_stored_fields(tab), **changes, computer_id=tab.computer_id)
+        .on_conflict_do_update(index_elements=TAB_KEY, set_=changes, where=condition)
         .returning(StoredTab.id)
     )
     await database.commit()
-    return claimed_tab_id is not None
+    return tab_id is not None
 
 
 async def claim_offline_computers(

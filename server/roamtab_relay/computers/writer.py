@@ -2,7 +2,6 @@
 
 import asyncio
 from collections.abc import Iterable
-from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -19,7 +18,8 @@ from roamtab_relay.computers.storage import (
     create_computer_record,
     get_stored_fields,
 )
-from roamtab_relay.database import DATABASE_ERRORS, SessionFactory, match_ids
+from roamtab_relay.database import SessionFactory, match_ids
+from roamtab_relay.failures import log_and_suppress
 
 
 @dataclass(slots=True)
@@ -78,7 +78,7 @@ class ComputerWriter:
         if self._connection_times.get(computer_id) == connected_at:
             self._get_pending_write(computer_id)
             del self._connection_times[computer_id]
-            with suppress(*DATABASE_ERRORS):
+            with log_and_suppress("release_computer"):
                 await self.flush()
 
     def save_tab(self, computer_id: UUID, tab: TabReport, previous_tab: TabReport | None) -> None:

@@ -143,9 +143,11 @@ class AgentConnection(Connection):
                 tabs=hello.tabs,
             )
         )
-        self._writer.track_computer(
-            self.computer_id, self._connected_at, self._computer.tabs.values()
-        )
+        # A newer socket's hello can complete first, and that socket then keeps the writer.
+        if self._computer.agent == self.address:
+            self._writer.track_computer(
+                self.computer_id, self._connected_at, self._computer.tabs.values()
+            )
 
     def _forward_reply(self, message: ToPhoneMessage) -> None:
         if phone := self._phones_by_peer_id.get(message.peer_id):

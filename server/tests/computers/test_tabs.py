@@ -1,10 +1,11 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select
 
 from roamtab_relay.computers.models import StoredTab
-from roamtab_relay.computers.schemas import TabReport
+from roamtab_relay.computers.schemas import Tab, TabReport
+from roamtab_relay.computers.storage import save_tab_mute
 from roamtab_relay.computers.writer import ComputerWriter
 from roamtab_relay.database import create_engine, create_session_factory
 from roamtab_relay.realtime import hub
@@ -77,6 +78,12 @@ async def test_muting_a_tab_reaches_the_phone(pair):
     await pair.phone.patch(f"/tabs/{pair.tab_id}", json={"isMuted": True})
 
     assert (await pair.phone_socket.wait_for("state"))["tab"]["isMuted"]
+
+
+async def test_muting_a_tab_whose_computer_was_just_removed_writes_nothing(database):
+    tab = Tab(**create_tab(), computer_id=uuid4(), is_muted=False)
+
+    assert not await save_tab_mute(database, tab, is_muted=True)
 
 
 async def test_a_tab_stays_muted_when_its_agent_reconnects(pair, sockets):

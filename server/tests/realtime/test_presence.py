@@ -1,7 +1,10 @@
+import asyncio
+
 from roamtab_relay.computers.schemas import MAX_TABS_PER_COMPUTER
+from roamtab_relay.computers.writer import ComputerWriter
 from roamtab_relay.realtime import agent_connection, inventory
 from tests.support.clients import sign_in_computer, sign_up
-from tests.support.sockets import HOME_DIRECTORY, create_tab, create_waiting_tab
+from tests.support.sockets import HOME_DIRECTORY, create_agent_hello, create_tab, create_waiting_tab
 
 
 async def test_a_computer_appears_online_when_its_agent_connects(relays, sockets):
@@ -61,6 +64,32 @@ async def test_a_computer_stays_online_when_its_old_socket_ends(pair, sockets):
     lists = [message for message in await pair.drain_phone() if message["type"] == "computers"]
     assert [message["computers"][0]["online"] for message in lists] == [True]
     assert (await pair.phone.get("/computers")).json()[0]["online"]
+
+
+async def test_an_older_hello_that_completes_last_does_not_break_the_newer_socket(
+    relay, phone, sockets, monkeypatch
+):
+    record_connection, barrier = ComputerWriter.record_connection, asyncio.Barrier(2)
+
+    async def record_and_pause(*arguments):
+        monkeypatch.setattr(ComputerWriter, "record_connection", record_connection)
+        result = await record_connection(*arguments)
+        await barrier.wait()
+        await barrier.wait()
+        return result
+
+    monkeypatch.setattr(ComputerWriter, "record_connection", record_and_pause)
+    computer = await sign_in_computer(relay, phone)
+    older_socket = await sockets.open(relay, computer.access_token, is_agent=True)
+    await older_socket.send(create_agent_hello())
+    await barrier.wait()
+    newer_socket = await sockets.connect_agent(relay, computer)
+    await barrier.wait()
+    await older_socket.receive_until_closed()
+
+    await newer_socket.report_tab(create_tab())
+
+    assert await newer_socket.drain() == []
 
 
 async def test_a_replaced_agent_socket_makes_the_phone_resume(pair, sockets):
