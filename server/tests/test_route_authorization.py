@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 
 import pytest
+from fastapi.routing import iter_route_contexts
 
-from roamtab_relay.app import create_openapi_document
+from roamtab_relay.app import create_routed_app
 from tests.support.accounts import create_populated_account
 from tests.support.clients import get_refusal
 from tests.support.databases import dump_rows
@@ -16,11 +17,15 @@ class Request:
     body: dict | None = None
 
 
+# From the router, because the OpenAPI document omits sockets and hidden routes.
 ROUTES = {
-    f"{method.upper()} {path}"
-    for path, operations in create_openapi_document()["paths"].items()
-    for method in operations
+    f"{method} {route.original_route.path}"
+    for route in iter_route_contexts(create_routed_app().routes)
+    for method in route.methods or ["WEBSOCKET"]
 }
+
+# tests/realtime/test_isolation.py covers the socket. The others serve no account's data.
+ROUTES_OUTSIDE_THE_API = {"WEBSOCKET /ws", "GET /health", "GET /ready", "GET /metrics"}
 
 # These take a password, a token or a code instead of a session. tests/auth covers them.
 PUBLIC_ROUTES = {
@@ -101,7 +106,7 @@ def send_request(client, route, owner):
 
 
 def test_every_route_has_a_case():
-    assert {*PUBLIC_ROUTES, *PROTECTED_ROUTES} == ROUTES
+    assert {*PUBLIC_ROUTES, *PROTECTED_ROUTES, *ROUTES_OUTSIDE_THE_API} == ROUTES
 
 
 @pytest.mark.parametrize("route", REQUESTS_WITH_IDS)

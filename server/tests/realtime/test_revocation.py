@@ -2,8 +2,7 @@ from sqlalchemy import delete
 
 from roamtab_relay.auth.models import LoginSession
 from roamtab_relay.realtime import hub
-from tests.support.clients import log_in, sign_up
-from tests.support.pairs import connect_pair
+from tests.support.clients import log_in, sign_in_computer, sign_up
 
 
 async def get_revocation(socket):
@@ -32,6 +31,35 @@ async def test_removing_a_computer_closes_its_socket(pair):
     assert await get_revocation(pair.agent_socket) == ("computer_removed", 4403)
 
 
+async def test_a_removed_computers_tokens_stop_working(relay, phone, sockets):
+    computer = await sign_in_computer(relay, phone)
+
+    await phone.delete(f"/computers/{computer.computer_id}")
+
+    socket = await sockets.open(relay, computer.access_token)
+    assert await socket.receive_until_closed() == ([], 4401)
+    body = {"refreshToken": computer.refresh_token}
+    assert (await relay.client.post("/auth/refresh", json=body)).status_code == 401
+
+
+async def test_signing_out_a_lost_phone_closes_its_socket(pair):
+    [session] = (await pair.phone.get("/sessions")).json()
+    other_phone = await log_in(pair.agent_relay, pair.phone)
+
+    await other_phone.delete(f"/sessions/{session['id']}")
+
+    assert await get_revocation(pair.phone_socket) == ("signed_out", 4403)
+
+
+async def test_reusing_a_refresh_token_closes_the_sessions_socket(pair):
+    body = {"refreshToken": pair.phone.refresh_token}
+
+    for _ in range(2):
+        await pair.agent_relay.client.post("/auth/refresh", json=body)
+
+    assert await get_revocation(pair.phone_socket) == ("token_reused", 4403)
+
+
 async def test_deleting_the_account_closes_every_socket(pair):
     await pair.phone.delete("/account")
 
@@ -39,13 +67,12 @@ async def test_deleting_the_account_closes_every_socket(pair):
     assert await get_revocation(pair.phone_socket) == ("account_deleted", 4403)
 
 
-async def test_a_password_reset_closes_every_socket(relay, sockets, mailbox):
-    pair = await connect_pair(sockets, relay, relay)
+async def test_a_password_reset_closes_every_socket(relay, pair, mailbox):
     email = pair.phone.email
     await relay.client.post("/auth/reset", json={"email": email})
     body = {"email": email, "code": await mailbox.take_code(email), "password": "another password"}
 
-    await relay.client.post("/auth/reset/confirm", json=body)
+    await pair.phone_relay.client.post("/auth/reset/confirm", json=body)
 
     assert await get_revocation(pair.agent_socket) == ("password_reset", 4403)
     assert await get_revocation(pair.phone_socket) == ("password_reset", 4403)
