@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../services/services';
 import { createLiveQueryOptions, queryKeys } from './queryClient';
 import { updateTabs } from './relayEvents';
@@ -31,6 +32,26 @@ export function useTabs(): UseQueryResult<Tab[]> {
 /** `data` is null if the tab does not exist. */
 export function useTab(tabId: string): UseQueryResult<Tab | null> {
   return useSelectedTabs(tabs => tabs.find(tab => tab.id === tabId) ?? null);
+}
+
+/** Calls `listener` for each change of the loaded tabs, before any component renders it. */
+export function useTabsListener(listener: (tabs: Tab[], previousTabs: Tab[]) => void): void {
+  const client = useQueryClient();
+  const handleChange = useEffectEvent(listener);
+
+  useEffect(() => {
+    let currentTabs = client.getQueryData<Tab[]>(queryKeys.tabs);
+    return client.getQueryCache().subscribe(({ type }) => {
+      if (type !== 'updated') {
+        return;
+      }
+      const previousTabs = currentTabs;
+      currentTabs = client.getQueryData<Tab[]>(queryKeys.tabs);
+      if (currentTabs && previousTabs && currentTabs !== previousTabs) {
+        handleChange(currentTabs, previousTabs);
+      }
+    });
+  }, [client]);
 }
 
 /** Resolves to the new tab's id. */

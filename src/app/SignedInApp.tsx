@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayHost } from '../components/shared/Overlay';
 import { ToastHost } from '../components/shared/ToastHost';
+import { useAnswerCooldown } from '../hooks/useAnswerCooldown';
 import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useLock } from '../hooks/useLock';
 import { useNotificationRegistration } from '../hooks/useNotificationRegistration';
@@ -24,6 +25,7 @@ export function SignedInApp(): ReactElement {
   const [notificationTapCount, setNotificationTapCount] = useState(0);
   useNotificationRegistration(!lock.isLocked);
   useLocalNotifications();
+  useAnswerCooldown();
 
   useEffect(
     () =>

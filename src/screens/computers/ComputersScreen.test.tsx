@@ -10,6 +10,7 @@ import {
 } from '../../../test/fakeRelay/records';
 import { renderApp } from '../../../test/support/renderApp';
 
+const NEXT_PROMPT = { id: '00000000-0000-4000-8000-0000000000b2', contextLines: ['rm -rf build'] };
 const waitingTab = createWaitingTab();
 const withPrompt = fields => createWaitingTab({ prompt: { ...waitingTab.prompt, ...fields } });
 
@@ -124,6 +125,21 @@ describe('a waiting tab', () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(relay.getMessages('answer')).toMatchObject([{ tabId: TAB_ID }]);
+  });
+
+  test.each([
+    ['its question is replaced', { type: 'state', state: 'waiting', tab: withPrompt(NEXT_PROMPT) }],
+    ['the card above it leaves', { type: 'tab_closed', tabId: OTHER_TAB_ID }],
+  ])('cannot be answered right after %s', async (_change, message) => {
+    const otherTab = { ...withPrompt({ id: OTHER_TAB_ID, options: ['Keep'] }), id: OTHER_TAB_ID };
+    const { send } = await renderApp({ tabs: [otherTab, waitingTab] });
+    await screen.findByRole('button', { name: 'Yes', disabled: false });
+
+    await send({ tabId: TAB_ID, ...message });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByRole('button', { name: 'Yes' })).toBeDisabled();
+    await screen.findByRole('button', { name: 'Yes', disabled: false });
   });
 
   test('reveals the rest of a long command on request', async () => {
