@@ -68,6 +68,13 @@ test('a notification is withdrawn when its tab is answered elsewhere', async () 
   expect(pushGateway.notifications).toEqual([]);
 });
 
+test('a pushed notification is withdrawn when a new list shows its tab as answered', async () => {
+  const { pushGateway, send } = await renderRegistered();
+  await pushGateway.showNotification({ title: 'Waiting for you', body: 'Studio', target: TARGET });
+  await send({ type: 'tabs', computerId: COMPUTER_ID, tabs: [createTab({ state: 'running' })] });
+  expect(pushGateway.notifications).toEqual([]);
+});
+
 test.each([
   ['active', 0],
   ['background', 1],

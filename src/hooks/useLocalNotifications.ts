@@ -1,44 +1,47 @@
+import type { Tab } from '@roamtab/protocol';
+import difference from 'lodash/difference';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTabsListener } from '../api/tabs';
 import { useServices } from '../services/services';
 import { useSettingsStore } from '../store/settingsStore';
 import { useVisibleTabStore } from '../store/visibleTabStore';
 
-/** Shows the relay's notifications, and removes each once its tab is opened, answered or closed. */
+function getWaitingTabIds(tabs: Tab[]): string[] {
+  return tabs.filter(tab => tab.state === 'waiting').map(tab => tab.id);
+}
+
+/** Shows the relay's notifications. Removes those, and pushed ones, once a tab is opened or stops waiting. */
 export function useLocalNotifications(): void {
   const { relay, device } = useServices();
   const { pushGateway } = device;
   const { t } = useTranslation();
 
-  useEffect(() => {
-    const waitingTabIds = new Set<string>();
-    return relay.on('message', message => {
-      if (message.type === 'notification') {
-        const { kind, computerId, computerName, tabId, directory } = message;
+  useEffect(
+    () =>
+      relay.on('message', message => {
         if (
+          message.type !== 'notification' ||
           !useSettingsStore.getState().notifyWaiting ||
-          tabId === useVisibleTabStore.getState().tabId
+          message.tabId === useVisibleTabStore.getState().tabId
         ) {
           return;
         }
-        if (kind === 'waiting') {
-          waitingTabIds.add(tabId);
-        }
+        const { kind, computerId, computerName, tabId, directory } = message;
         void pushGateway.showNotification({
           title: t(`notification.${kind}.title`, { computerName }),
           body: t(`notification.${kind}.body`, { computerName, directory }),
           target: { computerId, tabId: kind === 'waiting' ? tabId : null },
         });
-      } else if (
-        message.type === 'tab_closed' ||
-        (message.type === 'state' && message.state !== 'waiting')
-      ) {
-        if (waitingTabIds.delete(message.tabId)) {
-          void pushGateway.dismissNotifications(message.tabId);
-        }
-      }
-    });
-  }, [relay, pushGateway, t]);
+      }),
+    [relay, pushGateway, t],
+  );
+
+  useTabsListener((tabs, previousTabs) => {
+    for (const tabId of difference(getWaitingTabIds(previousTabs), getWaitingTabIds(tabs))) {
+      void pushGateway.dismissNotifications(tabId);
+    }
+  });
 
   useEffect(
     () =>
