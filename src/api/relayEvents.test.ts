@@ -1,4 +1,11 @@
-import { createComputer, createTab, OTHER_TAB_ID, TAB_ID } from '../../test/fakeRelay/records';
+import {
+  COMPUTER_ID,
+  createComputer,
+  createTab,
+  OTHER_COMPUTER_ID,
+  OTHER_TAB_ID,
+  TAB_ID,
+} from '../../test/fakeRelay/records';
 import { createLiveQueryOptions, createQueryClient, queryKeys } from './queryClient';
 import { applyRelayEvent } from './relayEvents';
 
@@ -26,6 +33,16 @@ test('a state event of an unknown tab adds it', () => {
   applyRelayEvent(client, createStateEvent(createTab({ id: OTHER_TAB_ID })));
 
   expect(client.getQueryData(queryKeys.tabs).map(tab => tab.id)).toEqual([TAB_ID, OTHER_TAB_ID]);
+});
+
+test("a computer's unchanged list leaves the cached array as it is", () => {
+  const client = createQueryClient();
+  const otherTab = createTab({ id: OTHER_TAB_ID, computerId: OTHER_COMPUTER_ID });
+  const cachedTabs = client.setQueryData(queryKeys.tabs, [createTab(), otherTab]);
+
+  applyRelayEvent(client, { type: 'tabs', computerId: COMPUTER_ID, tabs: [createTab()] });
+
+  expect(client.getQueryData(queryKeys.tabs)).toBe(cachedTabs);
 });
 
 test('a removed computer takes its tabs with it', () => {

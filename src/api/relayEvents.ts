@@ -1,9 +1,17 @@
-import type { RelayToPhoneMessage, Tab } from '@roamtab/protocol';
+import type { RelayToPhoneMessage, Tab, TabsMessage } from '@roamtab/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from './queryClient';
 
 export function updateTabs(client: QueryClient, update: (tabs: Tab[]) => Tab[]): void {
   client.setQueryData<Tab[]>(queryKeys.tabs, tabs => update(tabs ?? []));
+}
+
+/** Keeps the indexes where it can: the cache compares by index, and copies each tab that has moved. */
+function replaceComputerTabs(allTabs: Tab[], { computerId, tabs }: TabsMessage): Tab[] {
+  const startIndex = allTabs.findIndex(tab => tab.computerId === computerId);
+  const result = allTabs.filter(tab => tab.computerId !== computerId);
+  result.splice(startIndex < 0 ? result.length : startIndex, 0, ...tabs);
+  return result;
 }
 
 /** Writes a socket event into the query cache, the one owner of computers and tabs. */
@@ -23,10 +31,7 @@ export function applyRelayEvent(client: QueryClient, message: RelayToPhoneMessag
       break;
     }
     case 'tabs':
-      updateTabs(client, tabs => [
-        ...tabs.filter(tab => tab.computerId !== message.computerId),
-        ...message.tabs,
-      ]);
+      updateTabs(client, tabs => replaceComputerTabs(tabs, message));
       break;
     case 'state':
       updateTabs(client, tabs =>
