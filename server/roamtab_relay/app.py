@@ -1,6 +1,5 @@
 """Assembles the relay's FastAPI application."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -18,7 +17,7 @@ from roamtab_relay.context import RelayContext
 from roamtab_relay.database import create_engine, create_session_factory
 from roamtab_relay.error_handlers import add_error_handlers
 from roamtab_relay.errors import ErrorResponse
-from roamtab_relay.operations.cleanup import run_cleanup_loop
+from roamtab_relay.operations.cleanup import schedule_cleanup
 from roamtab_relay.operations.middleware import (
     MAX_BODY_BYTES,
     RequestGuardMiddleware,
@@ -32,6 +31,7 @@ from roamtab_relay.realtime.openapi import create_socket_schemas
 from roamtab_relay.realtime.router import router as realtime_router
 from roamtab_relay.saved_directories.router import router as saved_directories_router
 from roamtab_relay.settings import Settings
+from roamtab_relay.tasks import BackgroundTasks
 
 OUTGOING_REQUEST_TIMEOUT_SECONDS = 5
 
@@ -89,6 +89,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(engine.dispose)
         create_database_session = create_session_factory(engine)
         rate_limiter = RateLimiter(settings)
+        stack.push_async_callback(rate_limiter.close)
         http_client = await stack.enter_async_context(
             httpx.AsyncClient(timeout=OUTGOING_REQUEST_TIMEOUT_SECONDS)
         )
@@ -98,5 +99,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         app.state.context = RelayContext(
             settings, create_database_session, rate_limiter, app.state.hub, http_client
         )
-        stack.callback(asyncio.create_task(run_cleanup_loop(app.state.context)).cancel)
+        tasks = BackgroundTasks()
+        stack.push_async_callback(tasks.cancel_all)
+        schedule_cleanup(tasks, app.state.context)
         yield

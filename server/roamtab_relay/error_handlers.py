@@ -1,19 +1,13 @@
 """Turns each exception that leaves a route into an `ErrorResponse`."""
 
-import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from limits.errors import StorageError
-from redis.exceptions import RedisError
-from sqlalchemy.exc import DataError, IntegrityError, ProgrammingError
 from starlette.exceptions import HTTPException
 
-from roamtab_relay.database import DATABASE_ERRORS
 from roamtab_relay.errors import ApiError, ErrorCode, ErrorResponse
+from roamtab_relay.failures import BACKEND_ERRORS, is_outage, log_failure
 from roamtab_relay.schemas import SINGLE_LINE_PATTERN
-
-logger = structlog.get_logger(__name__)
 
 CODES_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
@@ -54,16 +48,11 @@ def add_error_handlers(app: FastAPI) -> None:
         code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return create_error_response(ApiError(code, headers=dict(error.headers or {})))
 
-    async def handle_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("backend_unavailable", error_type=type(error).__name__)
-        return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE))
+    async def handle_failure(_: Request, error: Exception) -> JSONResponse:
+        log_failure("request", error)
+        code = ErrorCode.SERVICE_UNAVAILABLE if is_outage(error) else ErrorCode.INTERNAL_ERROR
+        return create_error_response(ApiError(code))
 
-    async def handle_defect(_: Request, error: Exception) -> JSONResponse:
-        logger.error("request_failed", exc_info=error)
-        return create_error_response(ApiError(ErrorCode.INTERNAL_ERROR))
-
-    for outage_type in (*DATABASE_ERRORS, RedisError, StorageError):
-        app.add_exception_handler(outage_type, handle_outage)
-    # The most specific type wins, so these database errors are not reported as an outage.
-    for defect_type in (DataError, IntegrityError, ProgrammingError, Exception):
-        app.add_exception_handler(defect_type, handle_defect)
+    # Starlette raises an error again after the handler of `Exception`, but not after the others.
+    for error_type in (*BACKEND_ERRORS, Exception):
+        app.add_exception_handler(error_type, handle_failure)

@@ -1,6 +1,6 @@
 """Rate limits, counted in this process or, with REDIS_URL, across all of them."""
 
-import hashlib
+import hmac
 import math
 import time
 from dataclasses import dataclass
@@ -9,6 +9,7 @@ from limits import parse_many
 from limits.aio.storage import MemoryStorage, RedisStorage, Storage
 from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
+from redis.asyncio import BlockingConnectionPool
 
 from roamtab_relay.errors import ApiError, ErrorCode
 from roamtab_relay.settings import Settings
@@ -29,8 +30,14 @@ class RateLimit:
 
 class RateLimiter:
     def __init__(self, settings: Settings) -> None:
-        self._shards = [FixedWindowRateLimiter(storage) for storage in create_storages(settings)]
+        self._pool = create_redis_pool(str(settings.redis_url)) if settings.redis_url else None
+        self._shards = [FixedWindowRateLimiter(storage) for storage in create_storages(self._pool)]
         self._multiplier = settings.rate_limit_multiplier
+        self._hash_key = f"rate-limit {settings.jwt_secret.get_secret_value()}".encode()
+
+    async def close(self) -> None:
+        if self._pool:
+            await self._pool.aclose()
 
     async def is_storage_reachable(self) -> bool:
         return await self._shards[0].storage.check()
@@ -44,8 +51,8 @@ class RateLimiter:
                 raise
 
     async def _count_use(self, limit: RateLimit, key: object) -> None:
-        # Hashed, so that Redis holds no e-mail or network address as text.
-        digest = hashlib.sha256(str(key).encode()).digest()
+        # A keyed hash, so that no e-mail or network address can be recovered from Redis.
+        digest = hmac.digest(self._hash_key, str(key).encode(), "sha256")
         shard = self._shards[digest[0] % len(self._shards)]
         identifiers = (limit.name, digest.hex())
         for base_rate in parse_many(limit.rates):
@@ -56,14 +63,23 @@ class RateLimiter:
                 raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})
 
 
-def create_storages(settings: Settings) -> list[Storage]:
-    if settings.redis_url is None:
-        return [MemoryStorage() for _ in range(MEMORY_SHARD_COUNT)]
-    storage = RedisStorage(
-        f"async+{settings.redis_url}",
-        implementation="redispy",
-        wrap_exceptions=True,
+def create_redis_pool(redis_url: str) -> BlockingConnectionPool:
+    """The default pool fails when it is exhausted, so a burst would look like an outage."""
+    return BlockingConnectionPool.from_url(
+        redis_url,
+        timeout=REDIS_TIMEOUT_SECONDS,
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+
+
+def create_storages(pool: BlockingConnectionPool | None) -> list[Storage]:
+    if pool is None:
+        return [MemoryStorage() for _ in range(MEMORY_SHARD_COUNT)]
+    storage = RedisStorage(
+        "async+redis://",
+        implementation="redispy",
+        wrap_exceptions=True,
+        connection_pool=pool,  # type: ignore[arg-type]
     )
     return [storage]

@@ -1,8 +1,5 @@
 """Deletes expired rows. Each step is idempotent, so every relay process can run it."""
 
-import asyncio
-
-import structlog
 from sqlalchemy import delete, func, select
 
 from roamtab_relay.accounts.service import complete_apple_revocation
@@ -10,21 +7,17 @@ from roamtab_relay.auth.models import AppleRevocation, DeviceAuthorization, Logi
 from roamtab_relay.auth.password_reset import FAILURE_WINDOW
 from roamtab_relay.auth.sessions import IS_SESSION_LIVE
 from roamtab_relay.context import RelayContext
-from roamtab_relay.database import DATABASE_ERRORS
-
-logger = structlog.get_logger(__name__)
+from roamtab_relay.tasks import BackgroundTasks
 
 CLEANUP_INTERVAL_SECONDS = 15 * 60
 
 
-async def run_cleanup_loop(context: RelayContext) -> None:
-    while True:
-        await asyncio.sleep(CLEANUP_INTERVAL_SECONDS)
-        try:
-            await delete_expired_rows(context)
-            await retry_apple_revocations(context)
-        except DATABASE_ERRORS as error:
-            logger.warning("cleanup_failed", error_type=type(error).__name__)
+def schedule_cleanup(tasks: BackgroundTasks, context: RelayContext) -> None:
+    async def clean_up_rows() -> None:
+        await delete_expired_rows(context)
+        await retry_apple_revocations(context)
+
+    tasks.repeat(clean_up_rows, CLEANUP_INTERVAL_SECONDS)
 
 
 async def delete_expired_rows(context: RelayContext) -> None:

@@ -15,7 +15,7 @@ from roamtab_relay.realtime import events, limits
 from roamtab_relay.realtime.inventory import Inventory
 from roamtab_relay.realtime.messages.agent import AttentionMessage
 from roamtab_relay.realtime.routing import EventRouter
-from roamtab_relay.realtime.tasks import BackgroundTasks
+from roamtab_relay.tasks import BackgroundTasks
 
 CLAIM_TIMEOUT_SECONDS = 3.0
 

@@ -13,7 +13,7 @@ from roamtab_relay.computers.storage import claim_offline_computers
 from roamtab_relay.database import SessionFactory
 from roamtab_relay.realtime.notifier import Notifier
 from roamtab_relay.realtime.registry import RoomRegistry
-from roamtab_relay.realtime.tasks import BackgroundTasks
+from roamtab_relay.tasks import BackgroundTasks
 
 OFFLINE_DELAY_SECONDS = 120.0
 

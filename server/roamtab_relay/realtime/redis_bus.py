@@ -15,11 +15,12 @@ from uuid import UUID
 import structlog
 from pydantic import BaseModel, Field
 
+from roamtab_relay.failures import log_and_suppress, log_failure
 from roamtab_relay.realtime.bus import Bus, BusListener
 from roamtab_relay.realtime.events import Event
 from roamtab_relay.realtime.process_table import ProcessTable
 from roamtab_relay.realtime.redis_link import LINK_ERRORS, RedisLink, open_link
-from roamtab_relay.realtime.tasks import BackgroundTasks, log_failure
+from roamtab_relay.tasks import BackgroundTasks
 
 HEARTBEAT_INTERVAL_SECONDS = 2.0
 PROCESS_TIMEOUT_SECONDS = 10.0
@@ -51,6 +52,10 @@ def get_account_channel(account_id: UUID) -> str:
 
 def get_process_channel(process_id: str) -> str:
     return f"roamtab:process:{process_id}"
+
+
+def get_first_error(error: Exception) -> Exception:
+    return get_first_error(error.exceptions[0]) if isinstance(error, ExceptionGroup) else error
 
 
 class RedisBus(Bus):
@@ -128,9 +133,9 @@ class RedisBus(Bus):
                 async with open_link(self._redis_url, self._receive) as link:
                     await self._run_generation(link)
             except* LINK_ERRORS as errors:
-                logger.warning("redis_unavailable", error_type=type(errors.exceptions[0]).__name__)
-            except* Exception:
-                logger.exception("redis_link_failed")
+                log_failure("redis_link", get_first_error(errors))
+            except* Exception as errors:
+                log_failure("redis_link", errors)
             finally:
                 self._link = None
                 self._processes.detach_all()
@@ -160,7 +165,7 @@ class RedisBus(Bus):
         return set(map(get_account_channel, self._account_ids)) - link.channels
 
     def _receive(self, data: bytes) -> None:
-        with log_failure("receive_envelope"):
+        with log_and_suppress("receive_envelope"):
             envelope = Envelope.model_validate_json(data)
             if envelope.process_id == self.process_id:
                 self._last_echo_at = time.monotonic()

@@ -17,7 +17,7 @@ from roamtab_relay.realtime.notifier import Notifier
 from roamtab_relay.realtime.phone_connection import PhoneConnection
 from roamtab_relay.realtime.presence import Presence
 from roamtab_relay.realtime.routing import EventRouter
-from roamtab_relay.realtime.tasks import BackgroundTasks
+from roamtab_relay.tasks import BackgroundTasks
 
 
 class Room:

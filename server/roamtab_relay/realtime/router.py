@@ -4,14 +4,13 @@ import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
-import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from roamtab_relay.auth.sessions import authenticate_token
 from roamtab_relay.context import RelayContext
-from roamtab_relay.database import DATABASE_ERRORS
 from roamtab_relay.dependencies import Context
 from roamtab_relay.errors import ApiError
+from roamtab_relay.failures import is_outage, log_failure
 from roamtab_relay.rate_limits import RateLimiter
 from roamtab_relay.realtime import limits, metrics
 from roamtab_relay.realtime.connection import Connection
@@ -23,7 +22,6 @@ from roamtab_relay.realtime.outbox import Outbox
 
 CLOSE_TIMEOUT_SECONDS = 1
 
-logger = structlog.get_logger(__name__)
 router = APIRouter()
 
 
@@ -115,9 +113,6 @@ def close_on_failure(outbox: Outbox) -> Iterator[None]:
         send_error(outbox, error)
     except ApiError:
         outbox.close(CloseCode.INVALID_TOKEN)
-    except DATABASE_ERRORS as error:
-        logger.warning("database_unavailable", error_type=type(error).__name__)
-        outbox.close(CloseCode.TRY_AGAIN_LATER)
-    except Exception:
-        logger.exception("socket_failed")
-        outbox.close(CloseCode.INTERNAL_ERROR)
+    except Exception as error:
+        log_failure("socket", error)
+        outbox.close(CloseCode.TRY_AGAIN_LATER if is_outage(error) else CloseCode.INTERNAL_ERROR)

@@ -1,11 +1,13 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import func, select, update
 
 from roamtab_relay.auth.models import DeviceAuthorization, LoginSession, ResetCode
-from roamtab_relay.operations.cleanup import delete_expired_rows
+from roamtab_relay.operations import cleanup
 from tests.support.accounts import create_populated_account
+from tests.support.waiting import wait_until
 
 SESSION = (LoginSession.id, LoginSession.last_seen_at, lambda account: account.session_id)
 RESET_CODE = (ResetCode.account_id, ResetCode.expires_at, lambda account: account.phone.account_id)
@@ -34,5 +36,15 @@ async def test_cleanup_deletes_only_expired_rows(relay, database, row_kind, age,
     await database.execute(statement.values({time_column: datetime.now(UTC) - age}))
     await database.commit()
 
-    await delete_expired_rows(relay.app.state.context)
+    await cleanup.delete_expired_rows(relay.app.state.context)
     assert await database.scalar(select(func.count(key_column)).where(is_row)) == expected_count
+
+
+async def test_cleanup_runs_again_after_an_unexpected_error(start_relay, monkeypatch):
+    delete_expired_rows = AsyncMock(side_effect=RuntimeError)
+    monkeypatch.setattr(cleanup, "delete_expired_rows", delete_expired_rows)
+    monkeypatch.setattr(cleanup, "CLEANUP_INTERVAL_SECONDS", 0.01)
+
+    await start_relay()
+
+    assert await wait_until(lambda: delete_expired_rows.await_count > 1)

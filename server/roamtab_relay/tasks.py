@@ -1,25 +1,10 @@
-"""Work that runs beside the sockets. A failure is logged, and stops no other work."""
+"""Work that runs beside the requests and sockets. A failure is logged, and stops no other work."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Coroutine, Iterator
-from contextlib import contextmanager
+from collections.abc import Awaitable, Callable, Coroutine
 from typing import Any
 
-import structlog
-
-from roamtab_relay.database import DATABASE_ERRORS
-
-logger = structlog.get_logger(__name__)
-
-
-@contextmanager
-def log_failure(task_name: str) -> Iterator[None]:
-    try:
-        yield
-    except DATABASE_ERRORS as error:
-        logger.warning("database_unavailable", task=task_name, error_type=type(error).__name__)
-    except Exception:
-        logger.exception("task_failed", task=task_name)
+from roamtab_relay.failures import log_and_suppress
 
 
 class BackgroundTasks:
@@ -35,7 +20,7 @@ class BackgroundTasks:
         async def run_forever() -> None:
             while True:
                 await asyncio.sleep(interval_seconds)
-                with log_failure(run_once.__qualname__):
+                with log_and_suppress(run_once.__qualname__):
                     await run_once()
 
         self.start(run_forever())
@@ -48,5 +33,5 @@ class BackgroundTasks:
     def _finish(self, task: asyncio.Task[None]) -> None:
         self._tasks.discard(task)
         if not task.cancelled():
-            with log_failure("background_task"):
+            with log_and_suppress("background_task"):
                 task.result()
