@@ -1,5 +1,5 @@
 import type { Computer, Tab } from '@roamtab/protocol';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -20,6 +20,8 @@ interface TerminalBodyProps {
   tab: Tab;
   computer: Computer;
   width: number;
+  /** The header, if it is in the dock instead of above the grid. */
+  dockedHeader: ReactNode;
   isSearchOpen: boolean;
   onSearchClose(): void;
 }
@@ -33,6 +35,7 @@ export function TerminalBody({
   tab,
   computer,
   width,
+  dockedHeader,
   isSearchOpen,
   onSearchClose,
 }: TerminalBodyProps): ReactElement {
@@ -46,6 +49,7 @@ export function TerminalBody({
     stream.store,
     ({ screen }) => screen !== null && gridSize !== undefined && screen.cols > gridSize.cols,
   );
+  const isScreenCurrent = useStore(stream.store, state => state.isCurrent);
   const isAlternate = useStore(stream.store, ({ screen }) => screen?.isAlternate ?? false);
 
   const grid = useRef<TerminalGridHandle>(null);
@@ -62,6 +66,7 @@ export function TerminalBody({
   const dockHeight = getDockRestingHeight(keyRowCount, insets.bottom);
   const dockPosition = useDockPosition(dockHeight);
   const gridMargins = {
+    marginTop: dockedHeader ? insets.top : 0,
     marginLeft: insets.left,
     marginRight: insets.right,
     marginBottom: dockHeight,
@@ -93,8 +98,10 @@ export function TerminalBody({
         keyRowCount={keyRowCount}
         position={dockPosition}
         isDisabled={!computer.online}
+        isScreenCurrent={isScreenCurrent}
         sendKey={sendKey}
         textSender={textSender}
+ header={dockedHeader}
       >
         {isDesktopSized && (
           <DesktopSizeBar

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DockPosition } from '../../hooks/terminal/useDockPosition';
 import type { KeySender } from '../../hooks/terminal/useKeySender';
 import type { TextSender } from '../../hooks/terminal/useTextSender';
-import { createThemedStyles, sizes, spacing, terminalSizes } from '../../theme';
-import { AnswerButtons } from '../tabs/AnswerButtons';
+import { createThemedStyles, sizes, terminalSizes } from '../../theme';
+import { AnswerBar } from './AnswerBar';
 import { Composer } from './Composer';
 import { InputConfirmationSheet } from './InputConfirmationSheet';
 import { Keypad } from './Keypad';
@@ -25,8 +25,12 @@ interface TerminalDockProps {
   keyRowCount: 1 | 2;
   position: DockPosition;
   isDisabled: boolean;
+  /** The answers omit their question, so they are hidden while the grid may show an earlier one. */
+  isScreenCurrent: boolean;
   sendKey: KeySender;
   textSender: TextSender;
+  /** Shown beside the composer. */
+  header: ReactNode;
   /** Shown at the dock's top. */
   children: ReactNode;
 }
@@ -37,8 +41,10 @@ export function TerminalDock({
   keyRowCount,
   position,
   isDisabled,
+  isScreenCurrent,
   sendKey,
   textSender,
+  header,
   children,
 }: TerminalDockProps): ReactElement {
   const styles = useStyles();
@@ -56,10 +62,8 @@ export function TerminalDock({
     >
       {children}
       <UploadList tabId={tab.id} />
-      {prompt && prompt.options.length > 0 && (
-        <View style={styles.answers}>
-          <AnswerButtons tabId={tab.id} prompt={prompt} isCompact />
-        </View>
+      {isScreenCurrent && prompt && prompt.options.length > 0 && (
+<AnswerBar key={prompt.id} tabId={tab.id} prompt={prompt} />
       )}
       <Keypad
         rowCount={keyRowCount}
@@ -69,12 +73,12 @@ export function TerminalDock({
         onMoreKeys={() => setIsMoreKeysOpen(true)}
         onLaunch={launchCommand === null ? undefined : () => textSender.sendText(launchCommand)}
       />
-      <Composer
+<View style={styles.bottomRow}>{header}<Composer
         tabId={tab.id}
         isDisabled={isDisabled}
         isSending={textSender.isSendingDraft}
         onSend={textSender.sendDraft}
-      />
+      /></View>
       <MoreKeysSheet
         isOpen={isMoreKeysOpen}
         sendKey={sendKey}
@@ -96,5 +100,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.cardBorder,
     borderTopWidth: sizes.border,
   },
-  answers: { paddingHorizontal: 2 * terminalSizes.keyInset, paddingVertical: spacing.xs },
+  bottomRow: { flexDirection: 'row', alignItems: 'flex-end' },
 }));

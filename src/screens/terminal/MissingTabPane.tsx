@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useComputers } from '../../api/computers';
 import { useTabs } from '../../api/tabs';
-import { TopBar } from '../../components/layout/TopBar';
+import { Page } from '../../components/layout/Page';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { ErrorState } from '../../components/shared/ErrorState';
 import { ShimmerList } from '../../components/shared/ShimmerList';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { useIsLive } from '../../store/connectionStore';
 import { spacing } from '../../theme';
 
 /** Takes the terminal's position while its tab is loading, failed to load, or is gone. */
 export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation(['terminal', 'common']);
+  const isLive = useIsLive();
   const queries = [useComputers(), useTabs()];
   const error = queries.find(query => query.isLoadingError)?.error;
 
@@ -27,7 +29,8 @@ export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
         />
       );
     }
-    if (queries.some(query => query.isPending)) {
+    // Without the socket the cached list may predate the tab, as it does after a pushed notification.
+    if (!isLive || queries.some(query => query.isPending)) {
       return <ShimmerList />;
     }
     return (
@@ -42,10 +45,9 @@ export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
   }
 
   return (
-    <>
-      <TopBar title={t('title')} onBack={onBack} />
+    <Page title={t('title')} onBack={onBack}>
       <View style={styles.content}>{renderState()}</View>
-    </>
+    </Page>
   );
 }
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
+  COMPUTER_ID,
   createComputer,
   createTab,
   createWaitingTab,
@@ -58,6 +59,27 @@ test('a tab that closes has its own state', async () => {
   await send({ type: 'tab_closed', tabId: TAB_ID });
 
   expect(await screen.findByText('This tab was closed')).toBeOnTheScreen();
+});
+
+test('a tab that is missing from a stale list is not reported as closed', async () => {
+  const { device, relay } = await renderTerminal();
+  relay.isReachable = false;
+  act(() => relay.dropSocket());
+
+  act(() => device.pushGateway.emitWaiting({ computerId: COMPUTER_ID, tabId: OTHER_TAB_ID }));
+
+  expect(await screen.findByText(/^Reconnecting/)).toBeOnTheScreen();
+  expect(screen.queryByText('This tab was closed')).not.toBeOnTheScreen();
+});
+
+test('no answer is offered over a stale screen', async () => {
+  const { setPhase } = await renderTerminal({ tabs: [createWaitingTab()] });
+  await screen.findByRole('button', { name: 'Yes' });
+  await setPhase('background');
+
+  await setPhase('active');
+
+  expect(screen.queryByRole('button', { name: 'Yes' })).not.toBeOnTheScreen();
 });
 
 test("a prompt's option is answered with the prompt's id", async () => {
