@@ -89,6 +89,27 @@ test('start skips the remaining backoff', () => {
   expect(connections).toHaveLength(2);
 });
 
+test('an attempt from start is not ended by the time spent before it', () => {
+  const { socket, connections } = startSocket();
+  connections[0].onClose(1006);
+  jest.advanceTimersByTime(299_999);
+
+  socket.start();
+  jest.advanceTimersByTime(1);
+  connections.at(-1).onOpen();
+
+  expect(socket.state.status).toBe('live');
+});
+
+test('an abandoned socket whose handshake completes is closed again', () => {
+  const { socket, connections } = startSocket();
+  socket.stop();
+
+  connections[0].onOpen();
+
+  expect(connections[0].close).toHaveBeenCalledTimes(2);
+});
+
 test('nothing is queued while disconnected', () => {
   const { socket, connections } = startSocket();
 

@@ -73,6 +73,8 @@ export class ReconnectingSocket {
 
   /** Connects without waiting for the backoff. A live connection is probed instead. */
   start(): void {
+    // A suspended app's timers fire on its return, and would end this attempt as `offline` at once.
+    this.giveUpTimer.cancel();
     switch (this.state.status) {
       case 'live':
         this.heartbeat.probe(PROBE_TIMEOUT_MS);
@@ -145,6 +147,9 @@ export class ReconnectingSocket {
         if (this.socket === socket) {
           this.isSocketOpen = true;
           this.options.onOpen();
+        } else {
+          // Android ignores `close` during the handshake.
+          socket.close();
         }
       },
       onMessage: data => {
