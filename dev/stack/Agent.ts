@@ -1,8 +1,15 @@
+import { pathToFileURL } from 'node:url';
 import { ManagedProcess, runCommand, type ProcessOptions } from './ManagedProcess';
 import { resolveRepositoryPath } from './paths';
 
 export const AGENT_SCRIPT_PATH = resolveRepositoryPath('agent/dist/roamtab.js');
-export const DEMO_TOOL_COMMAND = [process.execPath, resolveRepositoryPath('dev/demoTool/main.mjs')];
+/** Runs in any directory. */
+export const DEMO_TOOL_COMMAND = [
+  process.execPath,
+  '--import',
+  pathToFileURL(require.resolve('tsx')).href,
+  resolveRepositoryPath('dev/demoTool/main.ts'),
+];
 
 export interface Credentials {
   email: string;

@@ -1,23 +1,37 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { accent, bold, drawBox, muted, wrapText } from './terminal.mjs';
+import type { Block, Terminal } from './terminal';
+import { accent, bold, drawBox, muted, wrapText } from './text';
 
 const SPINNER_FRAMES = [...'⠋⠙⠹⠸⠼⠴⠦⠧⠇⠏'];
 const SPINNER_INTERVAL_MS = 80;
 const WORD_INTERVAL_MS = 35;
 const isFast = process.argv.includes('--fast');
 
-export async function showSpinner(terminal, label, durationMs) {
+export interface Approval {
+  title: string;
+  getDetailLines: Block;
+  question: string;
+  options: string[];
+}
+
+export async function showSpinner(
+  terminal: Terminal,
+  label: string,
+  durationMs: number,
+): Promise<void> {
   const frameCount = isFast ? 1 : durationMs / SPINNER_INTERVAL_MS;
   for (let index = 0; index < frameCount; index++) {
-    const frame = SPINNER_FRAMES[index % SPINNER_FRAMES.length];
+    const frame = SPINNER_FRAMES[index % SPINNER_FRAMES.length]!;
     terminal.showLive(() => ['', `${accent(frame)} ${muted(`${label}…`)}`]);
     await sleep(SPINNER_INTERVAL_MS);
   }
 }
 
-export async function streamAnswer(terminal, text) {
-  const createBlock = shownText => columnCount => ['', ...wrapText('● ', shownText, columnCount)];
+export async function streamAnswer(terminal: Terminal, text: string): Promise<void> {
+  const createBlock =
+    (shownText: string): Block =>
+    columnCount => ['', ...wrapText('● ', shownText, columnCount)];
   const words = isFast ? [] : text.split(' ');
   for (let count = 1; count <= words.length; count++) {
     terminal.showLive(createBlock(words.slice(0, count).join(' ')));
@@ -27,13 +41,16 @@ export async function streamAnswer(terminal, text) {
 }
 
 /** Resolves to the chosen index. As in real tools, a digit confirms by itself. */
-export async function askApproval(terminal, { title, getDetailLines, question, options }) {
+export async function askApproval(
+  terminal: Terminal,
+  { title, getDetailLines, question, options }: Approval,
+): Promise<number> {
   let selectedIndex = 0;
-  const drawOption = (label, index, width) =>
+  const drawOption = (label: string, index: number, width: number): string[] =>
     index === selectedIndex
       ? wrapText(accent(`❯ ${index + 1}. `), label, width, accent)
       : wrapText(muted(`  ${index + 1}. `), label, width);
-  const draw = columnCount => {
+  const draw: Block = columnCount => {
     const width = columnCount - 4;
     const lines = [
       bold(accent(title)),
@@ -49,20 +66,25 @@ export async function askApproval(terminal, { title, getDetailLines, question, o
   terminal.reportStatus('blocked');
 
   for await (const [text, key] of terminal.readKeys()) {
-    const step = { up: -1, down: 1 }[key.name] ?? 0;
+    const step = Number(key.name === 'down') - Number(key.name === 'up');
     selectedIndex = (selectedIndex + step + options.length) % options.length;
-    const choice = { return: selectedIndex, escape: options.length - 1 }[key.name] ?? text - 1;
+    const choice =
+      new Map([
+        ['return', selectedIndex],
+        ['escape', options.length - 1],
+      ]).get(key.name ?? '') ?? Number(text) - 1;
     if (options[choice] !== undefined) {
       terminal.reportStatus('working');
       return choice;
     }
     terminal.showLive(draw);
   }
+  throw new Error('The keypress events of stdin ended');
 }
 
-export async function readRequest(terminal) {
+export async function readRequest(terminal: Terminal): Promise<string> {
   let draft = '';
-  const draw = columnCount => [
+  const draw: Block = columnCount => [
     '',
     ...drawBox(wrapText('> ', draft, columnCount - 4), columnCount, muted),
     muted('  ctrl+c to quit'),
@@ -82,4 +104,5 @@ export async function readRequest(terminal) {
     }
     terminal.showLive(draw);
   }
+  throw new Error('The keypress events of stdin ended');
 }

@@ -1,10 +1,11 @@
 // A scripted AI coding tool. It runs no command and changes no file. `--fast` skips the delays.
-import { accent, bold, green, muted, red, Terminal, wrapText } from './terminal.mjs';
-import { askApproval, readRequest, showSpinner, streamAnswer } from './widgets.mjs';
+import { Terminal } from './terminal';
+import { accent, bold, green, muted, red, wrapText } from './text';
+import { type Approval, askApproval, readRequest, showSpinner, streamAnswer } from './widgets';
 
 const REJECT_OPTION = 'No, and tell me what to do differently';
 
-const COMMAND_APPROVAL = {
+const COMMAND_APPROVAL: Approval = {
   title: 'Run command',
   getDetailLines: width => [
     ...wrapText('  ', 'npm test -- recipes', width, bold),
@@ -14,7 +15,7 @@ const COMMAND_APPROVAL = {
   options: ['Yes', "Yes, and don't ask again for npm test", REJECT_OPTION],
 };
 
-const EDIT_APPROVAL = {
+const EDIT_APPROVAL: Approval = {
   title: 'Edit src/recipes/sort.ts',
   getDetailLines: width => [
     ...wrapText(red('14 - '), 'return a.title < b.title ? -1 : 1;', width, red),
@@ -24,7 +25,7 @@ const EDIT_APPROVAL = {
   options: ['Yes', 'Yes, allow all edits in this session', REJECT_OPTION],
 };
 
-function showStep(terminal, action, result) {
+function showStep(terminal: Terminal, action: string, result: string): void {
   terminal.append(columnCount => [
     '',
     ...wrapText(green('● '), action, columnCount, bold),
@@ -32,7 +33,7 @@ function showStep(terminal, action, result) {
   ]);
 }
 
-async function isApproved(terminal, approval) {
+async function requestApproval(terminal: Terminal, approval: Approval): Promise<boolean> {
   const isRejected = approval.options[await askApproval(terminal, approval)] === REJECT_OPTION;
   if (isRejected) {
     await streamAnswer(terminal, 'Stopped. Tell me what to do instead.');
@@ -40,7 +41,7 @@ async function isApproved(terminal, approval) {
   return !isRejected;
 }
 
-async function runTask(terminal, request) {
+async function runTask(terminal: Terminal, request: string): Promise<void> {
   terminal.append(columnCount => ['', ...wrapText(muted('> '), request, columnCount, muted)]);
   await showSpinner(terminal, 'Reading', 500);
   showStep(terminal, 'Read src/recipes/sort.ts', '42 lines');
@@ -49,13 +50,13 @@ async function runTask(terminal, request) {
     'Titles are compared by code point, so "Éclair" sorts after "Zucchini bread". ' +
       "A collator fixes that. I'll run the tests first, to have a baseline.",
   );
-  if (!(await isApproved(terminal, COMMAND_APPROVAL))) {
+  if (!(await requestApproval(terminal, COMMAND_APPROVAL))) {
     return;
   }
   await showSpinner(terminal, 'Running', 1500);
   showStep(terminal, 'Run npm test -- recipes', 'Tests: 12 passed, 12 total');
   await streamAnswer(terminal, 'All tests pass. The fix is one line.');
-  if (!(await isApproved(terminal, EDIT_APPROVAL))) {
+  if (!(await requestApproval(terminal, EDIT_APPROVAL))) {
     return;
   }
   showStep(terminal, 'Edit src/recipes/sort.ts', '1 addition, 1 removal');
@@ -66,16 +67,20 @@ async function runTask(terminal, request) {
   );
 }
 
+async function runDemo(): Promise<void> {
+  process.title = 'demo-ai';
+  const terminal = new Terminal();
+  terminal.setTitle('Fix recipe sorting');
+  terminal.reportStatus('working');
+  terminal.append(() => ['', `${accent('◆')} ${bold('Demo AI')} ${muted('· scripted')}`]);
+
+  for (let request = 'Why do some recipes sort last?'; ; request = await readRequest(terminal)) {
+    await runTask(terminal, request);
+  }
+}
+
 if (!process.stdin.isTTY || !process.stdout.isTTY) {
   console.error('The demo tool needs a terminal.');
   process.exit(1);
 }
-process.title = 'demo-ai';
-const terminal = new Terminal();
-terminal.setTitle('Fix recipe sorting');
-terminal.reportStatus('working');
-terminal.append(() => ['', `${accent('◆')} ${bold('Demo AI')} ${muted('· scripted')}`]);
-
-for (let request = 'Why do some recipes sort last?'; ; request = await readRequest(terminal)) {
-  await runTask(terminal, request);
-}
+void runDemo();
