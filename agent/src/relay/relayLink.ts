@@ -51,7 +51,7 @@ export class RelayLink {
       relayUrl: options.relayUrl,
       session: options.session,
       openSocket: openWebSocket,
-      giveUpAfterMs: null,
+      offlineTimeoutMs: null,
       onOpen: () => this.sendHello(),
       onMessage: data => this.receive(data),
       onStateChange: state => this.handleStateChange(state),

@@ -6,19 +6,19 @@ export type ConnectionStatus =
 
 export interface ConnectionState {
   readonly status: ConnectionStatus;
-  /** Failures since a connection last stayed up; the number of the next attempt. */
+  /** Failures since the last stable connection; the number of the next attempt. */
   readonly attempt: number;
 }
 
 export type ConnectionEvent =
   | 'started'
   | 'acknowledged'
-  | 'stayed_up'
+  | 'stabilized'
   | 'closed'
   | 'token_rejected'
   | 'token_refreshed'
   | 'version_rejected'
-  | 'gave_up'
+  | 'timed_out'
   | 'stopped';
 
 export const IDLE_CONNECTION: ConnectionState = { status: 'idle', attempt: 0 };
@@ -30,7 +30,7 @@ export function reduceConnection(state: ConnectionState, event: ConnectionEvent)
     case 'acknowledged':
       // The count survives, so that a connection which drops at once keeps backing off.
       return { ...state, status: 'live' };
-    case 'stayed_up':
+    case 'stabilized':
       return { ...state, attempt: 0 };
     case 'closed':
       return { status: 'reconnecting', attempt: state.attempt + 1 };
@@ -40,7 +40,7 @@ export function reduceConnection(state: ConnectionState, event: ConnectionEvent)
       return { ...state, status: state.attempt === 0 ? 'connecting' : 'reconnecting' };
     case 'version_rejected':
       return { ...state, status: 'incompatible' };
-    case 'gave_up':
+    case 'timed_out':
       return { ...state, status: 'offline' };
     case 'stopped':
       return IDLE_CONNECTION;

@@ -15,7 +15,7 @@ function startSocket(accessToken = 'first') {
   const socket = new ReconnectingSocket({
     relayUrl: 'https://relay.example.com',
     session,
-    giveUpAfterMs: 300_000,
+    offlineTimeoutMs: 300_000,
     openSocket(url, handlers) {
       const connection = { url, ...handlers, send: jest.fn(), close: jest.fn() };
       connections.push(connection);

@@ -40,7 +40,7 @@ export interface ReconnectingSocketOptions {
   session: Pick<TokenSession, 'accessToken' | 'refresh'>;
   openSocket: SocketOpener;
   /** How long to retry before the state becomes `offline`. Null retries for ever. */
-  giveUpAfterMs: number | null;
+  offlineTimeoutMs: number | null;
   /** The owner sends `hello` here, and calls `acknowledge` when `hello_ack` arrives. */
   onOpen(): void;
   onMessage(data: SocketData): void;
@@ -54,8 +54,8 @@ export class ReconnectingSocket {
   private isSocketOpen = false;
   private readonly retryTimer = new Timer(() => this.connect());
   private readonly connectTimer = new Timer(() => this.drop());
-  private readonly stableTimer = new Timer(() => this.dispatch('stayed_up'));
-  private readonly giveUpTimer = new Timer(() => this.halt('gave_up'));
+  private readonly stableTimer = new Timer(() => this.dispatch('stabilized'));
+  private readonly offlineTimer = new Timer(() => this.halt('timed_out'));
   private readonly heartbeat = new Heartbeat(
     () => this.send(PING_MESSAGE),
     () => this.drop(),
@@ -74,7 +74,7 @@ export class ReconnectingSocket {
   /** Connects without waiting for the backoff. A live connection is probed instead. */
   start(): void {
     // A suspended app's timers fire on its return, and would end this attempt as `offline` at once.
-    this.giveUpTimer.cancel();
+    this.offlineTimer.cancel();
     switch (this.state.status) {
       case 'live':
         this.heartbeat.probe(PROBE_TIMEOUT_MS);
@@ -97,7 +97,7 @@ export class ReconnectingSocket {
 
   acknowledge(): void {
     this.connectTimer.cancel();
-    this.giveUpTimer.cancel();
+    this.offlineTimer.cancel();
     this.stableTimer.start(STABLE_CONNECTION_MS);
     this.heartbeat.start();
     this.dispatch('acknowledged');
@@ -201,9 +201,9 @@ export class ReconnectingSocket {
 
   private scheduleRetry(): void {
     this.disconnect();
-    const { giveUpAfterMs } = this.options;
-    if (giveUpAfterMs !== null && !this.giveUpTimer.isRunning) {
-      this.giveUpTimer.start(giveUpAfterMs);
+    const { offlineTimeoutMs } = this.options;
+    if (offlineTimeoutMs !== null && !this.offlineTimer.isRunning) {
+      this.offlineTimer.start(offlineTimeoutMs);
     }
     this.retryTimer.start(getBackoffDelayMs(this.state.attempt + 1));
     this.dispatch('closed');
@@ -211,7 +211,7 @@ export class ReconnectingSocket {
 
   private halt(event: ConnectionEvent): void {
     this.disconnect();
-    this.giveUpTimer.cancel();
+    this.offlineTimer.cancel();
     this.dispatch(event);
   }
 

@@ -20,7 +20,7 @@ import { MessageInflater } from './messageInflater';
 import { parseMessage } from './parseMessage';
 import { PendingRequests } from './pendingRequests';
 
-const OFFLINE_AFTER_MS = 5 * 60_000;
+const OFFLINE_TIMEOUT_MS = 5 * 60_000;
 // Longer than the heartbeat's interval, so only a suspended app has been silent for this long.
 const SUSPENSION_SILENCE_MS = 15_000;
 
@@ -71,7 +71,7 @@ export class RelayClient {
   constructor(options: RelayClientOptions) {
     this.socket = new ReconnectingSocket({
       ...options,
-      giveUpAfterMs: OFFLINE_AFTER_MS,
+      offlineTimeoutMs: OFFLINE_TIMEOUT_MS,
       onOpen: () => {
         this.messageInflater = new MessageInflater();
         const { deviceName } = this;
