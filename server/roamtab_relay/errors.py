@@ -16,6 +16,7 @@ class ErrorCode(StrEnum):
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
     INVALID_CREDENTIALS = auto()
+    REFRESH_SUPERSEDED = auto()
     EMAIL_TAKEN = auto()
     INVALID_RESET_CODE = auto()
     RESET_NOT_CONFIGURED = auto()
@@ -42,6 +43,7 @@ STATUSES_AND_MESSAGES: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again."),
     ErrorCode.SERVICE_UNAVAILABLE: (503, "The server is unavailable. Try again in a moment."),
     ErrorCode.INVALID_CREDENTIALS: (401, "Wrong e-mail address or password."),
+    ErrorCode.REFRESH_SUPERSEDED: (409, "Your session could not be renewed. Try again."),
     ErrorCode.EMAIL_TAKEN: (409, "An account with this e-mail address already exists."),
     ErrorCode.INVALID_RESET_CODE: (400, "This code is wrong or has expired."),
     ErrorCode.RESET_NOT_CONFIGURED: (503, "Password reset is not set up on this server."),

@@ -86,6 +86,19 @@ test('a refresh whose response was lost repeats its rotationId after a restart',
   ]);
 });
 
+test('a refresh whose successor someone else has used is repeated with a new rotationId', async () => {
+  const { session, requestRefresh } = await createSession();
+  requestRefresh.mockRejectedValueOnce(new RequestError('refresh_superseded', 'Superseded.', 409));
+  await session.send(request).catch(() => {});
+
+  await session.send(request);
+
+  expect(requestRefresh).toHaveBeenLastCalledWith({
+    refreshToken: 'refresh-1',
+    rotationId: 'rotation-2',
+  });
+});
+
 test('a refresh that completes after sign-out stores nothing', async () => {
   const { session, options, requestRefresh } = await createSession();
   requestRefresh.mockImplementation(async () => {

@@ -31,6 +31,10 @@ function isUnauthorized(error: unknown): boolean {
   return error instanceof RequestError && error.status === 401;
 }
 
+function isSuperseded(error: unknown): boolean {
+  return error instanceof RequestError && error.code === 'refresh_superseded';
+}
+
 function createSignedOutError(): RequestError {
   return new RequestError('signed_out', 'The session has ended.');
 }
@@ -105,6 +109,9 @@ export class TokenSession {
       if (isUnauthorized(error) && isSameSession()) {
         await this.end();
         this.options.onRefused();
+      } else if (isSuperseded(error) && isSameSession()) {
+        // Someone else has used the successor. A new id counts as reuse, and ends their access too.
+        await this.store({ ...tokens, rotationId: undefined });
       }
       throw error;
     }

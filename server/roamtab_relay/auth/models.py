@@ -2,8 +2,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, func
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ForeignKey, LargeBinary, func
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roamtab_relay.database import Base
@@ -25,6 +25,10 @@ class LoginSession(Base):
     device_name: Mapped[str | None]
     refresh_family_hash: Mapped[bytes] = mapped_column(unique=True)
     refresh_token_hash: Mapped[bytes]
+    # The refresh tokens before the current one, newest first.
+    superseded_token_hashes: Mapped[list[bytes]] = mapped_column(
+        ARRAY(LargeBinary), server_default="{}"
+    )
     last_seen_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 

@@ -22,6 +22,7 @@ from roamtab_relay.settings import Settings
 
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 LAST_SEEN_RESOLUTION = timedelta(minutes=5)
+MAX_SUPERSEDED_TOKEN_COUNT = 8
 
 IS_SESSION_LIVE = LoginSession.last_seen_at > func.now() - SESSION_IDLE_LIFETIME
 
@@ -128,9 +129,14 @@ async def refresh_session(
         raise ApiError(ErrorCode.UNAUTHORIZED)
 
     successor = tokens.derive_successor(context.settings, refresh_token, rotation_id)
-    is_current = session.refresh_token_hash == tokens.hash_secret(refresh_token)
-    is_retry = session.refresh_token_hash == tokens.hash_secret(successor)
-    if not (is_current or is_retry):
+    successor_hash = tokens.hash_secret(successor)
+    if session.refresh_token_hash == tokens.hash_secret(refresh_token):
+        superseded_hashes = [session.refresh_token_hash, *session.superseded_token_hashes]
+        session.superseded_token_hashes = superseded_hashes[:MAX_SUPERSEDED_TOKEN_COUNT]
+    elif successor_hash in session.superseded_token_hashes:
+        # A request that the client abandoned and retried has arrived late. It gains nothing.
+        raise ApiError(ErrorCode.REFRESH_SUPERSEDED)
+    elif successor_hash != session.refresh_token_hash:
         await end_sessions(
             database,
             context.session_events,
@@ -139,7 +145,7 @@ async def refresh_session(
         )
         raise ApiError(ErrorCode.UNAUTHORIZED)
 
-    session.refresh_token_hash = tokens.hash_secret(successor)
+    session.refresh_token_hash = successor_hash
     session.last_seen_at = func.now()
     await database.commit()
     return create_token_response(context.settings, session, successor)

@@ -58,10 +58,19 @@ async def test_reuse_revokes_the_session(relay, phone, first_id, second_id):
     assert get_refusal(await post_refresh(relay, successor)) == UNAUTHORIZED
 
 
-async def test_retry_after_the_successor_was_used_revokes_the_session(relay, phone):
+async def test_late_duplicate_of_a_refresh_is_refused_and_keeps_the_session(relay, phone):
+    latest = phone
+    for rotation_id in ("a", "b", "c"):
+        latest = await refresh_client(relay, latest, rotationId=rotation_id)
+    response = await post_refresh(relay, phone, rotationId="a")
+    assert get_refusal(response) == (409, "refresh_superseded")
+    assert (await post_refresh(relay, latest)).status_code == 200
+
+
+async def test_reuse_after_the_successor_was_used_revokes_the_session(relay, phone):
     successor = await refresh_client(relay, phone, rotationId="a")
     latest = await refresh_client(relay, successor, rotationId="b")
-    assert get_refusal(await post_refresh(relay, phone, rotationId="a")) == UNAUTHORIZED
+    assert get_refusal(await post_refresh(relay, phone, rotationId="c")) == UNAUTHORIZED
     assert get_refusal(await latest.get("/account")) == UNAUTHORIZED
 
 
