@@ -2,6 +2,7 @@ import { CLEAR_SCREEN, formatStatus, openFakeTab } from '../../../test/support/t
 
 const DOWN = '\x1b[B';
 const UP = '\x1b[A';
+const ALTERNATE_SCREEN_ON = '\x1b[?1049h';
 const PROMPT_CHANGED = { code: 'prompt_changed' };
 
 function drawMenu(command, selectedIndex = 0) {
@@ -107,6 +108,28 @@ describe('an answer', () => {
     expect(shell.input).toBe(`${DOWN}x`);
   });
 
+  it('starts from the selection that a scroll in flight has moved', async () => {
+    const { shell, send, print, answer } = openMenu();
+    print(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
+    await send('1', { kind: 'scroll' });
+
+    expect(await answer(0)).toBeUndefined();
+    expect(shell.input).toBe(`${DOWN}${UP}\r`);
+  });
+
+  it('stops when the phone scrolls meanwhile', async () => {
+    const { shell, send, print, startAnswer } = openMenu();
+    print(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
+    shell.onInput = () => {};
+    const result = startAnswer(1);
+    await send('1', { kind: 'scroll' });
+    print(drawMenu('npm test', 1));
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await result).toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe(`${DOWN}${DOWN}`);
+  });
+
   it('stops when the tab closes meanwhile', async () => {
     const { tab, shell, startAnswer } = openMenu();
     const result = startAnswer(2);
@@ -122,6 +145,42 @@ describe('an answer', () => {
 
     expect(await answer(3)).toMatchObject({ code: 'invalid_message' });
     expect(getPrompt().id).toBe(id);
+  });
+});
+
+describe('a menu whose program has not reacted to input', () => {
+  it.each([
+    ['Enter', 0],
+    ['arrow key', 2],
+  ])('offers no second answer behind the unread %s of the first', async (_key, optionIndex) => {
+    const { shell, answer, getPrompt } = openMenu();
+    shell.onInput = () => {};
+
+    await answer(optionIndex);
+
+    expect(getPrompt().options).toEqual([]);
+  });
+
+  it('refuses an answer behind an unread keystroke from the desktop', async () => {
+    const { tab, shell, attach, getPrompt } = openMenu();
+    shell.onInput = () => {};
+    await attach({ cols: 80, rows: 24 }).write('\r');
+    jest.advanceTimersByTime(5000);
+
+    const answer = tab.answer({ expectedPromptId: getPrompt().id, optionIndex: 0 });
+
+    await expect(answer).rejects.toMatchObject(PROMPT_CHANGED);
+    expect(shell.input).toBe('\r');
+  });
+
+  it('has its options again after the next output', async () => {
+    const { shell, answer, print, getPrompt } = openMenu();
+    shell.onInput = () => {};
+    await answer(2);
+
+    print(drawMenu('npm test', 1));
+
+    expect(getPrompt().options).toHaveLength(3);
   });
 });
 

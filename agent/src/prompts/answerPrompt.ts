@@ -20,7 +20,7 @@ const ARROW_KEYS = {
 
 /** The tab that an answer is written to. */
 export interface AnswerTarget {
-  /** Null if anyone has typed, or another program took over, since the answer began. */
+  /** Null if anyone has typed or scrolled, or another program took over, since the answer began. */
   readScreen(): ScreenText | null;
   /** True if the PTY was resized during the answer. */
   wasResized(): boolean;

@@ -12,6 +12,14 @@ const SOLID_RULE_PATTERN = /^[─━═▀▄]+$/;
 /** The symbol with which a prompt library or a dialog's title begins. */
 export const LEADING_SYMBOL_PATTERN = /^[?◆◇△⚠]\s+/;
 
+/** A prompt library's hint after its question: `(Use arrow keys)`, `› - Use arrow-keys.` or `…`. */
+const TRAILING_HINT_PATTERN = /^(\? .*?) (?:\([^()]*\barrow[^()]*\)|› - .*|[›‣…])$/i;
+
+/** The hint may disappear at the first key, which must not make it another question. */
+function removeKeyHint(line: Line): Line {
+  return { ...line, text: line.text.replace(TRAILING_HINT_PATTERN, '$1') };
+}
+
 function isQuestionLine(line: Line): boolean {
   return QUESTION_END_PATTERN.test(line.text) && !line.text.trimStart().startsWith('$ ');
 }
@@ -97,7 +105,7 @@ function splitDialog(lines: Line[], isFramed: boolean, cols: number): Dialog | n
 
 /** The question and the command or change above the options that begin on `optionLine`. */
 export function readDialog(text: ScreenText, optionLine: Line): Dialog | null {
-  const lines = text.readLinesAbove(optionLine);
+  const lines = text.readLinesAbove(optionLine).map(removeKeyHint);
   const frameStartIndex = findFrameStart(lines, optionLine);
   const dialog = splitDialog(
     lines.slice(frameStartIndex ?? findUnframedStart(lines)),

@@ -1,4 +1,5 @@
 import { getDedentedTexts, INPUT_LINE_PATTERN } from './lines';
+import { readOpenQuestion } from './openQuestion';
 import type { Line, ScreenText } from './screenText';
 
 const LAST_LINE_COUNT = 6;
@@ -50,17 +51,11 @@ function dropInputArea(text: ScreenText): Line[] {
 
 /** `isBlocked` tells that the screen ends with a dialog, not with an input box. */
 export function readLastLines(text: ScreenText, isBlocked: boolean): LastLines {
-  const { screen, textBeforeCursor } = text;
-  const isQuestion =
-    !screen.isAlternate &&
-    text.isCursorAtLineEnd &&
-    !INPUT_LINE_PATTERN.test(textBeforeCursor) &&
-    /\p{L}/u.test(textBeforeCursor) &&
-    /(?:[?:\]] |[？：])$/.test(textBeforeCursor);
+  const question = readOpenQuestion(text);
   const outputLines = isBlocked ? text.lines : dropInputArea(text);
-  const lines = isQuestion ? text.lines.slice(0, text.cursorLineIndex) : outputLines;
+  const lines = question ? text.lines.toSpliced(text.cursorLineIndex, 1) : outputLines;
   return {
-    question: isQuestion ? textBeforeCursor.trim() : '',
+    question: question ?? '',
     contextLines: getDedentedTexts(lines.filter(hasWords).slice(-LAST_LINE_COUNT)),
   };
 }

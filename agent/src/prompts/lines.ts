@@ -7,6 +7,8 @@ const MAX_RIGHT_MARGIN = 8;
 
 /** The line on which a chat tool or a REPL takes text. */
 export const INPUT_LINE_PATTERN = /^\s*[>❯›](?:\s|$)/;
+/** Prompt libraries put their question mark first: `? Project name`. */
+export const LIBRARY_QUESTION_PATTERN = /^\? (?=\S)/;
 /** A tool's own sign that it is working. */
 export const BUSY_HINT_PATTERN = /\besc (?:to )?interrupt/i;
 

@@ -3,7 +3,7 @@ import type { Menu } from './screenPrompt';
 import type { Line, ScreenText } from './screenText';
 
 const RADIO_PATTERN = /^\s*([●○]) (?=\S)/;
-const POINTER_PATTERN = /^\s*[❯›>▸▶►] (?=\S)(?!\d+[.)] )/;
+const POINTER_PATTERN = /^\s*[❯›>▸▶►] {1,3}(?=\S)(?!\d+[.)] )/;
 
 /** The indexes of the first and last line of the run around `index` that satisfies `isMember`. */
 function findRun(
@@ -73,7 +73,7 @@ export function findPointerMenu({ lines, screen }: ScreenText): Menu | null {
   if (!pointerLine) {
     return null;
   }
-  const labelColumn = pointerLine.indent + 2;
+  const labelColumn = POINTER_PATTERN.exec(pointerLine.text)?.[0].length ?? 0;
   const [firstLineIndex, lastLineIndex] = findRun(
     lines,
     pointerIndex,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { Emulator } from '../emulator';
 import { readPrompt } from './readPrompt';
+import { getPromptKey } from './screenPrompt';
 import { createScreenText } from './screenText';
 
 const HIDE_CURSOR = '\x1b[?25l';
@@ -138,6 +139,19 @@ describe('a menu without numbers', () => {
     });
   });
 
+  it('is read from a pointer that stands apart from its label', () => {
+    const lines = ['? Pick one › - Use arrow-keys. Return to submit.', blue('❯   npm'), '    yarn'];
+
+    expect(read(lines)).toMatchObject({ question: 'Pick one', options: ['npm', 'yarn'] });
+  });
+
+  it('stays the same prompt when its key hint disappears', () => {
+    const before = read(['? Pick one (Use arrow keys)', blue('❯ npm'), '  yarn']);
+    const after = read(['? Pick one ', '  npm', blue('❯ yarn')]);
+
+    expect(getPromptKey(after)).toBe(getPromptKey(before));
+  });
+
   it('is read from a coloured pointer before a plain label', () => {
     const lines = [RULE, ' Trust this folder?', ' /srv/app', '', ` ${blue('❯')} No`, '   Yes'];
 
@@ -154,6 +168,17 @@ describe('a menu without numbers', () => {
   });
 });
 
+it.each([
+  ['below it', ['? Pick one', '  1) npm', '  2) yarn', '  Answer: ']],
+  ['on the question', ['? Pick one ', '  1) npm', '  2) yarn\x1b[2A\x1b[12G']],
+])('reads a list whose number is typed %s', (_name, lines) => {
+  expect(read(lines)).toMatchObject({
+    question: 'Pick one',
+    options: ['npm', 'yarn'],
+    control: { replies: ['1', '2'] },
+  });
+});
+
 describe('a y/n question', () => {
   it.each([
     ['Do you want to continue? [Y/n] ', 'y'],
@@ -163,6 +188,8 @@ describe('a y/n question', () => {
     ['Delete? [N/y]', 'y'],
     ['Ok to proceed? (y) ', 'y'],
     ['(1/2) Stage this hunk [y,n,q,a,d,e,?]? ', 'y'],
+    ['(1/2) Stage this hunk [y,n,q,a,d,j,J,g,/,e,?]? ', 'y'],
+    ['zsh: sure you want to delete all 2 files in /tmp [yn]? ', 'y'],
     ['是否继续？[Y/n] ', 'y'],
     ['Are you sure you want to continue connecting (yes/no/[fingerprint])? ', 'yes'],
     ["Add file to the chat? (Y)es/(N)o/(D)on't ask again [Yes]: ", 'yes'],

@@ -1,6 +1,7 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { DEMO_TOOL_COMMAND } from '../../../dev/stack/Agent';
 import {
   describeWithProgram,
   getScreenText,
@@ -10,8 +11,9 @@ import {
   waitForText,
   waitOnTab,
 } from '../../../test/support/tabs/realTab';
+import { formatCommandLine } from '../platform/commandLine';
 
-const DEMO_TOOL_COMMAND = `node ${join(__dirname, '../../../dev/demoTool/main.mjs')} --fast`;
+const DEMO_COMMAND_LINE = formatCommandLine([...DEMO_TOOL_COMMAND, '--fast']);
 const PHONE_SIZE = { cols: 36, rows: 30 };
 
 const tabs = useRealTabs();
@@ -84,6 +86,19 @@ it('shows the question of rm -i, whose replies the screen does not name, without
   expect(existsSync(join(tabs.home, 'notes.txt'))).toBe(true);
 });
 
+describeWithProgram('git')('git add -p', () => {
+  it('has its first hunk staged', async () => {
+    const edit = "seq 60 >f; git init -q; git add f; seq 60 | sed 's/^3$/x/;s/^50$/y/' >f";
+    const tab = runScript('stage.sh', `${edit}; git add -p`);
+    const prompt = await waitForPrompt(tab);
+    expect(prompt.contextLines).toEqual(expect.arrayContaining(['-3', '+x']));
+
+    await sendAnswer(tab, prompt, 0);
+
+    await waitForText(tab, '(2/2)');
+  });
+});
+
 it("answers the shell's select", async () => {
   const tab = runScript(
     'ask.sh',
@@ -126,7 +141,7 @@ describe('@clack/prompts', () => {
 
 describe('the demo tool', () => {
   it('asks its next question after an answer, and refuses the first id', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND });
+    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE });
     const first = await waitForPrompt(tab);
     expect(first.contextLines).toContain('  npm test -- recipes');
 
@@ -137,7 +152,7 @@ describe('the demo tool', () => {
   });
 
   it('has whole options at the width of a phone', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND, size: PHONE_SIZE });
+    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE, size: PHONE_SIZE });
 
     expect((await waitForPrompt(tab)).options).toEqual([
       'Yes',
@@ -147,7 +162,7 @@ describe('the demo tool', () => {
   });
 
   it('takes an answer right after a resize', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_TOOL_COMMAND });
+    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE });
     const prompt = await waitForPrompt(tab);
 
     tab.setPhoneSize(1, PHONE_SIZE);
@@ -158,6 +173,14 @@ describe('the demo tool', () => {
 });
 
 describeWithProgram('less')('a pager', () => {
+  it('names the tab after the first program of its pipeline has ended', async () => {
+    const tab = tabs.open({ launchCommand: 'seq 500 | less' });
+
+    await waitForPrompt(tab);
+
+    expect(tab.toReport().programName).toBe('less');
+  });
+
   it('waits without options on a file that holds a menu', async () => {
     writeFileSync(join(tabs.home, 'menu.txt'), 'Proceed?\n❯ 1. Yes\n  2. No\n');
     const tab = tabs.open({ launchCommand: 'less menu.txt' });
@@ -165,5 +188,19 @@ describeWithProgram('less')('a pager', () => {
     await waitOnTab(tab, () => tab.toReport().state === 'waiting');
 
     expect(tab.toReport().prompt.options).toEqual([]);
+  });
+});
+
+(process.platform === 'linux' ? describe : describe.skip)('a line that looks like a prompt', () => {
+  it('has no marker until a process reads the terminal', async () => {
+    const tab = runScript('build.sh', "sleep 100 & echo $! >pid; printf 'Compiling: '; wait; read");
+    await waitForText(tab, 'Compiling:');
+    // The marker of a tab that asks later shows that the first tab's time has come too.
+    await waitForPrompt(runScript('ask.sh', "sleep 0.5; read -p 'Name: '"));
+    expect(tab.toReport().state).toBe('running');
+
+    process.kill(Number(readFileSync(join(tabs.home, 'pid'), 'utf8')));
+
+    expect((await waitForPrompt(tab)).question).toBe('Compiling:');
   });
 });

@@ -1,6 +1,6 @@
 import { LEADING_SYMBOL_PATTERN, MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
-import { getDedentedTexts, hasText, INPUT_LINE_PATTERN } from './lines';
-import { findNumberedList } from './numberedMenu';
+import { getDedentedTexts, hasText, INPUT_LINE_PATTERN, LIBRARY_QUESTION_PATTERN } from './lines';
+import { findNumberedList, type NumberedList } from './numberedMenu';
 import type { ScreenPrompt } from './screenPrompt';
 import type { Line, ScreenText } from './screenText';
 
@@ -11,13 +11,15 @@ const YES_NO_PATTERN =
 /** Tells an open question from one whose reply has been typed. */
 const UNANSWERED_PATTERN = /(?:[\])?:>？：]|\/no?)\s*$/i;
 const CHOICE_PATTERN =
-  /^#\? $|\b(?:choice|choose|select|option|number|pick|which|1-\d).*[?:>\])] ?$/i;
+  /^#\? $|\b(?:answer|choice|choose|select|option|number|pick|which|1-\d).*[?:>\])] ?$/i;
 
 /** The word that a question such as `Continue? [y/N]` takes for yes, or null for other text. */
 function findYesReply(question: string): string | null {
   const hint = question
     .slice(-MAX_HINT_LENGTH)
     .replace(/\((\w)\)(?=\w)/g, '$1')
+    // zsh lists its keys without separators, `[yn]`, and git has a slash among them, `[y,n,/,?]`.
+    .replace(/\[(?:yn|ny)[a-z]{0,4}\]|\[y,n(?:,\S)+\]/, '[y/n]')
     .replace(/[()[\]]/g, ' ');
   const match = UNANSWERED_PATTERN.test(question) ? YES_NO_PATTERN.exec(hint) : null;
   // npm shows only the default: `Ok to proceed? (y)`.
@@ -43,14 +45,32 @@ function readYesNoPrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   };
 }
 
-/** A numbered list right above a line that asks for a number, as the shell's `select` prints. */
+/** As the shell's `select` prints it. */
+function isListAboveRequest(text: ScreenText, list: NumberedList): boolean {
+  return (
+    CHOICE_PATTERN.test(text.textBeforeCursor.slice(-MAX_HINT_LENGTH)) &&
+    list.lastLineIndex < text.cursorLineIndex &&
+    !text.lines.slice(list.lastLineIndex + 1, text.cursorLineIndex).some(hasText)
+  );
+}
+
+/** As a prompt library prints it, with the cursor back on the question and nothing typed yet. */
+function isListBelowQuestion(text: ScreenText, list: NumberedList): boolean {
+  return (
+    LIBRARY_QUESTION_PATTERN.test(text.textBeforeCursor) &&
+    text.textBeforeCursor.endsWith(' ') &&
+    list.firstLineIndex === text.cursorLineIndex + 1 &&
+    !list.items.some(item => item.hasMarker) &&
+    !text.lines.slice(list.lastLineIndex + 1).some(hasText)
+  );
+}
+
+/** A numbered list next to the line on which its number is typed. */
 function readChoicePrompt(text: ScreenText, line: Line): ScreenPrompt | null {
-  const isChoice = CHOICE_PATTERN.test(text.textBeforeCursor.slice(-MAX_HINT_LENGTH));
-  const list = isChoice ? findNumberedList(text) : null;
+  const list = findNumberedList(text);
   if (
     !list ||
-    list.lastLineIndex >= text.cursorLineIndex ||
-    text.lines.slice(list.lastLineIndex + 1, text.cursorLineIndex).some(hasText) ||
+    !(isListAboveRequest(text, list) || isListBelowQuestion(text, list)) ||
     // The list has several columns.
     list.items.some(item => /\s\d+\) /.test(item.label))
   ) {

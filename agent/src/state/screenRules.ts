@@ -1,9 +1,12 @@
 import { Attribute } from '@roamtab/protocol';
 
 import { BUSY_HINT_PATTERN, hasAttribute, hasText } from '../prompts/lines';
+import { hasQuestionEnd, readOpenQuestion } from '../prompts/openQuestion';
 import type { ScreenText } from '../prompts/screenText';
 
 const BUSY_HINT_LINE_COUNT = 3;
+/** A REPL's `> `, or a debugger's `(Pdb) `. */
+const COMMAND_PROMPT_PATTERN = /(?:> |^\(\w+\) )$/;
 const PAUSE_PATTERN = /press \W?(?:enter|return|any key)\W? to continue[ .…]*$/i;
 
 /** Line editors and full-screen tools turn bracketed paste on while they take text. */
@@ -12,9 +15,14 @@ function isEditorIdle({ lines }: ScreenText): boolean {
   return lastLines.length > 0 && !lastLines.some(line => BUSY_HINT_PATTERN.test(line.text));
 }
 
-/** Prompt libraries put their question mark first: `? Project name `. */
-function isLinePrompt({ screen, textBeforeCursor }: ScreenText): boolean {
-  return !screen.isAlternate && /(?:[?:>\]] |[？：] ?|^\? \S.* )$/.test(textBeforeCursor);
+function isLinePrompt(text: ScreenText): boolean {
+  const { screen, textBeforeCursor } = text;
+  return (
+    !screen.isAlternate &&
+    (COMMAND_PROMPT_PATTERN.test(textBeforeCursor) ||
+      hasQuestionEnd(textBeforeCursor) ||
+      readOpenQuestion(text) !== null)
+  );
 }
 
 /** A pager leaves the cursor on the last line, after a colon or an inverse label. */

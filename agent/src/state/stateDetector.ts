@@ -28,6 +28,10 @@ export class StateDetector {
   private groupId: number | null = null;
   private isScreenWaiting = false;
   private doesShellUseBracketedPaste = false;
+  /** True once the screen has been taken for a prompt, until it changes. */
+  private isWaitConfirmed = false;
+
+  constructor(private readonly isForegroundBusy: () => boolean) {}
 
   get isBlocked(): boolean {
     return this.status?.name === 'blocked';
@@ -77,13 +81,16 @@ export class StateDetector {
     const nowMs = performance.now();
     const hasRecentInput = this.isInputAfterStatus && nowMs - this.inputAtMs < QUIET_MS;
     const isQuiet = !hasRecentInput && nowMs - this.changedAtMs >= QUIET_MS;
-    if (observation.foreground.isShell) {
-      return isQuiet && this.isScreenWaiting ? 'waiting' : 'exited';
-    }
     if (this.status && !hasRecentInput) {
       return this.status.name === 'working' ? 'running' : 'waiting';
     }
-    return isQuiet && this.isScreenWaiting ? 'waiting' : 'running';
+    // `Compiling: ` looks like a prompt. A program that waits may still wake up now and then.
+    this.isWaitConfirmed =
+      isQuiet && this.isScreenWaiting && (this.isWaitConfirmed || !this.isForegroundBusy());
+    if (this.isWaitConfirmed) {
+      return 'waiting';
+    }
+    return observation.foreground.isShell ? 'exited' : 'running';
   }
 
   private trackChanges({ text, reading, foreground }: Observation): void {

@@ -90,6 +90,13 @@ describe('an unchanged screen', () => {
     ['a pause', 'Press [Enter] to continue...', 'waiting'],
     ['a pause that has ended', 'Press [Enter] to continue...\n', 'running'],
     ['a prompt library', '? Project name ', 'waiting'],
+    ['a prompt library with a default', '? Project name › my-app\x1b[6D', 'waiting'],
+    ['a question with a default', 'package name: (app) ', 'waiting'],
+    ['a question with a default in brackets', 'Port [8080] ', 'waiting'],
+    ['a debugger', '(Pdb) ', 'waiting'],
+    ['a download', '0% [Connecting to deb.example.org] ', 'running'],
+    ['a progress bar', 'Downloading [=====>      ] ', 'running'],
+    ['a step counter', 'Building [12/80] ', 'running'],
     ['a pager', 'text\n\x1b[7m(END)\x1b[0m', 'waiting'],
     ['a pager that follows a file', '\x1b[7mWaiting for data... (interrupt to abort)', 'running'],
   ])('of %s has the expected state', (_name, output, state) => {

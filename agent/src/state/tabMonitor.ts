@@ -20,12 +20,17 @@ export class TabMonitor {
   readonly prompts = new PromptTracker();
   state: TabState;
   foreground: Foreground = { groupId: 0, name: '', isShell: true };
-  private readonly detector = new StateDetector();
+  private readonly detector = new StateDetector(() => this.probe.isForegroundBusy?.() ?? false);
   private readonly checkTimer = new Timer(() => this.handleTimer());
   private lastObservation: Pick<Observation, 'text' | 'reading'> | null = null;
   /** When the first event since the last check happened. */
   private pendingSinceMs: number | null = null;
   private eventAtMs = performance.now();
+  /**
+   * True from input until the next output. A stalled program, such as one behind a slow ssh link,
+   * still shows its menu, and a second Enter would answer the prompt after it.
+   */
+  private mayHaveUnreadInput = false;
 
   constructor(
     private readonly emulator: Emulator,
@@ -47,7 +52,12 @@ export class TabMonitor {
     return this.detector.isResizing;
   }
 
+  recordOutput(): void {
+    this.mayHaveUnreadInput = false;
+  }
+
   recordInput(): void {
+    this.mayHaveUnreadInput = true;
     this.detector.recordInput();
     this.prompts.clear();
     if (this.state === 'waiting') {
@@ -94,7 +104,8 @@ export class TabMonitor {
     }
     if (this.state === 'waiting') {
       const { isBlocked, isResizing } = this.detector;
-      this.prompts.update({ ...observation, isBlocked, isResizing });
+      const reading = this.mayHaveUnreadInput ? null : observation.reading;
+      this.prompts.update({ text: observation.text, reading, isBlocked, isResizing });
     }
     this.pendingSinceMs = null;
     const quietMs = performance.now() - this.eventAtMs;

@@ -1,24 +1,10 @@
-import { readFileSync, readlinkSync } from 'node:fs';
+import { readlinkSync } from 'node:fs';
 import { basename } from 'node:path';
 
+import { isProcessBusy, listGroupMembers, readOrNull, readProcFile, readStat } from './procfs';
 import { isShellName, type Foreground, type ProcessProbe } from './shellProcess';
 
 const INTERPRETER_PATTERN = /^(?:node|node-MainThread|MainThread|python[\d.]*|ruby|perl)$/;
-/** Index of `tpgid` among the fields of /proc/PID/stat that follow the command name. */
-const FOREGROUND_GROUP_FIELD_INDEX = 5;
-
-/** A process can end, or belong to another user, at any time. */
-function readOrNull(read: () => string): string | null {
-  try {
-    return read();
-  } catch {
-    return null;
-  }
-}
-
-function readProcFile(pid: number, name: string): string | null {
-  return readOrNull(() => readFileSync(`/proc/${pid}/${name}`, 'utf8'));
-}
 
 function readProgramName(pid: number): string | null {
   // A program may put its arguments into its name, as npm does.
@@ -37,14 +23,11 @@ export class LinuxProbe implements ProcessProbe {
   ) {}
 
   getForeground(): Foreground | null {
-    const stat = readProcFile(this.shellPid, 'stat');
-    const fields = stat?.slice(stat.lastIndexOf(')') + 2).split(' ');
-    const groupId = Number(fields?.[FOREGROUND_GROUP_FIELD_INDEX]);
-    if (!(groupId > 0)) {
+    const groupId = this.readForegroundGroupId();
+    if (groupId <= 0) {
       return null;
     }
-    // The leader of a pipeline's group can end before the other members.
-    const name = readProgramName(groupId) ?? this.shellName;
+    const name = readProgramName(groupId) ?? this.readMemberName(groupId) ?? this.shellName;
     // After `exec claude`, the shell's process id belongs to a program.
     const isShell = groupId === this.shellPid && (name === this.shellName || isShellName(name));
     return { groupId, name, isShell };
@@ -53,5 +36,20 @@ export class LinuxProbe implements ProcessProbe {
   getDirectory(): string | null {
     const path = readOrNull(() => readlinkSync(`/proc/${this.shellPid}/cwd`));
     return path?.replace(/ \(deleted\)$/, '') ?? null;
+  }
+
+  isForegroundBusy(): boolean {
+    const pids = listGroupMembers(this.shellPid, this.readForegroundGroupId());
+    return pids.length > 0 && pids.every(isProcessBusy);
+  }
+
+  private readForegroundGroupId(): number {
+    return readStat(this.shellPid)?.foregroundGroupId ?? 0;
+  }
+
+  /** The leader of a pipeline's group can end before the other members, as in `cat log | less`. */
+  private readMemberName(groupId: number): string | null {
+    const [pid] = listGroupMembers(this.shellPid, groupId);
+    return pid === undefined ? null : readProgramName(pid);
   }
 }

@@ -98,6 +98,10 @@ export class PosixShell implements ShellProcess {
     return this.hasStarted ? this.probe.getDirectory() : null;
   }
 
+  isForegroundBusy(): boolean {
+    return this.probe.isForegroundBusy?.() ?? false;
+  }
+
   readIsCanonical(): Promise<boolean | null> {
     const args = [process.platform === 'darwin' ? '-f' : '-F', this.pty.ptsName, '-a'];
     return new Promise(resolve => {

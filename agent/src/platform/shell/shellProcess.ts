@@ -17,6 +17,8 @@ export interface ProcessProbe {
   getForeground(): Foreground | null;
   /** The shell's working directory, or null while it is unknown. */
   getDirectory(): string | null;
+  /** True only if it is certain that no foreground process is waiting for the terminal's input. */
+  isForegroundBusy?(): boolean;
 }
 
 export interface PtyInput {
