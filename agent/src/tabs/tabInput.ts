@@ -17,6 +17,8 @@ import type { TabMonitor } from '../state/tabMonitor';
 import type { ScreenPublisher } from '../streams';
 
 const KILL_LINE = '\x15';
+/** A scroll arrives as arrow keys or wheel reports, which can move a menu's selection. */
+const SCROLL_REDRAW_MS = 500;
 
 interface TabParts {
   shell: ShellProcess;
@@ -30,6 +32,7 @@ export class TabInput {
   private readonly ledger = new InputLedger();
   private readonly writer: InputWriter;
   private userInputCount = 0;
+  private scrolledAtMs = -Infinity;
   private isDisposed = false;
 
   constructor(private readonly parts: TabParts) {
@@ -50,6 +53,8 @@ export class TabInput {
       this.parts.publisher.noteInput();
       if (isTyping) {
         this.recordUserInput();
+      } else if (kind === 'scroll' && data !== '') {
+        this.scrolledAtMs = performance.now();
       }
     });
   }
@@ -76,10 +81,11 @@ export class TabInput {
 
   async answer({ expectedPromptId, optionIndex }: AnswerMessage): Promise<void> {
     const { monitor } = this.parts;
-    if (monitor.isResizing) {
-      await waitForRedraw(() => !monitor.isResizing || null);
+    if (this.isRedrawPending()) {
+      await waitForRedraw(() => !this.isRedrawPending() || null);
     }
-    const prompt = this.isDisposed ? null : monitor.findOpenPrompt(expectedPromptId);
+    const prompt =
+      this.isDisposed || this.isRedrawPending() ? null : monitor.findOpenPrompt(expectedPromptId);
     if (!prompt) {
       throw createPromptChangedError();
     }
@@ -108,6 +114,12 @@ export class TabInput {
     return { ...emulator.getModes(), cols: emulator.cols, rows: emulator.rows };
   }
 
+  private isRedrawPending(): boolean {
+    return (
+      this.parts.monitor.isResizing || performance.now() - this.scrolledAtMs < SCROLL_REDRAW_MS
+    );
+  }
+
   private recordUserInput(): void {
     this.userInputCount += 1;
     this.parts.monitor.recordInput();
@@ -115,7 +127,7 @@ export class TabInput {
 
   private createAnswerTarget(): AnswerTarget {
     const { shell, emulator, monitor, publisher } = this.parts;
-    const { userInputCount } = this;
+    const { userInputCount, scrolledAtMs } = this;
     const { cols, rows } = emulator;
     const { groupId } = monitor.foreground;
     const writeText = (text: string): void => {
@@ -127,6 +139,7 @@ export class TabInput {
       readScreen: () =>
         this.isDisposed ||
         this.userInputCount !== userInputCount ||
+        this.scrolledAtMs !== scrolledAtMs ||
         monitor.readForeground().groupId !== groupId
           ? null
           : monitor.readScreenText(),
