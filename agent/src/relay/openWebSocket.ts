@@ -1,5 +1,9 @@
 import type { Socket, SocketHandlers } from '@roamtab/protocol';
+import { HttpsProxyAgent } from 'https-proxy-agent';
+import { getProxyForUrl } from 'proxy-from-env';
 import WebSocket from 'ws';
+
+import { logEvent } from '../log';
 
 /**
  * Screen streams limit their own unacknowledged bytes, so only a relay that has stopped reading
@@ -8,9 +12,23 @@ import WebSocket from 'ws';
 export const MAX_BUFFERED_BYTE_COUNT = 16 * 1024 * 1024;
 /** Above the relay's limit of 4 MiB, which applies before it wraps a phone's message. */
 const MAX_MESSAGE_BYTE_COUNT = 16 * 1024 * 1024;
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** The HTTP client's proxy for this relay, or ''. A `ws:` relay is on loopback, and needs none. */
+function getProxyUrl(url: string): string {
+  return url.startsWith('wss:') ? getProxyForUrl(url.replace('wss:', 'https:')) : '';
+}
 
 export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
+  const proxyUrl = getProxyUrl(url);
+  if (proxyUrl && !URL.canParse(proxyUrl)) {
+    // The value may hold a password, so it is not logged.
+    logEvent('HTTPS_PROXY or ALL_PROXY is not a valid URL.');
+    queueMicrotask(() => handlers.onClose(ABNORMAL_CLOSE_CODE));
+    return { send() {}, close() {} };
+  }
   const webSocket = new WebSocket(url, {
+    agent: proxyUrl ? new HttpsProxyAgent(proxyUrl) : undefined,
     perMessageDeflate: false,
     maxPayload: MAX_MESSAGE_BYTE_COUNT,
   });
