@@ -120,7 +120,10 @@ export function createProgram(): Command {
   addAccountCommands(program.commandsGroup('Account:'));
   addProcessCommands(program.commandsGroup('Background process:'));
   program.commandsGroup('Help:').helpCommand('help [command]', "Show a command's help");
-  return program;
+  // Set last, so that the commands above do not inherit it.
+  return program.showHelpAfterError(
+    'Run `roamtab --help` for usage. To start a program in a tab: roamtab run -- PROGRAM',
+  );
 }
 
 /** No arguments mean `run`. A default command would also take a mistyped one as a program to start. */

@@ -10,8 +10,10 @@ test('plain arguments are not quoted', () => {
   );
 });
 
-test('a single argument is a whole command line', () => {
-  expect(formatCommandLine(['make && make test'], 'linux')).toBe('make && make test');
+test('an assignment whose value needs quotes stays an assignment', () => {
+  const line = formatCommandLine(['GREETING=good day', 'printenv', 'GREETING'], 'linux');
+
+  expect(execFileSync('sh', ['-c', line]).toString()).toBe('good day\n');
 });
 
 test('every argument reaches the program unchanged through a POSIX shell', () => {

@@ -3,9 +3,12 @@ const POWERSHELL_LITERAL_PATTERN = /^[\p{L}\p{N}_+=:./\\-]+$/u;
 
 /** Backslashes stay outside the quotes, because fish treats them as escapes inside. */
 function quotePosixArgument(argument: string): string {
-  return POSIX_LITERAL_PATTERN.test(argument)
-    ? argument
-    : `'${argument.replace(/['\\]/g, "'\\$&'")}'`;
+  if (POSIX_LITERAL_PATTERN.test(argument)) {
+    return argument;
+  }
+  // With its name in quotes, `NAME=value program` would not be an assignment.
+  const name = /^[a-z_]\w*=/i.exec(argument)?.[0] ?? '';
+  return `${name}'${argument.slice(name.length).replace(/['\\]/g, "'\\$&'")}'`;
 }
 
 /** PowerShell also ends a string at a typographic single quote. */
@@ -15,14 +18,8 @@ function quotePowerShellArgument(argument: string): string {
     : `'${argument.replace(/['‘’‚‛]/g, '$&$&')}'`;
 }
 
-/**
- * The line to type into a shell to run `args`. A single argument is taken as a whole command line,
- * as in `roamtab run 'make && make test'`; several are quoted so that each arrives unchanged.
- */
+/** The line to type into a shell to run `args`, quoted so that each arrives unchanged. */
 export function formatCommandLine(args: string[], platform = process.platform): string {
-  if (args.length === 1) {
-    return args.join('');
-  }
   if (platform !== 'win32') {
     return args.map(quotePosixArgument).join(' ');
   }

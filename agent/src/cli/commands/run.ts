@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
 
@@ -17,9 +18,16 @@ function resolveWorkingDirectory(cwd = '.'): string {
   return path.resolve(path.isAbsolute(expandedPath) ? '' : getCurrentDirectory(), expandedPath);
 }
 
+/** A single argument is a whole command line, as in `'make && make test'`, unless it is a path. */
+function getLaunchCommand(args: string[], cwd: string): string {
+  const [firstArgument = ''] = args;
+  const isPath = /[/\\]/.test(firstArgument) && existsSync(path.resolve(cwd, firstArgument));
+  return args.length > 1 || isPath ? formatCommandLine(args) : firstArgument;
+}
+
 export async function runTab(command: string[], options: RunOptions): Promise<void> {
   const cwd = resolveWorkingDirectory(options.cwd);
-  const launchCommand = formatCommandLine(command) || null;
+  const launchCommand = getLaunchCommand(command, cwd) || null;
   if (options.detach) {
     console.log((await openTab(cwd, launchCommand, undefined)).id);
     return;
