@@ -1,0 +1,113 @@
+import type { Cluster } from './Cluster';
+import {
+  breakRoutes,
+  delayRefreshRequest,
+  loseMessages,
+  loseRefreshResponse,
+  loseResponses,
+  stallOpenSocket,
+  switchNetwork,
+} from './linkFaults';
+import { failOverPhones, pauseServer, restartServer } from './serverFaults';
+import type { Pair } from './startPair';
+
+export interface FaultKind<Target = unknown> {
+  name: string;
+  /** Its share of a campaign, relative to the other kinds. */
+  weight: number;
+  /** How often it outlasts the heartbeat timeouts and several access tokens. */
+  longPercentage?: number;
+  listTargets(cluster: Cluster, pairs: Pair[]): Target[];
+  /** Resolves when the fault has ended: false if it found no open socket or message to affect. */
+  inject(target: Target, durationMs: number, pairs: Pair[]): Promise<boolean>;
+}
+
+/** Gives `inject` the type of the targets that `listTargets` returns. */
+function defineKinds<Target>(
+  listTargets: FaultKind<Target>['listTargets'],
+  kinds: Omit<FaultKind<NoInfer<Target>>, 'listTargets'>[],
+): FaultKind[] {
+  return kinds.map(kind => ({ ...kind, listTargets }));
+}
+
+function defineLinkKinds(client: 'phone' | 'agent', weight: number): FaultKind[] {
+  return defineKinds(
+    (_cluster, pairs) => pairs.map(pair => pair[`${client}Link`]),
+    [
+      { name: `${client}_cut`, weight, inject: (link, ms) => breakRoutes(link, 'cut', ms) },
+      {
+        name: `${client}_stall`,
+        weight,
+        longPercentage: 15,
+        inject: (link, ms) => breakRoutes(link, 'stall', ms),
+      },
+      { name: `${client}_half_open`, weight, longPercentage: 15, inject: stallOpenSocket },
+      { name: `${client}_lost_responses`, weight, inject: loseResponses },
+      { name: `${client}_lost_refresh`, weight, inject: loseRefreshResponse },
+    ],
+  );
+}
+
+export const FAULT_KINDS: FaultKind[] = [
+  ...defineLinkKinds('phone', 8),
+  ...defineKinds(
+    (_cluster, pairs) => pairs.map(pair => pair.phoneLink),
+    [{ name: 'phone_late_refresh', weight: 2, longPercentage: 100, inject: delayRefreshRequest }],
+  ),
+  ...defineLinkKinds('agent', 4),
+  ...defineKinds(
+    (_cluster, pairs) => pairs,
+    [
+      { name: 'phone_network_switch', weight: 12, inject: switchNetwork },
+      {
+        name: 'lost_frames',
+        weight: 12,
+        inject: ({ phone }, ms) => loseMessages(phone, 'frame', ms),
+      },
+      {
+        name: 'lost_inputs',
+        weight: 10,
+        inject: ({ phone }, ms) => loseMessages(phone, 'input', ms),
+      },
+    ],
+  ),
+  ...defineKinds(
+    ({ redis }) => [redis],
+    [
+      {
+        name: 'redis_restart',
+        weight: 1,
+        inject: (redis, ms) => restartServer(redis, 'SIGKILL', ms),
+      },
+      { name: 'redis_pause', weight: 1, longPercentage: 15, inject: pauseServer },
+    ],
+  ),
+  ...defineKinds(
+    ({ relays }) => relays,
+    [
+      { name: 'relay_kill', weight: 1, inject: (relay, ms) => restartServer(relay, 'SIGKILL', ms) },
+      {
+        name: 'relay_restart',
+        weight: 1,
+        inject: (relay, ms) => restartServer(relay, 'SIGTERM', ms),
+      },
+      { name: 'relay_failover', weight: 2, inject: failOverPhones },
+      { name: 'relay_pause', weight: 1, longPercentage: 15, inject: pauseServer },
+    ],
+  ),
+  ...defineKinds(
+    ({ postgres }) => [postgres],
+    [
+      {
+        name: 'postgres_restart',
+        weight: 1,
+        inject: (server, ms) => restartServer(server, 'SIGINT', ms),
+      },
+      {
+        name: 'postgres_crash',
+        weight: 1,
+        inject: (server, ms) => restartServer(server, 'SIGQUIT', ms),
+      },
+    ],
+  ),
+];
