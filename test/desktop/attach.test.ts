@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 import { buildAgent } from '../../dev/stack/Agent';
 import { waitUntil } from '../../dev/stack/waitUntil';
@@ -61,6 +61,18 @@ describe('opening', () => {
     );
 
     await window.waitForText(`<a b><$HOME><it's><--help>${TAB_PROMPT}`);
+  });
+
+  test.each([
+    ['a command line', 'echo got-$((1+1)) && true'],
+    ['the path of a program', "./my tools/it's 好"],
+  ])('a single argument may be %s', async (_name, argument) => {
+    desktop.writeFile("my tools/it's 好", '#!/bin/sh\necho got-$((1+1))\n', 0o700);
+    await desktop.openTab(argument);
+
+    const window = desktop.openWindow('roamtab attach');
+
+    await window.waitForText('got-2');
   });
 
   test('inside a tab, the command explains itself and opens nothing', async () => {
@@ -297,6 +309,22 @@ describe('switching', () => {
     window.type('echo back-$((1+1))\r');
 
     await window.waitForText('back-2');
+  });
+
+  test('returning from the menu adds only the missed lines to the scrollback', async () => {
+    const script = 'seq 1 50; until [ -e go ]; do sleep 0.1; done; seq 51 100; touch printed';
+    const window = desktop.openWindow(`roamtab run '${script}'`);
+    await window.waitForText('49\n50');
+    window.type(MENU_KEY);
+    await window.waitForText('Detach');
+    desktop.writeFile('go', '');
+    await waitUntil('the output', () => existsSync(desktop.getPath('printed')));
+
+    window.type('\x1b');
+
+    await window.waitForText('99\n100');
+    const numbers = window.getLines().filter(line => /^\d+$/.test(line));
+    expect(numbers).toEqual(Array.from({ length: 100 }, (_, index) => String(index + 1)));
   });
 
   test('pressing the key twice sends it to the program', async () => {

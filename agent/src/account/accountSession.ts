@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { HttpClient, type StoredTokens, TokenSession } from '@roamtab/protocol';
+import { type StoredTokens, TokenSession } from '@roamtab/protocol';
 
 import type { Account } from './accountFile';
 
@@ -10,7 +10,13 @@ export async function restoreSession(
   saveTokens: (tokens: StoredTokens | null) => void,
 ): Promise<TokenSession> {
   const session = new TokenSession({
-    http: new HttpClient(account.relayUrl),
+    http: {
+      // axios takes longer to load than the rest of the agent, and the first tab does not need it.
+      async send(request, accessToken) {
+        const { HttpClient } = await import('@roamtab/protocol/src/auth/httpClient');
+        return new HttpClient(account.relayUrl).send(request, accessToken);
+      },
+    },
     storage: {
       load: async () => account.tokens,
       save: async tokens => saveTokens(tokens),

@@ -13,10 +13,11 @@ import { RequestError } from '../requestError';
 import { TabRegistry } from '../tabs/tabRegistry';
 import { AGENT_VERSION } from '../version';
 import type { Channel } from './channel';
-import type { DaemonMessage, ListedTab, LocalRequest, LocalResults, Size } from './messages';
+import type { DaemonMessage, ListedTab, LocalRequest, LocalResults } from './messages';
 import { SleepInhibitor } from './sleepInhibitor';
 import { WindowSession } from './windowSession';
 
+type AttachRequest = Extract<LocalRequest, { type: 'attach' }>;
 type LocalResult = LocalResults[keyof LocalResults];
 
 /** The state of the background process, and what the command can ask of it. */
@@ -74,7 +75,7 @@ export class Agent {
         this.tabs.close(request.tabId);
         return null;
       case 'attach':
-        this.attachWindow(channel, request.tabId, request.size);
+        this.attachWindow(channel, request);
         return { menuKey: this.settings.menuKey };
       case 'set_account':
         this.pendingNotice = null;
@@ -94,8 +95,11 @@ export class Agent {
     }));
   }
 
-  private attachWindow(channel: Channel<DaemonMessage>, tabId: string, size: Size): void {
-    const window = new WindowSession(channel, this.tabs.get(tabId), size);
+  private attachWindow(
+    channel: Channel<DaemonMessage>,
+    { tabId, size, isReturning }: AttachRequest,
+  ): void {
+    const window = new WindowSession(channel, this.tabs.get(tabId), size, isReturning);
     this.windows.add(window);
     channel.on('close', () => this.windows.delete(window));
     if (this.pendingNotice) {

@@ -19,7 +19,13 @@ export const requestSchema = z.discriminatedUnion('type', [
     size: sizeSchema.optional(),
   }),
   z.object({ type: z.literal('close'), tabId: z.string() }),
-  z.object({ type: z.literal('attach'), tabId: z.string(), size: sizeSchema }),
+  z.object({
+    type: z.literal('attach'),
+    tabId: z.string(),
+    size: sizeSchema,
+    /** True if the window comes back from the menu, and so has this tab's scrollback already. */
+    isReturning: z.boolean().default(false),
+  }),
   z.object({ type: z.literal('set_account'), account: accountSchema.nullable() }),
   z.object({ type: z.literal('reload_settings') }),
 ]);

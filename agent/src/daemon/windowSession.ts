@@ -1,9 +1,22 @@
+import type { Screen } from '@roamtab/protocol';
+
 import type { Tab } from '../tabs/tab';
 import type { Channel } from './channel';
 import { type DaemonMessage, type Size, windowMessageSchema } from './messages';
 import { WindowWriter } from './windowWriter';
 
 const CTRL_C = 0x03;
+
+/** The screen that each tab had when a window last left it. */
+const lastShownScreens = new WeakMap<Tab, Screen>();
+
+function countMissedLines(tab: Tab): number {
+  const shownScreen = lastShownScreens.get(tab);
+  const screen = tab.emulator.getScreen();
+  return shownScreen?.historyEpoch === screen.historyEpoch
+    ? Math.max(screen.historyEndIndex - shownScreen.historyEndIndex, 0)
+    : 0;
+}
 
 /** Connects one attached window to its tab, until either closes. */
 export class WindowSession {
@@ -15,6 +28,7 @@ export class WindowSession {
     channel: Channel<DaemonMessage>,
     readonly tab: Tab,
     private windowSize: Size,
+    isReturning: boolean,
   ) {
     const { emulator } = tab;
     this.writer = new WindowWriter(channel, emulator);
@@ -23,10 +37,12 @@ export class WindowSession {
       this.writer.dispose();
       channel.removeAllListeners('bytes').removeAllListeners('message');
     };
+    let isTabClosed = false;
     const window = tab.attachWindow({
       size: windowSize,
       onOutput: output => this.writer.writeOutput(output),
       onClose: () => {
+        isTabClosed = true;
         this.writer.flush();
         release();
         channel.sendMessage({ type: 'tab_closed' });
@@ -34,7 +50,10 @@ export class WindowSession {
       },
     });
     this.drawnSize = this.getTabSize();
-    this.writer.redraw({ includesScrollback: true });
+    this.writer.redraw({
+      includesScrollback: !isReturning,
+      missedLineCount: isReturning ? countMissedLines(tab) : 0,
+    });
     emulator.on('change', this.redrawAfterResize);
 
     channel.on('bytes', bytes => {
@@ -61,6 +80,9 @@ export class WindowSession {
     });
     channel.on('close', () => {
       release();
+      if (!isTabClosed) {
+        lastShownScreens.set(tab, emulator.getScreen());
+      }
       window.detach();
     });
   }

@@ -1,6 +1,6 @@
 import { Timer } from '@roamtab/protocol';
 
-import type { Emulator } from '../emulator';
+import type { Emulator, SerializeOptions } from '../emulator';
 import type { Channel } from './channel';
 import type { DaemonMessage } from './messages';
 
@@ -41,7 +41,7 @@ export class WindowWriter {
     }
   }
 
-  redraw(options: { includesScrollback: boolean }): void {
+  redraw(options: SerializeOptions): void {
     if (!this.isSkipping) {
       this.writeOutput(this.emulator.serializeForWindow(options));
     }

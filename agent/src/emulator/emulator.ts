@@ -7,7 +7,7 @@ import { observeProgramReports, type ProgramStatus } from './programReports';
 import { removeQueries, SequenceAligner } from './queryFilter';
 import { QueryResponder, type TerminalColors } from './queryResponder';
 import { ScreenReader } from './screenReader';
-import { WindowSerializer } from './windowSerializer';
+import { type SerializeOptions, WindowSerializer } from './windowSerializer';
 import { XtermInternals } from './xtermInternals';
 
 /** Format characters, such as the byte order mark, that programs count as no column and xterm as one. */
@@ -131,9 +131,9 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
    * Returns the output that restores text, links, cursor, modes and title in a window of this size.
    * `windowOutput` continues from exactly this state. Omit the scrollback to redraw a window.
    */
-  serializeForWindow({ includesScrollback }: { includesScrollback: boolean }): string {
+  serializeForWindow(options: SerializeOptions): string {
     const title = this.title && `\x1b]2;${this.title}\x1b\\`;
-    return this.windowSerializer.serializeState(includesScrollback) + title;
+    return this.windowSerializer.serializeState(options) + title;
   }
 
   dispose(): void {

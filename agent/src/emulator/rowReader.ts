@@ -97,8 +97,12 @@ export function readRow(line: IBufferLine, cols: number, internals: XtermInterna
       style = cellStyle;
     }
     const isCluster = text.length > (text.codePointAt(0)! > 0xffff ? 2 : 1);
-    appendSpan(spans, { text, cellWidth, isCluster, style });
-    column += cellWidth;
+    const followingText =
+      cellWidth === 1 && !isCluster
+        ? internals.readFollowingText(line, column, columnCount, text === ' ')
+        : '';
+    appendSpan(spans, { text: text + followingText, cellWidth, isCluster, style });
+    column += cellWidth + followingText.length;
   }
   trimTrailingBlanks(spans);
   return { spans, isWrapped: line.isWrapped };

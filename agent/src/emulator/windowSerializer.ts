@@ -8,7 +8,15 @@ import type { CursorPosition, XtermInternals } from './xtermInternals';
 
 const MOUSE_TRACKING_MODES = { none: null, x10: 9, vt200: 1000, drag: 1002, any: 1003 };
 const MOUSE_ENCODING_MODES = { DEFAULT: null, SGR: 1006, SGR_PIXELS: 1016 };
-const HOME_AND_ERASE = '\x1b[H\x1b[J';
+/** In two parts, because tmux moves a screen that is erased at once into its scrollback. */
+const HOME_AND_ERASE = '\x1b[1;2H\x1b[J\x1b[H\x1b[K';
+
+export interface SerializeOptions {
+  /** True for a window that shows something else; false to redraw one that shows this tab. */
+  includesScrollback: boolean;
+  /** For a redraw: how many lines entered the scrollback while the window received no output. */
+  missedLineCount?: number;
+}
 
 function moveCursor({ row, col }: CursorPosition): string {
   return `\x1b[${row + 1};${col + 1}H`;
@@ -26,7 +34,7 @@ export class WindowSerializer {
     private readonly modeTracker: ModeTracker,
   ) {}
 
-  serializeState(includesScrollback: boolean): string {
+  serializeState({ includesScrollback, missedLineCount = 0 }: SerializeOptions): string {
     const { buffer, rows, cols } = this.terminal;
     const { kittyStacks } = this.modeTracker;
     const parts = [
@@ -34,14 +42,17 @@ export class WindowSerializer {
       // The line feeds move what the window showed into its own scrollback.
       includesScrollback ? '\n'.repeat(rows) : '',
       HOME_AND_ERASE,
-      serializeRows(this.readRows(buffer.normal, includesScrollback), cols),
+      serializeRows(
+        this.readRows(buffer.normal, includesScrollback ? Infinity : missedLineCount),
+        cols,
+      ),
       serializeKittyStack(kittyStacks.normal),
     ];
     if (buffer.active.type === 'alternate') {
       parts.push(
         moveCursor(this.internals.getSavedCursor('normal')),
         `\x1b[?1049h${HOME_AND_ERASE}`,
-        serializeRows(this.readRows(buffer.alternate, false), cols),
+        serializeRows(this.readRows(buffer.alternate, 0), cols),
         serializeKittyStack(kittyStacks.alternate),
       );
     }
@@ -55,10 +66,14 @@ export class WindowSerializer {
     return parts.join('');
   }
 
-  private readRows(buffer: IBuffer, includesScrollback: boolean): Row[] {
+  private readRows(buffer: IBuffer, scrollbackLineCount: number): Row[] {
     const rows: Row[] = [];
     const endIndex = buffer.baseY + this.terminal.rows;
-    for (let index = includesScrollback ? 0 : buffer.baseY; index < endIndex; index += 1) {
+    for (
+      let index = Math.max(buffer.baseY - scrollbackLineCount, 0);
+      index < endIndex;
+      index += 1
+    ) {
       rows.push(readRow(buffer.getLine(index)!, this.terminal.cols, this.internals));
     }
     return rows;

@@ -6,6 +6,9 @@ import { LinkTable } from './linkTable';
 const WORDS_PER_CELL = 3;
 const COMBINED_CONTENT_FLAG = 0x200000;
 const WIDTH_SHIFT = 22;
+const NARROW_CONTENT = 1 << WIDTH_SHIFT;
+const SPACE = 0x20;
+const FIRST_SURROGATE = 0xd800;
 const UNDERLINE_FOREGROUND_FLAG = 0x10000000;
 const EXTENDED_BACKGROUND_FLAG = 0x10000000;
 
@@ -175,6 +178,32 @@ export class XtermInternals {
   }
 
   /**
+   * Returns the text of the cells after `column` that share its attributes and hold one narrow
+   * UTF-16 unit each, or with `isBlankOnly` a blank. Far faster than reading them one by one.
+   */
+  readFollowingText(
+    line: IBufferLine,
+    column: number,
+    endColumn: number,
+    isBlankOnly: boolean,
+  ): string {
+    const words = (line as unknown as { _line: PrivateLine })._line._data;
+    const fg = words[column * WORDS_PER_CELL + 1]!;
+    const bg = words[column * WORDS_PER_CELL + 2]!;
+    const maxCode = isBlankOnly ? SPACE : FIRST_SURROGATE - 1;
+    const codes: number[] = [];
+    const endOffset = bg & EXTENDED_BACKGROUND_FLAG ? 0 : endColumn * WORDS_PER_CELL;
+    for (let offset = (column + 1) * WORDS_PER_CELL; offset < endOffset; offset += WORDS_PER_CELL) {
+      const code = words[offset]! ^ NARROW_CONTENT || SPACE;
+      if (code < SPACE || code > maxCode || words[offset + 1] !== fg || words[offset + 2] !== bg) {
+        break;
+      }
+      codes.push(code);
+    }
+    return String.fromCharCode(...codes);
+  }
+
+  /**
    * Stores ASCII text that fits its row and meets no wide cell, several times as fast as xterm's
    * general `print`. Returns false, having changed nothing, for any other text.
    */
@@ -205,7 +234,7 @@ export class XtermInternals {
     }
     const { fg, bg } = attributes;
     for (let index = start, offset = buffer.x * WORDS_PER_CELL; index < end; index += 1) {
-      words[offset++] = codePoints[index]! | (1 << WIDTH_SHIFT);
+      words[offset++] = codePoints[index]! | NARROW_CONTENT;
       words[offset++] = fg;
       words[offset++] = bg;
     }

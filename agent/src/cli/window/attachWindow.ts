@@ -14,6 +14,14 @@ import { getWindowSize } from './windowSize';
 /** A program that does not read its input must not keep a detached command from exiting. */
 const UNREAD_INPUT_TIMEOUT_MS = 1000;
 
+export interface AttachTarget {
+  tabId: string;
+  /** What to type into the tab. */
+  input?: string;
+  /** True if the window showed this tab just before. */
+  isReturning?: boolean;
+}
+
 export interface AttachResult {
   cause: 'menu_key' | 'tab_closed';
   menuKey: string;
@@ -47,8 +55,7 @@ function forwardInput(channel: DaemonChannel, menuKey: string, onMenuKey: () => 
 
 async function passBytes(
   channel: DaemonChannel,
-  tabId: string,
-  initialInput: string,
+  { tabId, input = '', isReturning = false }: AttachTarget,
 ): Promise<AttachResult> {
   const ending = new Promise<AttachResult['cause'] | 'connection_lost'>(resolve => {
     channel.on('message', message => {
@@ -60,9 +67,15 @@ async function passBytes(
   });
   // Writes to a terminal block, so a slow one backs up in the background process, which then skips ahead.
   channel.on('bytes', bytes => process.stdout.write(bytes));
-  const { menuKey } = await sendRequest(channel, { type: 'attach', tabId, size: getWindowSize() });
+  // Node reads up to 2 MiB from one socket before it looks at the keyboard again.
+  channel.socket.on('data', () => {
+    channel.socket.pause();
+    setImmediate(() => channel.socket.resume());
+  });
+  const size = getWindowSize();
+  const { menuKey } = await sendRequest(channel, { type: 'attach', tabId, size, isReturning });
   process.stdout.write(COLOR_QUERY);
-  channel.sendBytes(Buffer.from(initialInput));
+  channel.sendBytes(Buffer.from(input));
 
   let stopForwarding = (): void => {};
   const menuKeyPress = new Promise<'menu_key'>(resolve => {
@@ -77,14 +90,14 @@ async function passBytes(
 }
 
 /** Shows a tab in this window, which is in raw mode, until the menu key is pressed or the tab closes. */
-export async function attachWindow(tabId: string, initialInput = ''): Promise<AttachResult> {
+export async function attachWindow(target: AttachTarget): Promise<AttachResult> {
   const channel = await connectToDaemon();
   if (!channel) {
     throw createConnectionLostError();
   }
   disableOutputProcessing();
   try {
-    return await passBytes(channel, tabId, initialInput);
+    return await passBytes(channel, target);
   } finally {
     // Ended, not destroyed, so that the last keys still reach the tab.
     channel.removeAllListeners('bytes').socket.end();

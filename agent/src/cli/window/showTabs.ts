@@ -4,7 +4,7 @@ import { createUsageError } from '../exitCode';
 import { getCurrentDirectory, openTab } from '../openTab';
 import { isInteractive } from '../prompts';
 import { getShortId } from '../tabText';
-import { attachWindow } from './attachWindow';
+import { type AttachTarget, attachWindow } from './attachWindow';
 import { withRawTerminal } from './rawTerminal';
 import { showTabMenu } from './tabMenu';
 import { getWindowSize } from './windowSize';
@@ -20,18 +20,22 @@ export async function requireAttachableWindow(): Promise<void> {
   if (enclosingTabId && (await fetchTabs()).some(tab => tab.id === enclosingTabId)) {
     throw new RequestError(
       'nested_use',
-      'This is already a Roamtab tab. Press the menu key (Ctrl+\\ by default) to switch tabs or open one,\n' +
-        'or use `roamtab run --detach`. If this window is not in a tab, unset ROAMTAB_TAB_ID.',
+      [
+        'This is already a Roamtab tab.',
+        'To switch tabs or open one, press the menu key (Ctrl+\\ by default).',
+        'To open one in the background, use `roamtab run --detach`.',
+        'If this window is not in a tab, unset ROAMTAB_TAB_ID.',
+      ].join('\n'),
     );
   }
 }
 
 /** Returns the line to print once the window has left its last tab. */
 async function switchBetweenTabs(firstTabId: string): Promise<string> {
-  let target: { tabId: string; input?: string } = { tabId: firstTabId };
+  let target: AttachTarget = { tabId: firstTabId };
   for (;;) {
-    const { tabId, input } = target;
-    const { cause, menuKey } = await attachWindow(tabId, input);
+    const { tabId } = target;
+    const { cause, menuKey } = await attachWindow(target);
     if (cause === 'tab_closed') {
       return `[Tab ${getShortId(tabId)} closed]`;
     }
@@ -44,7 +48,7 @@ async function switchBetweenTabs(firstTabId: string): Promise<string> {
       const cwd = tabs.find(tab => tab.id === tabId)?.cwd ?? getCurrentDirectory();
       target = { tabId: (await openTab(cwd, null, getWindowSize())).id };
     } else {
-      target = choice;
+      target = { ...choice, isReturning: choice.tabId === tabId };
     }
   }
 }
