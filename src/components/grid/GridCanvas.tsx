@@ -1,5 +1,5 @@
 import { Canvas, Group, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -22,8 +22,14 @@ interface GridCanvasProps {
   state: ScrollState;
 }
 
-/** Shows the presenter's scenes. They travel through shared values, so this renders only once. */
-export function GridCanvas({ presenter, state }: GridCanvasProps): ReactElement {
+/**
+ * Shows the presenter's scenes, which travel through shared values. It is memoized because each
+ * render of a `Canvas` records it again, and blocks on the UI thread to read those values.
+ */
+export const GridCanvas = memo(function GridCanvas({
+  presenter,
+  state,
+}: GridCanvasProps): ReactElement {
   const picture = useSharedValue(EMPTY_PICTURE);
   const reportScrollTop = useCallback(
     (top: number | null) => presenter.setScrollTop(top),
@@ -90,4 +96,4 @@ export function GridCanvas({ presenter, state }: GridCanvasProps): ReactElement 
       </Group>
     </Canvas>
   );
-}
+});

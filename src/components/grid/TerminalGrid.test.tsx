@@ -101,6 +101,13 @@ test('output causes no React render', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
+test('a render of the parent does not render the canvas', async () => {
+  const { setProps } = await renderLoadedGrid('');
+  const canvasProps = screen.UNSAFE_getByProps({ colorSpace: 'srgb' }).props;
+  setProps({ onPress: jest.fn() });
+  expect(screen.UNSAFE_getByProps({ colorSpace: 'srgb' }).props).toBe(canvasProps);
+});
+
 test('a screen reader gets the visible rows, and none of the scrollback', async () => {
   await renderLoadedGrid(createNumberedLines(50), { hasScreenReader: true });
   await screen.findByText('line 49');
