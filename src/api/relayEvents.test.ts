@@ -45,7 +45,7 @@ test("a computer's unchanged list leaves the cached array as it is", () => {
   expect(client.getQueryData(queryKeys.tabs)).toBe(cachedTabs);
 });
 
-test('a removed computer takes its tabs with it', () => {
+test("a removed computer's tabs are removed", () => {
   const client = createClient();
 
   applyRelayEvent(client, { type: 'computers', computers: [createComputer({ id: 'other' })] });

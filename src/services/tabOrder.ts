@@ -1,4 +1,5 @@
 import type { Tab } from '@roamtab/protocol';
+import sortBy from 'lodash/sortBy';
 
 function getRank(tab: Tab): number {
   if (tab.state !== 'waiting') {
@@ -12,9 +13,5 @@ function getRank(tab: Tab): number {
  * order: sorting them by activity would move rows under the user's finger.
  */
 export function sortTabs(tabs: readonly Tab[]): Tab[] {
-  const getSortTimeMs = (tab: Tab): number => Date.parse(tab.waitingSince ?? tab.createdAt);
-  return [...tabs].sort(
-    (first, second) =>
-      getRank(first) - getRank(second) || getSortTimeMs(first) - getSortTimeMs(second),
-  );
+  return sortBy(tabs, getRank, tab => Date.parse(tab.waitingSince ?? tab.createdAt));
 }

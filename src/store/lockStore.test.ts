@@ -118,7 +118,7 @@ describe('on return', () => {
     expect(getState().isLocked).toBe(true);
   });
 
-  test('the cover stays until the time away is known', async () => {
+  test('the cover stays until the time in the background is known', async () => {
     const { lifecycle, getState, setPhase } = await startLock();
     await setPhase('background');
     lifecycle.getElapsedMs = () => new Promise(() => {});

@@ -18,12 +18,12 @@ interface LockOptions {
 
 export interface LockState {
   isLocked: boolean;
-  /** True outside the foreground, and after a return until the time away is known. */
+  /** True outside the foreground, and after a return until the time in the background is known. */
   isCovered: boolean;
   isAuthenticating: boolean;
   hasFailed: boolean;
   method: AuthenticationMethod | null;
-  /** Prompts if the app is locked, and follows the app's phase until the result is called. */
+  /** Prompts if the app is locked, and follows the app's phase. Returns the unsubscribe function. */
   start(): () => void;
   unlock(options?: { shouldUsePasscode: boolean }): Promise<void>;
 }
@@ -60,7 +60,7 @@ export function createLockStore({
     store.setState({ isAuthenticating: true, hasFailed: false });
     const isAuthenticated = await authenticate(shouldUsePasscode).catch(() => false);
     if (isAuthenticated && backgroundStartMs) {
-      // Android's passcode screen backgrounds the app. Time spent on it is not time away.
+      // Android's passcode screen backgrounds the app. That time does not count.
       backgroundStartMs = readClockMs();
     }
     store.setState({
@@ -73,8 +73,8 @@ export function createLockStore({
   async function handleForeground(): Promise<void> {
     const startMs = backgroundStartMs;
     if (startMs) {
-      const awayMs = (await readClockMs()) - (await startMs);
-      const isWithinTimeout = awayMs >= 0 && awayMs <= LOCK_TIMEOUT_MS;
+      const backgroundDurationMs = (await readClockMs()) - (await startMs);
+      const isWithinTimeout = backgroundDurationMs >= 0 && backgroundDurationMs <= LOCK_TIMEOUT_MS;
       if (startMs === backgroundStartMs && !isWithinTimeout && isLockEnabled()) {
         isPromptDue = true;
         store.setState({ isLocked: true });

@@ -48,7 +48,7 @@ export function AccessibleRows({
   );
 
   // Increment is the screen reader's swipe up, so it moves to earlier output.
-  const turnPage = ({ nativeEvent }: AccessibilityActionEvent): void => {
+  const scrollByPage = ({ nativeEvent }: AccessibilityActionEvent): void => {
     const { lineCount, cellHeight } = readViewport(state);
     const pageLineCount = Math.floor(lineCount) * (nativeEvent.actionName === 'increment' ? -1 : 1);
     if (presenter.content?.screen.isAlternate) {
@@ -65,7 +65,7 @@ export function AccessibleRows({
         accessibilityRole="adjustable"
         aria-label={t('scroll')}
         accessibilityActions={PAGE_ACTIONS}
-        onAccessibilityAction={turnPage}
+        onAccessibilityAction={scrollByPage}
         style={styles.pageControl}
       />
       <View testID="terminal-rows" style={styles.rows}>

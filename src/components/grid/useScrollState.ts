@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { getCellMetrics } from '../../terminal/layout/cellMetrics';
@@ -21,40 +21,19 @@ const EMPTY_LAYOUT: SceneLayout = {
   selectionEnd: null,
 };
 
+/** Shared values keep their identity, so the first render's object serves all later ones. */
 export function useScrollState(coveredBottom: SharedValue<number>): ScrollState {
-  const scrollTop = useSharedValue<number | null>(null);
-  const scrollLeft = useSharedValue(0);
-  const pinchFontSize = useSharedValue<number | null>(null);
-  const coveredTop = useSharedValue(0);
-  const layout = useSharedValue(EMPTY_LAYOUT);
-  const overscroll = useSharedValue(0);
-  const flingDistance = useSharedValue(0);
-  const isFlinging = useSharedValue(false);
-  const hasTouchStoppedFling = useSharedValue(false);
-  return useMemo(
-    () => ({
-      scrollTop,
-      scrollLeft,
-      pinchFontSize,
-      coveredTop,
-      coveredBottom,
-      layout,
-      overscroll,
-      flingDistance,
-      isFlinging,
-      hasTouchStoppedFling,
-    }),
-    [
-      scrollTop,
-      scrollLeft,
-      pinchFontSize,
-      coveredTop,
-      coveredBottom,
-      layout,
-      overscroll,
-      flingDistance,
-      isFlinging,
-      hasTouchStoppedFling,
-    ],
-  );
+  const [state] = useState<ScrollState>({
+    scrollTop: useSharedValue<number | null>(null),
+    scrollLeft: useSharedValue(0),
+    pinchFontSize: useSharedValue<number | null>(null),
+    coveredTop: useSharedValue(0),
+    coveredBottom,
+    layout: useSharedValue(EMPTY_LAYOUT),
+    overscroll: useSharedValue(0),
+    flingDistance: useSharedValue(0),
+    isFlinging: useSharedValue(false),
+    hasTouchStoppedFling: useSharedValue(false),
+  });
+  return state;
 }

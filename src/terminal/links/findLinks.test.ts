@@ -70,7 +70,7 @@ describe('a wrapped URL', () => {
   });
 });
 
-test('places a link by columns after wide characters', () => {
+test('locates a link by columns after wide characters', () => {
   const [link] = findLinks(emulateBuffer('中文😀 http://a.io'), 0, 1);
   expect(link.ranges).toEqual([
     { start: { lineIndex: 0, col: 7 }, end: { lineIndex: 0, col: 18 } },

@@ -107,7 +107,7 @@ describe('scrollback', () => {
     expect(getLineText(top)).toBe('line 281');
   });
 
-  test('gives way to a full-screen program', () => {
+  test('returns to live for a full-screen program', () => {
     const { source, scenes, scrollUp } = startPresenter(createNumberedLines(500));
     scrollUp(200);
     source.write('\x1b[?1049h');
@@ -163,7 +163,7 @@ describe('selection', () => {
     expect(selection.getText()).toBe('beta gamma\ndel');
   });
 
-  test('turns around when a handle passes the other', () => {
+  test('reverses when a handle passes the other', () => {
     const { selection, displayIndex } = selectSecondWord();
     selection.grabEdge('end');
     selection.extendTo({ displayIndex, col: 0 });

@@ -19,7 +19,7 @@ export interface VisibleText {
 export function readVisibleText({ window, links }: SceneContent, viewport: Viewport): VisibleText {
   const isVisible = ({ displayIndex }: DisplaySpan): boolean =>
     displayIndex + 0.5 >= viewport.top && displayIndex + 0.5 <= viewport.top + viewport.lineCount;
-  const position = (
+  const createPositionedText = (
     text: string,
     { displayIndex, startCol, endCol }: DisplaySpan,
   ): PositionedText => {
@@ -31,11 +31,11 @@ export function readVisibleText({ window, links }: SceneContent, viewport: Viewp
     rows: window.lines.flatMap(({ row }, index) => {
       const span = { displayIndex: window.startIndex + index, startCol: 0, endCol: window.cols };
       const text = isVisible(span) ? readRowText(row).text.trimEnd() : '';
-      return text === '' ? [] : [position(text, span)];
+      return text === '' ? [] : [createPositionedText(text, span)];
     }),
     links: links.flatMap(({ url, ranges }) => {
       const span = ranges.flatMap(range => getDisplaySpans(window, range)).find(isVisible);
-      return span ? [position(url, span)] : [];
+      return span ? [createPositionedText(url, span)] : [];
     }),
   };
 }
