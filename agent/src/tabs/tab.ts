@@ -88,7 +88,12 @@ export class Tab extends EventEmitter<TabEvents> {
     this.setMaxListeners(0);
     emulator.setMaxListeners(0);
     emulator.on('title', title => this.titles.setTitle(title));
-    shell.onOutput(data => this.isClosed || emulator.write(data));
+    shell.onOutput(data => {
+      if (!this.isClosed) {
+        monitor.recordOutput();
+        emulator.write(data);
+      }
+    });
     shell.onExit(exitCode => this.dispose(exitCode));
   }
 
