@@ -1,6 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import which from 'which';
+
 import { FakeShell } from '../../../dev/replay/fakeShell';
 import {
   describeWithProgram,
@@ -52,6 +54,19 @@ for (const [shell, profileName] of [
       const tab = open({ launchCommand: "printf '%s-%s\\n' launched 日本語" });
 
       await waitForText(tab, 'launched-日本語');
+    });
+
+    it("finds a program that only the profile adds to a service manager's PATH", async () => {
+      writeHomeFile('tools/profile-tool', '#!/bin/sh\necho tool-$((6*7))');
+      writeHomeFile(profileName, 'export PATH="$HOME/tools:$PATH"');
+      const serviceEnv = { PATH: '/usr/bin:/bin', HOME: tabs.home, SHELL: which.sync(shell) };
+      const replacedEnv = jest.replaceProperty(process, 'env', serviceEnv);
+
+      // As from the phone, which passes no environment.
+      const tab = tabs.registry.open({ cwd: tabs.home, launchCommand: 'profile-tool' });
+      replacedEnv.restore();
+
+      await waitForText(tab, 'tool-42');
     });
 
     it('is running during a program and exited after ^C', async () => {

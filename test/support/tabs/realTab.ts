@@ -1,12 +1,12 @@
 import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { getRowText } from '@roamtab/protocol';
 import which from 'which';
 
 import { TabRegistry } from '../../../agent/src/tabs/tabRegistry';
+import { waitUntil } from '../../../dev/stack/waitUntil';
 
 const TIMEOUT_MS = 20_000;
 
@@ -21,16 +21,11 @@ export function getScreenText(tab) {
 
 /** Resolves to the first truthy result of `read`. */
 export async function waitOnTab(tab, read) {
-  const deadlineMs = Date.now() + TIMEOUT_MS;
-  while (!read()) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(
-        `Timed out: ${read}\n${JSON.stringify(tab.toReport())}\n${getScreenText(tab)}`,
-      );
-    }
-    await sleep(20);
+  try {
+    return await waitUntil(String(read), read, TIMEOUT_MS);
+  } catch (error) {
+    throw new Error(`${error.message}\n${JSON.stringify(tab.toReport())}\n${getScreenText(tab)}`);
   }
-  return read();
 }
 
 export function waitForText(tab, text) {
