@@ -3,7 +3,8 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useServices } from '../../services/services';
@@ -117,9 +118,16 @@ function BrowserPage({ url: initialUrl, computerName, onClose }: InAppBrowserPro
 }
 
 export function InAppBrowser(props: InAppBrowserProps): ReactElement {
+  // The keyboard does not resize an edge-to-edge Android window. iOS's web view avoids it itself.
   return (
     <Overlay onDismiss={props.onClose}>
-      <BrowserPage {...props} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={StyleSheet.absoluteFill}
+      >
+        <BrowserPage {...props} />
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
