@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useNotificationPermission } from '../../hooks/useDeviceQuery';
 import { useServices } from '../../services/services';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
@@ -28,7 +29,7 @@ export function NotificationsRow(): ReactElement {
         <Button
           variant="plain"
           label={t('common:openSettings')}
-          onPress={() => systemLinks.openSettings()}
+          onPress={() => systemLinks.openSettings().catch(showErrorToast)}
           style={styles.link}
         />
       )}

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyRepeat } from '../../hooks/terminal/useKeyRepeat';
 import {
-  applyOpacity,
   createThemedStyles,
+  getTint,
   maxFontScale,
-  opacities,
   radii,
   sizes,
   spacing,
@@ -47,10 +46,7 @@ export function KeyButton({
   const styles = useStyles();
   const { colors } = useTheme();
   const repeat = useKeyRepeat(onPress);
-  const tint = tone && {
-    backgroundColor: applyOpacity(colors[tone], opacities.tint),
-    borderColor: applyOpacity(colors[tone], opacities.tintBorder),
-  };
+  const tint = tone && getTint(colors, tone);
   return (
     <Touchable
       aria-label={label}
