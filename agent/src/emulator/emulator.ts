@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { type HistoryPage, MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Screen } from '@roamtab/protocol';
+import type { HistoryPage, Screen } from '@roamtab/protocol';
 import type { Terminal } from '@xterm/headless';
+import { clampSize } from './clampSize';
 import { createTerminal } from './createTerminal';
 import { ModeTracker, type TerminalModes } from './modeTracker';
 import { observeProgramReports, type ProgramStatus } from './programReports';
@@ -24,17 +25,6 @@ export interface EmulatorEvents {
   title: [title: string];
   /** OSC 7501. */
   status: [status: ProgramStatus];
-  /** OSC 7, as sent: usually `file://host/path`. */
-  directory: [url: string];
-  /** OSC 133: `A` prompt start, `B` prompt end, `C` command start, `D` command end. */
-  shellMark: [mark: string];
-}
-
-function clampSize(cols: number, rows: number): [cols: number, rows: number] {
-  return [
-    Math.min(Math.max(cols, 2), MAX_COLUMN_COUNT),
-    Math.min(Math.max(rows, 1), MAX_ROW_COUNT),
-  ];
 }
 
 /**
@@ -56,7 +46,8 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
 
   constructor(cols: number, rows: number) {
     super();
-    this.terminal = createTerminal(...clampSize(cols, rows));
+    const size = clampSize({ cols, rows });
+    this.terminal = createTerminal(size.cols, size.rows);
     this.internals = new XtermInternals(this.terminal);
     this.modeTracker = new ModeTracker(this.terminal, this.internals);
     this.screenReader = new ScreenReader(this.terminal, this.internals);
@@ -70,8 +61,6 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
         this.pendingReports.push(() => this.emit('title', title));
       },
       onStatus: status => this.pendingReports.push(() => this.emit('status', status)),
-      onDirectory: url => this.pendingReports.push(() => this.emit('directory', url)),
-      onShellMark: mark => this.pendingReports.push(() => this.emit('shellMark', mark)),
     });
   }
 
@@ -103,7 +92,8 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
 
   /** The size is clamped to the protocol's limits: give the PTY the resulting `cols` and `rows`. */
   resize(cols: number, rows: number): void {
-    this.terminal.resize(...clampSize(cols, rows));
+    const size = clampSize({ cols, rows });
+    this.terminal.resize(size.cols, size.rows);
     this.screenReader.markStale();
     this.emit('change');
   }

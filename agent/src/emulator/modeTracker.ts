@@ -8,7 +8,6 @@ export interface TerminalModes {
   readonly isAlternate: boolean;
   readonly isApplicationCursor: boolean;
   readonly isBracketedPaste: boolean;
-  readonly isFocusReporting: boolean;
   readonly isSynchronizedOutput: boolean;
   readonly mouseTracking: 'none' | 'x10' | 'vt200' | 'drag' | 'any';
   /** Mode 1006. */
@@ -67,7 +66,6 @@ export class ModeTracker {
       isAlternate: buffer.active.type === 'alternate',
       isApplicationCursor: modes.applicationCursorKeysMode,
       isBracketedPaste: modes.bracketedPasteMode,
-      isFocusReporting: modes.sendFocusMode,
       isSynchronizedOutput: modes.synchronizedOutputMode,
       mouseTracking: modes.mouseTrackingMode,
       isSgrMouse: this.internals.getMouseEncoding() === 'SGR',

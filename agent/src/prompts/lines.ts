@@ -34,7 +34,7 @@ export function hasAttribute(style: CellStyle | undefined, attribute: number): b
 }
 
 /** Equal for cells that are filled alike. */
-export function getFillKey(style: CellStyle | undefined): string {
+function getFillKey(style: CellStyle | undefined): string {
   return hasAttribute(style, Attribute.inverse)
     ? `inverse ${style?.foreground}`
     : `${style?.background ?? DEFAULT_COLOR}`;

@@ -7,9 +7,9 @@ import type { ScreenText } from '../prompts/screenText';
 import { isWaitingScreen } from './screenRules';
 
 /** How long input keeps a tab running, and how long a screen must be unchanged. */
-export const QUIET_MS = 2000;
+const QUIET_MS = 2000;
 /** Changes this soon after a resize are taken to be the program's redraw. */
-export const RESIZE_GRACE_MS = 1000;
+const RESIZE_GRACE_MS = 1000;
 
 export interface Observation {
   text: ScreenText;
@@ -19,7 +19,7 @@ export interface Observation {
 
 /** Decides a tab's state by the rules of docs/tab-state.md. */
 export class StateDetector {
-  private status: { name: ProgramStatus['state']; groupId: number } | null = null;
+  private status: { name: ProgramStatus; groupId: number } | null = null;
   private isInputAfterStatus = false;
   private inputAtMs = -Infinity;
   private resizedAtMs = -Infinity;
@@ -56,7 +56,7 @@ export class StateDetector {
   }
 
   /** `name` is the `state` of an OSC 7501 report from the process group `groupId`. */
-  recordStatus(name: ProgramStatus['state'], groupId: number): void {
+  recordStatus(name: ProgramStatus, groupId: number): void {
     if (name === 'clear') {
       this.status = null;
     } else {

@@ -122,9 +122,9 @@ export class TabMonitor {
     return this.lastObservation;
   }
 
-  private recordStatus({ state }: ProgramStatus): void {
-    this.detector.recordStatus(state, this.readForeground().groupId);
-    if (state === 'working') {
+  private recordStatus(status: ProgramStatus): void {
+    this.detector.recordStatus(status, this.readForeground().groupId);
+    if (status === 'working') {
       // The next prompt may arrive before the next check, with the same text.
       this.prompts.clear();
     }

@@ -1,5 +1,3 @@
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@roamtab/protocol';
-
 import type { GridSize } from '../platform/shell/shellProcess';
 
 /** The desktop is active for this long after a keystroke in an attached window. */
@@ -8,14 +6,6 @@ export const DESKTOP_ACTIVE_MS = 60_000;
 interface WindowEntry {
   size: GridSize;
   typedAtMs: number;
-}
-
-/** The emulator's limits. */
-export function clampSize({ cols, rows }: GridSize): GridSize {
-  return {
-    cols: Math.min(Math.max(cols, 2), MAX_COLUMN_COUNT),
-    rows: Math.min(Math.max(rows, 1), MAX_ROW_COUNT),
-  };
 }
 
 function moveToEnd<Key, Value>(map: Map<Key, Value>, key: Key, value: Value): void {

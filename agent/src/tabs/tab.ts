@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import type { AnswerMessage, InputMessage, TabReport } from '@roamtab/protocol';
 
-import { Emulator } from '../emulator';
+import { clampSize, Emulator } from '../emulator';
 import type { GridSize, ShellProcess } from '../platform/shell/shellProcess';
 import type { Observation } from '../state/stateDetector';
 import { TabMonitor } from '../state/tabMonitor';
@@ -11,7 +11,7 @@ import { Attention } from './attention';
 import { ReportThrottle } from './reportThrottle';
 import { sanitizeReport } from './sanitizeReport';
 import { isShellReady } from './shellReadiness';
-import { clampSize, SizeArbiter } from './sizeArbiter';
+import { SizeArbiter } from './sizeArbiter';
 import { TabInput } from './tabInput';
 import { TitleTracker } from './title';
 
@@ -42,8 +42,6 @@ export interface TabWindow {
   /** Resolves once the PTY has accepted all of `data`. */
   write(data: string | Uint8Array): Promise<void>;
   resize(size: GridSize): void;
-  /** The output that draws the tab in a window; `onOutput` continues from it. */
-  serialize(options?: { includesScrollback: boolean }): string;
   detach(): void;
 }
 
@@ -166,8 +164,6 @@ export class Tab extends EventEmitter<TabEvents> {
         this.sizes.setWindowSize(window, newSize);
         this.applySize();
       },
-      serialize: (options = { includesScrollback: true }) =>
-        this.emulator.serializeForWindow(options),
       detach: () => {
         this.emulator.off('windowOutput', onOutput);
         this.off('closed', onClose);

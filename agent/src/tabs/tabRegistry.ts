@@ -3,11 +3,11 @@ import { EventEmitter } from 'node:events';
 
 import type { TabReport } from '@roamtab/protocol';
 
+import { clampSize } from '../emulator';
 import type { GridSize } from '../platform/shell/shellProcess';
 import { spawnShell } from '../platform/shell/spawnShell';
 import { RequestError } from '../requestError';
 import { MAX_LAUNCH_COMMAND_LENGTH } from './sanitizeReport';
-import { clampSize } from './sizeArbiter';
 import { Tab } from './tab';
 
 /** macOS has 511 PTYs for all programs together, and launchd allows 256 descriptors. */

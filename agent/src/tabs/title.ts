@@ -3,7 +3,7 @@ const LEADING_SPINNER_PATTERN =
   /^(?:[·•\u2190-\u2bff\s\p{Extended_Pictographic}]|\ufe0f|\[[^\p{L}\p{N}\]]{1,5}\]|[*|/\\-](?=\s))+/u;
 const BRAILLE_PATTERN = /[\u2800-\u28ff]/g;
 
-export function stripSpinner(title: string): string {
+function stripSpinner(title: string): string {
   return title
     .replace(BRAILLE_PATTERN, ' ')
     .replace(LEADING_SPINNER_PATTERN, '')
