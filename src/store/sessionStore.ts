@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface SessionState {
+export interface SessionState {
   status: 'loading' | 'signed_out' | 'signed_in';
   /** True if the relay, not the user, ended the last session. */
   wasRevoked: boolean;
