@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayHost } from '../components/shared/Overlay';
 import { ToastHost } from '../components/shared/ToastHost';
@@ -9,9 +9,11 @@ import { useNotificationRegistration } from '../hooks/useNotificationRegistratio
 import { LockScreen } from '../screens/lock/LockScreen';
 import { PrivacyCover } from '../screens/lock/PrivacyCover';
 import { useServices } from '../services/services';
+import { hideForm } from '../store/formStore';
 import { ErrorBoundary } from './ErrorBoundary';
+import { FormSheets } from './FormSheets';
 import { AdaptiveNavigator } from './navigation/AdaptiveNavigator';
-import { HOME_LOCATION } from './navigation/location';
+import { type AppLocation, HOME_LOCATION } from './navigation/location';
 
 /**
  * The lock replaces everything else, sheets and toasts included. The location lives above it, so
@@ -21,20 +23,18 @@ export function SignedInApp(): ReactElement {
   const { pushGateway } = useServices().device;
   const lock = useLock();
   const [location, setLocation] = useState(HOME_LOCATION);
-  // Keys the navigator: each tap builds its screens anew, which also closes any sheet.
-  const [notificationTapCount, setNotificationTapCount] = useState(0);
+  // Keys the navigator: each reset builds its screens anew, which also closes any sheet.
+  const [resetCount, setResetCount] = useState(0);
   useNotificationRegistration(!lock.isLocked);
   useLocalNotifications();
   useAnswerCooldown();
 
-  useEffect(
-    () =>
-      pushGateway.onWaiting(target => {
-        setLocation({ ...HOME_LOCATION, ...target });
-        setNotificationTapCount(count => count + 1);
-      }),
-    [pushGateway],
-  );
+  const resetNavigation = useCallback((target?: Partial<AppLocation>) => {
+    hideForm();
+    setLocation({ ...HOME_LOCATION, ...target });
+    setResetCount(count => count + 1);
+  }, []);
+  useEffect(() => pushGateway.onWaiting(resetNavigation), [pushGateway, resetNavigation]);
 
   if (lock.isLocked) {
     return <LockScreen {...lock} />;
@@ -42,9 +42,10 @@ export function SignedInApp(): ReactElement {
   return (
     <>
       <View collapsable={false} aria-hidden={lock.isCovered} style={styles.fill}>
-        <ErrorBoundary key={notificationTapCount} onRetry={() => setLocation(HOME_LOCATION)}>
+        <ErrorBoundary key={resetCount} onRetry={resetNavigation}>
           <OverlayHost>
             <AdaptiveNavigator location={location} onLocationChange={setLocation} />
+            <FormSheets onComputerRemoved={() => resetNavigation()} />
           </OverlayHost>
         </ErrorBoundary>
         <ToastHost />

@@ -1,4 +1,4 @@
-import type { RelayToPhoneMessage } from '@roamtab/protocol';
+import type { ConnectionState, RelayToPhoneMessage } from '@roamtab/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { endSession } from '../api/auth';
 import { applyRelayEvent } from '../api/relayEvents';
@@ -6,8 +6,10 @@ import type { Unsubscribe } from '../services/deviceServices';
 import type { Services } from '../services/services';
 import { useConnectionStore } from '../store/connectionStore';
 import { clearDrafts } from '../store/draftStore';
-import { useSessionStore } from '../store/sessionStore';
+import { closeForm } from '../store/formStore';
+import { type SessionState, useSessionStore } from '../store/sessionStore';
 import { loadSettings, updateSettings } from '../store/settingsStore';
+import { hideToast } from '../store/toastStore';
 
 const MAX_DEVICE_NAME_LENGTH = 60;
 
@@ -30,6 +32,7 @@ function clearAccountData(services: Services, queryClient: QueryClient): void {
   services.uploads.clear();
   queryClient.clear();
   clearDrafts();
+  closeForm();
   updateSettings({ pushToken: null });
   void services.device.pushGateway.dismissNotifications(null);
 }
@@ -54,14 +57,32 @@ export function startServices(services: Services, queryClient: QueryClient): Uns
     }
   }
 
+  function handleSessionChange({ status }: SessionState, previous: SessionState): void {
+    if (status === 'signed_out') {
+      clearAccountData(services, queryClient);
+    } else if (previous.status === 'signed_out') {
+      // The previous session's requests may have written to these after its sign-out.
+      queryClient.clear();
+      hideToast();
+    }
+    connectIfSignedIn();
+  }
+
+  /** Nobody can press Retry in the background, where notifications depend on the socket. */
+  function retryInBackground({ status }: ConnectionState): void {
+    if (status === 'offline' && device.lifecycle.getPhase() === 'background') {
+      connectIfSignedIn();
+    }
+  }
+
   useSessionStore.setState(useSessionStore.getInitialState());
+  closeForm();
   const subscriptions = [
     relay.on('connection', state => useConnectionStore.setState(state)),
+    relay.on('connection', retryInBackground),
     relay.on('message', message => applyRelayEvent(queryClient, message)),
     relay.on('message', message => handleMessage(services, message)),
-    useSessionStore.subscribe(({ status }) =>
-      status === 'signed_out' ? clearAccountData(services, queryClient) : connectIfSignedIn(),
-    ),
+    useSessionStore.subscribe(handleSessionChange),
     device.lifecycle.onChange(phase => phase === 'active' && connectIfSignedIn()),
     device.networkStatus.onChange(isConnected =>
       isConnected ? connectIfSignedIn() : relay.handleNetworkLoss(),

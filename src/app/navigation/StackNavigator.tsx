@@ -42,7 +42,6 @@ function TabsRoute({
     <TabsScreen
       computer={computer}
       onBack={navigation.goBack}
-      onComputerRemoved={() => navigation.popTo('Sections')}
       onOpenTab={tabId => navigation.navigate('Terminal', { tabId })}
     />
   );

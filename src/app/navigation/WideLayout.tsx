@@ -103,7 +103,6 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
                       />
                     )
                   }
-                  onComputerRemoved={() => navigate({ computerId: null, tabId: null })}
                   onOpenTab={openedId => openTab(openedId, computer.id)}
                 />
               ) : (

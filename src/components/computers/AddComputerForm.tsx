@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApproveDeviceCode, useLookUpDeviceCode } from '../../api/computers';
 import { useRequestForm } from '../../hooks/useRequestForm';
+import { useRetainedValues } from '../../hooks/useRetainedValues';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { getLoginCommand } from '../../services/agentCommands';
 import { useServices } from '../../services/services';
@@ -28,6 +29,7 @@ function CodeStep({ onFound }: { onFound(candidate: Candidate): void }): ReactEl
     normalize: ({ userCode }) => ({ userCode: userCode.trim() }),
     send: async ({ userCode }) => onFound({ ...(await lookUpCode(userCode)), userCode }),
   });
+  useRetainedValues(formik);
   return (
     <FormikProvider value={formik}>
       <CommandStep description={t('add.message')} command={getLoginCommand(relayUrl)} />

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemoveComputer, useRenameComputer } from '../../api/computers';
 import { useRequestForm } from '../../hooks/useRequestForm';
+import { useRetainedValues } from '../../hooks/useRetainedValues';
 import { Button } from '../shared/Button';
 import { DestructiveActionSheet } from '../shared/DestructiveActionSheet';
 import { FormField } from '../shared/FormField';
@@ -26,6 +27,7 @@ function RenameForm({
     normalize: ({ name }) => ({ name: name.trim() }),
     send: ({ name }) => renameComputer({ id: computer.id, name }).then(onRenamed),
   });
+  useRetainedValues(formik);
   return (
     <FormikProvider value={formik}>
       <FormField
@@ -42,25 +44,24 @@ function RenameForm({
 }
 
 interface ComputerOptionsSheetProps {
-  isOpen: boolean;
-  computer: Computer;
+  /** The sheet is open while this is defined. */
+  computer: Computer | undefined;
   onRemoved(): void;
   onClose(): void;
 }
 
 export function ComputerOptionsSheet({
-  isOpen,
   computer,
   onRemoved,
   onClose,
 }: ComputerOptionsSheetProps): ReactElement {
   const { t } = useTranslation('computers');
   const { mutateAsync: removeComputer } = useRemoveComputer();
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [computerToRemove, setComputerToRemove] = useState<Computer>();
   return (
     <>
-      <Sheet isOpen={isOpen} title={t('options')} onClose={onClose}>
-        <RenameForm computer={computer} onRenamed={onClose} />
+      <Sheet isOpen={computer !== undefined} title={t('options')} onClose={onClose}>
+        {computer && <RenameForm computer={computer} onRenamed={onClose} />}
         <Button
           variant="plain"
           tone="error"
@@ -68,17 +69,17 @@ export function ComputerOptionsSheet({
           label={t('remove.action')}
           onPress={() => {
             onClose();
-            setIsRemoving(true);
+            setComputerToRemove(computer);
           }}
         />
       </Sheet>
       <DestructiveActionSheet
-        isOpen={isRemoving}
-        title={t('remove.title', { name: computer.name })}
+        isOpen={computerToRemove !== undefined}
+        title={t('remove.title', { name: computerToRemove?.name })}
         message={t('remove.message')}
         confirmLabel={t('remove.confirm')}
-        onConfirm={() => removeComputer(computer.id).then(onRemoved)}
-        onClose={() => setIsRemoving(false)}
+        onConfirm={() => computerToRemove && removeComputer(computerToRemove.id).then(onRemoved)}
+        onClose={() => setComputerToRemove(undefined)}
       />
     </>
   );

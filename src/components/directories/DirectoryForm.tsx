@@ -7,6 +7,7 @@ import type { TextInput } from 'react-native';
 import { useComputers } from '../../api/computers';
 import { useSaveDirectory } from '../../api/savedDirectories';
 import { useRequestForm } from '../../hooks/useRequestForm';
+import { useRetainedValues } from '../../hooks/useRetainedValues';
 import { suggestLabel } from '../../services/savedDirectories';
 import { Button } from '../shared/Button';
 import { ChoiceGroup } from '../shared/ChoiceGroup';
@@ -49,6 +50,7 @@ export function DirectoryForm({
     }),
     send: request => saveDirectory({ ...request, id: directory?.id }).then(onSaved),
   });
+  useRetainedValues(formik);
   const { values, dirty } = formik;
   useEffect(() => onDirtyChange(dirty), [dirty, onDirtyChange]);
   const browsableComputer = computers.find(

@@ -1,18 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useComputers } from '../../api/computers';
 import { useSelectedTabs } from '../../api/tabs';
-import { AddComputerForm } from '../../components/computers/AddComputerForm';
 import { ComputerCard } from '../../components/computers/ComputerCard';
 import { InstallHint } from '../../components/computers/InstallHint';
 import { Page } from '../../components/layout/Page';
 import { QueryList } from '../../components/layout/QueryList';
 import { IconButton } from '../../components/shared/IconButton';
 import { SectionCaption } from '../../components/shared/SectionCaption';
-import { Sheet } from '../../components/shared/Sheet';
 import { WaitingTabCard } from '../../components/tabs/WaitingTabCard';
 import { useWaitingTabs } from '../../hooks/useWaitingTabs';
+import { openForm } from '../../store/formStore';
 
 interface ComputersScreenProps {
   /** The computer whose tabs are shown beside this screen. */
@@ -31,7 +30,7 @@ export function ComputersScreen({
   // Selected down to a count, so that a tab's activity does not render the list again.
   const tabsQuery = useSelectedTabs(tabs => tabs.length);
   const waitingTabs = useWaitingTabs();
-  const [isAdding, setIsAdding] = useState(false);
+  const addComputer = (): void => openForm({ kind: 'addComputer' });
   const computers = computersQuery.data ?? [];
   const onlineCount = computers.filter(computer => computer.online).length;
 
@@ -74,17 +73,14 @@ export function ComputersScreen({
           ? t('onlineCount', { online: onlineCount, total: computers.length })
           : t('common:appName')
       }
-      actions={<IconButton icon={Plus} label={t('add.title')} onPress={() => setIsAdding(true)} />}
+      actions={<IconButton icon={Plus} label={t('add.title')} onPress={addComputer} />}
     >
       <QueryList
         queries={[computersQuery, tabsQuery]}
         rows={rows}
-        emptyState={<InstallHint onEnterCode={() => setIsAdding(true)} />}
+        emptyState={<InstallHint onEnterCode={addComputer} />}
         errorTitle={t('loadFailed')}
       />
-      <Sheet isOpen={isAdding} title={t('add.title')} onClose={() => setIsAdding(false)}>
-        <AddComputerForm onAdded={() => setIsAdding(false)} />
-      </Sheet>
     </Page>
   );
 }

@@ -1,14 +1,13 @@
-import type { SavedDirectory } from '@roamtab/protocol';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedDirectories } from '../../api/savedDirectories';
-import { DirectoryFormSheet } from '../../components/directories/DirectoryFormSheet';
 import { DirectoryList } from '../../components/directories/DirectoryList';
 import { Page } from '../../components/layout/Page';
 import { Button } from '../../components/shared/Button';
 import { IconButton } from '../../components/shared/IconButton';
+import { openForm } from '../../store/formStore';
 
 interface DirectoriesScreenProps {
   /** True as the wide layout's first column. */
@@ -23,7 +22,7 @@ export function DirectoriesScreen({
   const { t } = useTranslation(['directories', 'common']);
   const count = useSavedDirectories().data?.length ?? 0;
   const [isReordering, setIsReordering] = useState(false);
-  const [form, setForm] = useState<{ directory?: SavedDirectory } | null>(null);
+  const addDirectory = (): void => openForm({ kind: 'directory' });
 
   const actions = isReordering ? (
     <Button variant="plain" label={t('common:done')} onPress={() => setIsReordering(false)} />
@@ -32,7 +31,7 @@ export function DirectoriesScreen({
       {count > 1 && (
         <IconButton icon={ArrowUpDown} label={t('reorder')} onPress={() => setIsReordering(true)} />
       )}
-      <IconButton icon={Plus} variant="filled" label={t('add')} onPress={() => setForm({})} />
+      <IconButton icon={Plus} variant="filled" label={t('add')} onPress={addDirectory} />
     </>
   );
   return (
@@ -45,14 +44,9 @@ export function DirectoriesScreen({
       <DirectoryList
         isReordering={isReordering}
         isCompact={isSideColumn}
-        onAdd={() => setForm({})}
-        onEdit={directory => setForm({ directory })}
+        onAdd={addDirectory}
+        onEdit={directory => openForm({ kind: 'directory', directory })}
         onOpenTab={onOpenTab}
-      />
-      <DirectoryFormSheet
-        isOpen={form !== null}
-        directory={form?.directory}
-        onClose={() => setForm(null)}
       />
     </Page>
   );

@@ -2,33 +2,28 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ComputerOptionsSheet } from '../../components/computers/ComputerOptionsSheet';
 import { Page, type PageProps } from '../../components/layout/Page';
 import { IconButton } from '../../components/shared/IconButton';
 import { Sheet } from '../../components/shared/Sheet';
 import { NewTabPicker } from '../../components/tabs/NewTabPicker';
 import { TabList, type TabListProps } from '../../components/tabs/TabList';
 import { useElapsedTime } from '../../hooks/useElapsedTime';
+import { openForm } from '../../store/formStore';
 
-interface TabsScreenProps
-  extends
-    Omit<TabListProps, 'onAddTab'>,
-    Pick<PageProps, 'onBack' | 'leadingAction' | 'hasConnectionBanner'> {
-  onComputerRemoved(): void;
-}
+type TabsScreenProps = Omit<TabListProps, 'onAddTab'> &
+  Pick<PageProps, 'onBack' | 'leadingAction' | 'hasConnectionBanner'>;
 
 export function TabsScreen({
   onBack,
   leadingAction,
   hasConnectionBanner,
-  onComputerRemoved,
   ...listProps
 }: TabsScreenProps): ReactElement {
   const { t } = useTranslation(['tabs', 'computers']);
   const { computer, onOpenTab } = listProps;
-  const [sheet, setSheet] = useState<'newTab' | 'options' | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const lastSeen = useElapsedTime(computer.lastSeenAt).relative;
-  const closeSheet = (): void => setSheet(null);
+  const closePicker = (): void => setIsPickerOpen(false);
   return (
     <Page
       title={computer.name}
@@ -45,39 +40,33 @@ export function TabsScreen({
           <IconButton
             icon={Ellipsis}
             label={t('computers:options')}
-            onPress={() => setSheet('options')}
+            onPress={() => openForm({ kind: 'computer', computerId: computer.id })}
           />
           <IconButton
             icon={Plus}
             variant="filled"
             label={t('new.title')}
             isDisabled={!computer.online}
-            onPress={() => setSheet('newTab')}
+            onPress={() => setIsPickerOpen(true)}
           />
         </>
       }
     >
-      <TabList {...listProps} onAddTab={() => setSheet('newTab')} />
+      <TabList {...listProps} onAddTab={() => setIsPickerOpen(true)} />
       <Sheet
-        isOpen={sheet === 'newTab'}
+        isOpen={isPickerOpen}
         title={t('new.title')}
         isScrollable={false}
-        onClose={closeSheet}
+        onClose={closePicker}
       >
         <NewTabPicker
           computer={computer}
           onOpened={tabId => {
-            closeSheet();
+            closePicker();
             onOpenTab(tabId);
           }}
         />
       </Sheet>
-      <ComputerOptionsSheet
-        isOpen={sheet === 'options'}
-        computer={computer}
-        onRemoved={onComputerRemoved}
-        onClose={closeSheet}
-      />
     </Page>
   );
 }
