@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, type Tone, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  maxFontScale,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+  useTheme,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
@@ -16,7 +24,8 @@ interface ButtonProps {
   icon?: IconGlyph;
   isBusy?: boolean;
   isDisabled?: boolean;
-  isSingleLine?: boolean;
+  /** Sets a smaller label, in at most two lines. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +44,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
-  isSingleLine = false,
+  isCompact = false,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -47,16 +56,17 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
       {/* The label keeps its space under the spinner, so the button keeps its size. */}
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon glyph={icon} tone={tone} />}
         <AppText
-          variant="label"
+          variant={isCompact ? 'labelSmall' : 'label'}
           tone={tone}
           isCentered
-          numberOfLines={isSingleLine ? 1 : undefined}
+          numberOfLines={isCompact ? 2 : undefined}
+          maxFontSizeMultiplier={isCompact ? maxFontScale.compact : maxFontScale.content}
           style={styles.label}
         >
           {label}
@@ -79,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outlined: { borderWidth: sizes.border, borderColor: colors.outline },
   destructive: { backgroundColor: colors.error },
   plain: { paddingHorizontal: spacing.sm },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

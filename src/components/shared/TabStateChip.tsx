@@ -13,12 +13,19 @@ interface TabStateChipProps {
   state: TabState;
   /** For a last known state. */
   isGreyed?: boolean;
+  /** Shortens the label, for a row that it shares with the tab's title. */
+  isCompact?: boolean;
 }
 
-export function TabStateChip({ state, isGreyed = false }: TabStateChipProps): ReactElement {
+export function TabStateChip({
+  state,
+  isGreyed = false,
+  isCompact = false,
+}: TabStateChipProps): ReactElement {
   const { t } = useTranslation();
   const { tone, marker } = TAB_STATE_APPEARANCES[state];
+  const labelKey = isCompact && state === 'waiting' ? 'waitingShort' : state;
   return (
-    <Chip label={t(`tabState.${state}`)} tone={isGreyed ? 'textMuted' : tone} marker={marker} />
+    <Chip label={t(`tabState.${labelKey}`)} tone={isGreyed ? 'textMuted' : tone} marker={marker} />
   );
 }

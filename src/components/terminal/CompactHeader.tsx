@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, maxFontScale, sizes, spacing } from '../../theme';
+import { createThemedStyles, maxFontScale, sizes, spacing, terminalSizes } from '../../theme';
 import { AppText } from '../shared/AppText';
 
 interface CompactHeaderProps {
@@ -11,6 +11,8 @@ interface CompactHeaderProps {
   leadingAction?: ReactNode;
   titleAccessory?: ReactNode;
   actions?: ReactNode;
+  /** True beside the composer, where the dock provides the background and the insets. */
+  isDocked?: boolean;
 }
 
 /** Has a fixed height, so that nothing in it can resize the grid below. */
@@ -20,18 +22,23 @@ export function CompactHeader({
   leadingAction,
   titleAccessory,
   actions,
+  isDocked = false,
 }: CompactHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.compact };
   return (
     <View
-      style={[
-        styles.bar,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
+      style={
+        isDocked
+          ? styles.dockedBar
+          : [
+              styles.bar,
+              { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+            ]
+      }
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isDocked && styles.dockedContent]}>
         {leadingAction}
         <View style={styles.texts}>
           <View style={styles.titleRow}>
@@ -69,6 +76,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: sizes.topBar,
     paddingHorizontal: spacing.xxs,
   },
+  dockedBar: { flex: 1, maxWidth: terminalSizes.dockedHeaderMaxWidth },
+  dockedContent: { height: terminalSizes.composerRow },
   texts: { flex: 1, paddingHorizontal: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },

@@ -61,6 +61,7 @@ export function Composer({ tabId, isDisabled, isSending, onSend }: ComposerProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.xxs,

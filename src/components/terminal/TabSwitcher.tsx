@@ -35,6 +35,7 @@ function OnlineTabList({ tabId, onSelectTab }: TabSwitcherProps): ReactElement {
           computer={computer}
           hasComputerName={computers.length > 1}
           isSelected={tab.id === tabId}
+          isPromptHidden={tab.id === tabId}
           onOpen={() => onSelectTab(tab.id)}
         />
       )}

@@ -16,6 +16,7 @@ import { TabSwitcher } from './TabSwitcher';
 interface TerminalHeaderProps {
   tab: Tab;
   computer: Computer;
+  isDocked: boolean;
   onBack(): void;
   onSelectTab(tabId: string): void;
   onSearch(): void;
@@ -24,6 +25,7 @@ interface TerminalHeaderProps {
 export function TerminalHeader({
   tab,
   computer,
+  isDocked,
   onBack,
   onSelectTab,
   onSearch,
@@ -34,10 +36,11 @@ export function TerminalHeader({
   return (
     <>
       <CompactHeader
+        isDocked={isDocked}
         title={tab.title}
         detail={`${computer.name} · ${getDisplayPath(tab.cwd, computer.homeDirectory)}`}
         leadingAction={<IconButton icon={ChevronLeft} label={t('common:back')} onPress={onBack} />}
-        titleAccessory={<TabStateChip state={tab.state} isGreyed={!computer.online} />}
+        titleAccessory={<TabStateChip isCompact state={tab.state} isGreyed={!computer.online} />}
         actions={
           <>
             <TabSwitcher tabId={tab.id} onSelectTab={onSelectTab} />

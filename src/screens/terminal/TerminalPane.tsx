@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import { useComputer } from '../../api/computers';
 import { useTab } from '../../api/tabs';
 import { TerminalBody } from '../../components/terminal/TerminalBody';
 import { TerminalHeader } from '../../components/terminal/TerminalHeader';
-import { useTheme } from '../../theme';
+import { sizes, terminalSizes, useTheme } from '../../theme';
 import { MissingTabPane } from './MissingTabPane';
 
 interface TerminalPaneProps {
@@ -19,28 +19,38 @@ export function TerminalPane({ tabId, onBack, onSelectTab }: TerminalPaneProps):
   const tab = useTab(tabId).data;
   const computer = useComputer(tab?.computerId);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  // The width decides the keypad's rows and so the grid's height: the body waits for it.
-  const [width, setWidth] = useState<number>();
+  // The pane's size decides the keypad's rows and so the grid's height: the body waits for it.
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  // On a phone in landscape, a header above the grid would take a quarter of its rows.
+  const isHeaderDocked =
+    layout !== undefined &&
+    layout.height < sizes.wideLayoutMinHeight &&
+    layout.width >= terminalSizes.singleKeyRowMinWidth;
+  const header = tab && computer && (
+    <TerminalHeader
+      tab={tab}
+      computer={computer}
+      isDocked={isHeaderDocked}
+      onBack={onBack}
+      onSelectTab={onSelectTab}
+      onSearch={() => setIsSearchOpen(true)}
+    />
+  );
   return (
     <View
       testID="terminal-pane"
-      onLayout={event => setWidth(Math.round(event.nativeEvent.layout.width))}
+      onLayout={event => setLayout(event.nativeEvent.layout)}
       style={{ flex: 1, backgroundColor: colors.page }}
     >
       {tab && computer ? (
         <>
-          <TerminalHeader
-            tab={tab}
-            computer={computer}
-            onBack={onBack}
-            onSelectTab={onSelectTab}
-            onSearch={() => setIsSearchOpen(true)}
-          />
-          {width !== undefined && (
+          {!isHeaderDocked && header}
+          {layout && (
             <TerminalBody
               tab={tab}
               computer={computer}
-              width={width}
+              width={Math.round(layout.width)}
+              dockedHeader={isHeaderDocked && header}
               isSearchOpen={isSearchOpen}
               onSearchClose={() => setIsSearchOpen(false)}
             />
