@@ -16,7 +16,7 @@ import { listDirectory } from '../directories/listDirectory';
 import { type DirectoryContext, resolveDirectory } from '../directories/resolveDirectory';
 import { logError } from '../log';
 import { RequestError } from '../requestError';
-import { StreamManager } from '../streams';
+import { PeerStreams } from '../streams';
 import type { TabRegistry } from '../tabs/tabRegistry';
 import { PeerUploads } from '../uploads/peerUploads';
 
@@ -51,15 +51,15 @@ function createErrorMessage(error: unknown): ErrorMessage {
 
 /** Serves one phone's socket. A request that fails costs that request alone. */
 export class PhonePeer {
-  private readonly streams: StreamManager;
+  private readonly streams: PeerStreams;
   private readonly uploads: PeerUploads;
   private isClosed = false;
 
   constructor(private readonly options: PhonePeerOptions) {
-    this.streams = new StreamManager({
-      sendFrame: (_peerId, frameBytes) => options.sendFrame(frameBytes),
-      sendStreamClosed: (_peerId, message) => this.sendReply(message),
-      onViewerLeft: (peerId, tabId) => options.tabs.find(tabId)?.removePhone(peerId),
+    this.streams = new PeerStreams({
+      sendFrame: options.sendFrame,
+      sendStreamClosed: message => this.sendReply(message),
+      onViewerLeft: tabId => options.tabs.find(tabId)?.removePhone(options.peerId),
     });
     this.uploads = new PeerUploads(options.uploadDirectory, streamId =>
       this.sendReply({ type: 'stream_closed', streamId, reason: 'timeout' }),
@@ -98,7 +98,7 @@ export class PhonePeer {
 
   close(): void {
     this.isClosed = true;
-    this.streams.closeAllStreams();
+    this.streams.closeAll();
     this.uploads.closeAll();
     this.options.tabs.removePhone(this.options.peerId);
   }
@@ -119,14 +119,14 @@ export class PhonePeer {
       case 'resume':
         return this.resumeStream(request);
       case 'ack':
-        return this.streams.acknowledgeFrames(peerId, request);
+        return this.streams.acknowledgeFrames(request);
       case 'history':
-        return this.streams.requestHistory(peerId, request);
+        return this.streams.requestHistory(request);
       case 'stream_ping':
-        return this.streams.answerPing(peerId, request);
+        return this.streams.answerPing(request);
       case 'close_stream':
         this.uploads.close(request.streamId);
-        return this.streams.closeStream(peerId, request.streamId);
+        return this.streams.closeStream(request.streamId);
       case 'resize': {
         const { tabId, cols, rows, shouldTakeSize = false } = request;
         return tabs.get(tabId).setPhoneSize(peerId, { cols, rows }, shouldTakeSize);
@@ -166,7 +166,7 @@ export class PhonePeer {
     if (size) {
       tab.setPhoneSize(peerId, size, false);
     }
-    this.streams.resumeStream(peerId, request, tab.publisher);
+    this.streams.resumeStream(request, tab.publisher);
   }
 
   private getDirectoryContext(): DirectoryContext {

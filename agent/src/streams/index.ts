@@ -1,3 +1,3 @@
 export { ScreenPublisher } from './screenPublisher';
 export { ScreenStream } from './screenStream';
-export { StreamManager } from './streamManager';
+export { PeerStreams } from './peerStreams';

@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import { createTab, getFirstText, getFlood } from '../../../test/support/tabs/streamedTab';
+
+const getSpinner = index => `\r${'⠋⠙⠹⠸⠼⠴⠦⠧⠇⠏⠿'[index % 11]} Working`;
+const getLastIntervalMs = ({ frames }) => frames.at(-1).timeMs - frames.at(-2).timeMs;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('output after idle time is sent at once', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 1, intervalMs: 2 }, () => 'done');
+  expect(getFirstText(phone)).toBe('done');
+});
+
+test('the reaction to input during a flood is sent at once', () => {
+  const { publisher, resume, play } = createTab();
+  const phone = resume();
+  play({ count: 50, intervalMs: 1 }, getFlood);
+  publisher.noteInput();
+  play({ count: 1, intervalMs: 2 }, () => '\x1bc^C');
+  play({ count: 1, intervalMs: 2 }, () => ' $');
+  expect(getFirstText(phone)).toBe('^C $');
+});
+
+test('streaming text is sent ten times a second', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 100, intervalMs: 10 }, () => 'a');
+  expect(getLastIntervalMs(phone)).toBe(100);
+});
+
+test.each([
+  ['a spinner', getSpinner],
+  ['a flood', getFlood],
+])('%s is sent about five times a second', (_name, getOutput) => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 100, intervalMs: 10 }, getOutput);
+  expect(getLastIntervalMs(phone)).toBe(190);
+});
+
+test('text that appears beside a held spinner does not wait for it', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 12, intervalMs: 10 }, getSpinner);
+  play({ count: 1, intervalMs: 50 }, () => ' on it');
+  expect(getFirstText(phone)).toMatch(/on it$/);
+});
+
+test('a changed screen is never held longer than 200 ms', () => {
+  const event = fc.tuple(
+    fc.constantFrom(getSpinner, getFlood, () => 'word '),
+    fc.constantFrom('', '', '\x1b[?2026h', '\x1b[?2026l'),
+    fc.nat(150),
+    fc.boolean(),
+  );
+  const property = fc.property(fc.array(event, { maxLength: 30, size: 'max' }), events => {
+    const { emulator, publisher, streams, resume, acknowledge } = createTab();
+    const phone = resume();
+    events.forEach(([getOutput, mode, delayMs, isInput], index) => {
+      if (isInput) {
+        publisher.noteInput();
+      }
+      emulator.write(mode + getOutput(index));
+      const { seq } = emulator.getScreen();
+      setTimeout(() => expect(phone.screen.seq).toBeGreaterThanOrEqual(seq), 200);
+      jest.advanceTimersByTime(delayMs);
+      acknowledge();
+    });
+    jest.advanceTimersByTime(200);
+    streams.closeAll();
+  });
+  fc.assert(property, { seed: 1, numRuns: 50 });
+});
+
+test('a synchronized update is sent only once it is complete', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 1, intervalMs: 100 }, () => '\x1b[?2026hhalf');
+  play({ count: 1, intervalMs: 2 }, () => ' whole\x1b[?2026l');
+  expect([phone.frames.length, getFirstText(phone)]).toEqual([2, 'half whole']);
+});
+
+test('output that leaves the screen unchanged sends nothing', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 10, intervalMs: 100 }, index => `\x1b]0;title ${index}\x07`);
+  expect(phone.frames).toHaveLength(1);
+});
+
+test('a tab without viewers has no timers', () => {
+  const { emulator, streams, resume } = createTab();
+  resume();
+  emulator.write('pending');
+  streams.closeAll();
+  emulator.write('more');
+  expect(jest.getTimerCount()).toBe(0);
+});
