@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type Computer,
   decodeFrame,
   FrameKind,
   HttpClient,
@@ -31,7 +32,7 @@ export class HeadlessPhone {
   readonly session: TokenSession;
   readonly relay: RelayClient;
   readonly input: InputSender;
-  isComputerOnline = false;
+  computer: Computer | undefined;
   isSignedOut = false;
   refreshCount = 0;
   /** Messages of these kinds vanish from the open socket, as when pub/sub loses them. */
@@ -53,9 +54,13 @@ export class HeadlessPhone {
     this.relay.on('message', message => {
       this.isSignedOut ||= message.type === 'revoked';
       if (message.type === 'computers') {
-        this.isComputerOnline = message.computers.some(computer => computer.online);
+        [this.computer] = message.computers;
       }
     });
+  }
+
+  get isComputerOnline(): boolean {
+    return this.computer?.online ?? false;
   }
 
   /** Streams the tab while its computer is online, as `useScreenStream` does. */

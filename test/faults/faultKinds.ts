@@ -48,17 +48,11 @@ function defineLinkKinds(client: 'phone' | 'agent', weight: number): FaultKind[]
   );
 }
 
+/** A campaign starts with one of each, in this order: those that need a live stream come first. */
 export const FAULT_KINDS: FaultKind[] = [
-  ...defineLinkKinds('phone', 8),
-  ...defineKinds(
-    (_cluster, pairs) => pairs.map(pair => pair.phoneLink),
-    [{ name: 'phone_late_refresh', weight: 2, longPercentage: 100, inject: delayRefreshRequest }],
-  ),
-  ...defineLinkKinds('agent', 4),
   ...defineKinds(
     (_cluster, pairs) => pairs,
     [
-      { name: 'phone_network_switch', weight: 12, inject: switchNetwork },
       {
         name: 'lost_frames',
         weight: 12,
@@ -69,8 +63,15 @@ export const FAULT_KINDS: FaultKind[] = [
         weight: 10,
         inject: ({ phone }, ms) => loseMessages(phone, 'input', ms),
       },
+      { name: 'phone_network_switch', weight: 12, inject: switchNetwork },
     ],
   ),
+  ...defineLinkKinds('phone', 8),
+  ...defineKinds(
+    (_cluster, pairs) => pairs.map(pair => pair.phoneLink),
+    [{ name: 'phone_late_refresh', weight: 2, longPercentage: 100, inject: delayRefreshRequest }],
+  ),
+  ...defineLinkKinds('agent', 4),
   ...defineKinds(
     ({ redis }) => [redis],
     [
@@ -85,13 +86,13 @@ export const FAULT_KINDS: FaultKind[] = [
   ...defineKinds(
     ({ relays }) => relays,
     [
+      { name: 'relay_failover', weight: 2, inject: failOverPhones },
       { name: 'relay_kill', weight: 1, inject: (relay, ms) => restartServer(relay, 'SIGKILL', ms) },
       {
         name: 'relay_restart',
         weight: 1,
         inject: (relay, ms) => restartServer(relay, 'SIGTERM', ms),
       },
-      { name: 'relay_failover', weight: 2, inject: failOverPhones },
       { name: 'relay_pause', weight: 1, longPercentage: 15, inject: pauseServer },
     ],
   ),

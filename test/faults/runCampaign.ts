@@ -13,15 +13,30 @@ const FAULTS_PER_PAIR_AND_ROUND = 5;
 const MAX_PAIR_COUNT = 16;
 const CONCURRENT_START_COUNT = 4;
 
+function describePair({ phone, agentLink, stream }: Pair): string {
+  return JSON.stringify({
+    isPhoneLive: phone.relay.isLive,
+    isAgentConnected: agentLink.socketRoute !== null,
+    isComputerOnline: phone.isComputerOnline,
+    isScreenCurrent: stream.store.getState().isCurrent,
+  });
+}
+
 /** Rejects with the violations of all pairs. */
 async function verifyPairs(pairs: Pair[]): Promise<void> {
   const results = await Promise.allSettled(pairs.map(verifyPair));
   const violations = results.flatMap((result, pairIndex) =>
-    result.status === 'rejected' ? [`Pair ${pairIndex}: ${result.reason.message}`] : [],
+    result.status === 'rejected'
+      ? [`Pair ${pairIndex}: ${result.reason.message} ${describePair(pairs[pairIndex])}`]
+      : [],
   );
   if (violations.length > 0) {
     throw new Error(violations.join('\n'));
   }
+}
+
+function printProgress(event: string): void {
+  console.log(`${event} at ${Math.round(process.uptime())} s.`);
 }
 
 function printSummary(faults: Fault[], effectiveFaults: Fault[], pairs: Pair[]): void {
@@ -56,13 +71,13 @@ export async function runCampaign(count: number, seed: number, cleanups: Cleanup
     );
   }
   await verifyPairs(pairs);
+  printProgress('The pairs started');
 
   const effectiveFaults: Fault[] = [];
   for (const [roundIndex, round] of rounds.entries()) {
     effectiveFaults.push(...(await runRound(cluster, pairs, round)));
     await verifyPairs(pairs);
-    const elapsedSeconds = Math.round(process.uptime());
-    console.log(`Round ${roundIndex + 1} of ${rounds.length} passed at ${elapsedSeconds} s.`);
+    printProgress(`Round ${roundIndex + 1} of ${rounds.length} passed`);
   }
   printSummary(faults, effectiveFaults, pairs);
 }

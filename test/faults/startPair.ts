@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import type { Computer } from '@roamtab/protocol';
 import type { Agent } from '../../dev/stack/Agent';
 import type { CleanupStack } from '../../dev/stack/CleanupStack';
 import { waitUntil } from '../../dev/stack/waitUntil';
@@ -50,10 +49,9 @@ export async function startPair(
   await phone.session.start(account);
   phone.relay.connect();
   await waitUntil('the phone to see its computer', () => phone.isComputerOnline);
-  const [computer] = await phone.session.send<Computer[]>({ method: 'GET', path: '/computers' });
   const { tabId } = await phone.relay.request({
     type: 'open_tab',
-    computerId: computer.id,
+    computerId: phone.computer!.id,
     command: program.command,
     ...GRID_SIZE,
   });
