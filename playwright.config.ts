@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/findChromium';
+import { CHROMIUM_ARGS, findChromium } from './test/support/findChromium';
 
 export default defineConfig({
   globalSetup: './test/support/globalSetup.ts',
@@ -24,8 +24,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // Skia needs WebGL, which a machine without a GPU provides only in software.
-      args: ['--enable-unsafe-swiftshader'],
+      args: CHROMIUM_ARGS,
     },
   },
 });

@@ -30,7 +30,7 @@ export class Phone {
           localStorage.setItem(key, tokens);
         }
       },
-      [FAKE_TOKENS_KEY, JSON.stringify({ accountId, accessToken, refreshToken })],
+      [FAKE_TOKENS_KEY, JSON.stringify({ accountId, accessToken, refreshToken })] as const,
     );
     await this.launch();
   }
@@ -138,9 +138,22 @@ export class Phone {
     }, absenceMs);
   }
 
-  async attachImage(name: string, buffer: Buffer): Promise<void> {
+  /** Picks one file for each entry of `images`, whose keys are file names. */
+  async attachImages(images: Record<string, Buffer>, buttonName = 'Attach images'): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.tapButton('Attach images');
-    await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+    await this.tapButton(buttonName);
+    await (
+      await fileChooser
+    ).setFiles(
+      Object.entries(images).map(([name, buffer]) => ({
+        name,
+        buffer,
+        mimeType: 'application/octet-stream',
+      })),
+    );
+  }
+
+  setClipboardText(text: string): Promise<void> {
+    return this.page.evaluate(value => window.device.clipboard.setText(value), text);
   }
 }

@@ -8,6 +8,9 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Skia needs WebGL, which a machine without a GPU provides only in software. */
+export const CHROMIUM_ARGS = ['--enable-unsafe-swiftshader'];
+
 export function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ||
