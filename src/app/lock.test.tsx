@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { COMPUTER_ID, createWaitingTab, TAB_ID } from '../../test/fakeRelay/records';
 import { renderApp } from '../../test/support/renderApp';
+import { renderTerminal } from '../../test/support/renderTerminal';
+import { updateSettings } from '../store/settingsStore';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
@@ -44,6 +46,22 @@ test('an open sheet is unmounted behind the lock', async () => {
   await app.press('Add a computer');
   await returnAfterTimeout(app);
   expect(screen.queryByLabelText('Code', INCLUDING_HIDDEN)).toBeNull();
+});
+
+test('a photo that is picked over the lock is not sent until the owner unlocks', async () => {
+  const app = await renderTerminal();
+  act(() => updateSettings({ lockEnabled: true }));
+  let pickPhotos;
+  app.device.imagePicker.selectPhotos = () => new Promise(resolve => (pickPhotos = resolve));
+  await app.press('Attach images');
+  await returnAfterTimeout(app);
+
+  pickPhotos([{ fileName: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8, 0xff, 0xe0) }]);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(app.relay.getMessages('upload_begin')).toEqual([]);
+
+  act(() => app.device.biometrics.answerPrompt(true));
+  await waitFor(() => expect(app.relay.getMessages('upload_begin')).toHaveLength(1));
 });
 
 test('a notification that launches the app opens its tab only after the lock', async () => {

@@ -8,7 +8,8 @@ import { useSettingsStore } from '../store/settingsStore';
 
 /** The lock of one signed-in session. It starts locked, at launch and after a sign-in. */
 export function useLock(): LockState {
-  const { biometrics, lifecycle } = useServices().device;
+  const { device, uploads } = useServices();
+  const { biometrics, lifecycle } = device;
   const [store] = useState(() =>
     createLockStore({
       biometrics,
@@ -24,6 +25,10 @@ export function useLock(): LockState {
       Keyboard.dismiss();
     }
   }, [lock.isLocked]);
+  // The system's photo picker stays usable over the lock, and an upload types into the terminal.
+  const isHidden = lock.isLocked || lock.isCovered;
+  useEffect(() => uploads.setPaused(isHidden), [uploads, isHidden]);
+
   useEffect(() => store.getState().start(), [store]);
   return lock;
 }

@@ -27,6 +27,7 @@ interface UploadQueueOptions {
 export class UploadQueue {
   readonly store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
   private isRunning = false;
+  private isPaused = false;
   private activeTransfer: { uploadId: string; transfer: FileTransfer } | null = null;
 
   constructor(private readonly options: UploadQueueOptions) {
@@ -45,6 +46,12 @@ export class UploadQueue {
       error: null,
     }));
     this.store.setState({ uploads: [...this.uploads, ...newUploads] });
+    void this.runQueue();
+  }
+
+  /** No upload starts while the queue is paused. One that has started continues. */
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
     void this.runQueue();
   }
 
@@ -70,7 +77,7 @@ export class UploadQueue {
 
   private async runQueue(): Promise<void> {
     const upload = this.uploads.find(({ status }) => status === 'queued');
-    if (this.isRunning || !upload || !this.options.relay.isLive) {
+    if (this.isRunning || this.isPaused || !upload || !this.options.relay.isLive) {
       return;
     }
     this.isRunning = true;
