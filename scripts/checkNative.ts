@@ -22,6 +22,14 @@ const IOS_ONLY_LIBRARIES = [
   '@react-native-community/push-notification-ios',
   'react-native-heic-converter',
 ];
+/** iOS terminates an app that lacks one. The in-app browser needs three, for file fields and images. */
+const IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 const TOOLING_PATH =
   /^(dev|test|bench|scripts)[\\/]|^(src|protocol)[\\/].*\.test\.tsx?$|^node_modules[\\/]react-native-web[\\/]/;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
@@ -57,10 +65,23 @@ async function checkAndroidPermissions(libraries: LinkedLibraries): Promise<void
   }
 }
 
-async function checkIosVersion(): Promise<void> {
+async function checkIosProject(): Promise<void> {
   const project = await readRepositoryFile('ios/Roamtab.xcodeproj/project.pbxproj');
   for (const [, iosVersion] of project.matchAll(/MARKETING_VERSION = (.*);/g)) {
     assert.equal(iosVersion, version, `MARKETING_VERSION=${iosVersion} differs from package.json`);
+  }
+  const fileNames = await readdir(resolveRepositoryPath('ios/Roamtab'));
+  for (const name of fileNames.filter(fileName => /\.(swift|mm?)$/.test(fileName))) {
+    assert.ok(project.includes(`${name} in Sources */,`), `The Xcode target lacks ${name}`);
+  }
+  const infoPlist = await readRepositoryFile('ios/Roamtab/Info.plist');
+  assert.ok(infoPlist.includes('UISceneDelegateClassName'), 'Info.plist names no scene delegate');
+  const translationPaths = fileNames
+    .filter(name => name.endsWith('.lproj'))
+    .map(name => `${name}/InfoPlist.strings`);
+  for (const path of ['Info.plist', ...translationPaths]) {
+    const keys = (await readRepositoryFile(`ios/Roamtab/${path}`)).match(/NS\w+UsageDescription/g);
+    assert.deepEqual(keys, IOS_USAGE_KEYS, `${path} must describe [${IOS_USAGE_KEYS}]`);
   }
 }
 
@@ -120,7 +141,7 @@ async function checkNativeBuild(): Promise<void> {
   const libraries = JSON.parse(await runCommand([...REACT_NATIVE_CLI, 'config'])).dependencies;
   await checkAutolinking(libraries);
   await checkAndroidPermissions(libraries);
-  await checkIosVersion();
+  await checkIosProject();
   const outputDirectory = await mkdtemp(join(tmpdir(), 'roamtab-native-'));
   try {
     for (const platform of PLATFORMS) {

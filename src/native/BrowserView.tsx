@@ -20,6 +20,7 @@ export function BrowserView({
       containerStyle={style}
       originWhitelist={ALL_ORIGINS}
       allowsBackForwardNavigationGestures
+      mediaCapturePermissionGrantType="deny"
       // A link with target="_blank" then loads in place, where its address is checked and shown.
       setSupportMultipleWindows={false}
       onShouldStartLoadWithRequest={request =>
