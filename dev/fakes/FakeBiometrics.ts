@@ -1,5 +1,5 @@
+import { createNanoEvents } from 'nanoevents';
 import type { AuthenticationMethod, Biometrics } from '../../src/services/deviceServices';
-import { Emitter } from './Emitter';
 
 /** `pending` leaves the prompt open until `answerPrompt` is called. */
 export type BiometricResult = 'success' | 'failure' | 'error' | 'pending';
@@ -13,7 +13,7 @@ export class FakeBiometrics implements Biometrics {
   method: AuthenticationMethod | null = 'face';
   result: BiometricResult = 'success';
   readonly prompts: BiometricPrompt[] = [];
-  readonly promptChanges = new Emitter();
+  readonly events = createNanoEvents<{ promptChange(): void }>();
   openPrompt: BiometricPrompt | null = null;
   private resolvePrompt: ((isAuthenticated: boolean) => void) | null = null;
 
@@ -34,7 +34,7 @@ export class FakeBiometrics implements Biometrics {
     this.resolvePrompt?.(isAuthenticated);
     this.resolvePrompt = null;
     this.openPrompt = null;
-    this.promptChanges.emit();
+    this.events.emit('promptChange');
   }
 
   private async showPrompt(prompt: BiometricPrompt): Promise<boolean> {
@@ -49,7 +49,7 @@ export class FakeBiometrics implements Biometrics {
     return new Promise(resolve => {
       this.resolvePrompt = resolve;
       this.openPrompt = prompt;
-      this.promptChanges.emit();
+      this.events.emit('promptChange');
     });
   }
 }

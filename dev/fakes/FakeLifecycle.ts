@@ -1,11 +1,11 @@
+import { createNanoEvents } from 'nanoevents';
 import type { AppPhase, Lifecycle } from '../../src/services/deviceServices';
-import { Emitter } from './Emitter';
 
 export class FakeLifecycle implements Lifecycle {
   private phase: AppPhase = 'active';
   private skippedMs = 0;
-  private readonly changes = new Emitter<AppPhase>();
-  readonly onChange = this.changes.subscribe;
+  private readonly events = createNanoEvents<{ change(phase: AppPhase): void }>();
+  readonly onChange: Lifecycle['onChange'] = listener => this.events.on('change', listener);
 
   /** By default the clock moves only through `advanceClock`. */
   constructor(private readonly readClockMs: () => number = () => 0) {}
@@ -14,7 +14,7 @@ export class FakeLifecycle implements Lifecycle {
 
   setPhase(phase: AppPhase): void {
     this.phase = phase;
-    this.changes.emit(phase);
+    this.events.emit('change', phase);
   }
 
   advanceClock(durationMs: number): void {

@@ -1,13 +1,13 @@
+import { createNanoEvents } from 'nanoevents';
 import type { NetworkStatus } from '../../src/services/deviceServices';
-import { Emitter } from './Emitter';
 
 export class FakeNetworkStatus implements NetworkStatus {
   isConnected = true;
-  private readonly changes = new Emitter<boolean>();
-  readonly onChange = this.changes.subscribe;
+  private readonly events = createNanoEvents<{ change(isConnected: boolean): void }>();
+  readonly onChange: NetworkStatus['onChange'] = listener => this.events.on('change', listener);
 
   setConnected(isConnected: boolean): void {
     this.isConnected = isConnected;
-    this.changes.emit(isConnected);
+    this.events.emit('change', isConnected);
   }
 }

@@ -1,10 +1,10 @@
+import { createNanoEvents } from 'nanoevents';
 import type {
   NotificationPermission,
   NotificationTarget,
   PushGateway,
   Unsubscribe,
 } from '../../src/services/deviceServices';
-import { Emitter } from './Emitter';
 
 export type ShownNotification = Parameters<PushGateway['showNotification']>[0];
 
@@ -17,16 +17,18 @@ export class FakePushGateway implements PushGateway {
   supportsBackgroundConnection = true;
   isBackgroundConnectionStarted = false;
   notifications: ShownNotification[] = [];
-  readonly notificationChanges = new Emitter();
-  private readonly waitingEvents = new Emitter<NotificationTarget>();
+  readonly events = createNanoEvents<{
+    notificationChange(): void;
+    waiting(target: NotificationTarget): void;
+  }>();
   private launchTarget: NotificationTarget | null = null;
 
   /** Acts as a tap on a notification. With no listener yet, it is the tap that launches the app. */
   emitWaiting(target: NotificationTarget): void {
-    if (this.waitingEvents.listenerCount === 0) {
+    if (!this.events.events.waiting?.length) {
       this.launchTarget = target;
     }
-    this.waitingEvents.emit(target);
+    this.events.emit('waiting', target);
   }
 
   async register(): Promise<string | null> {
@@ -42,7 +44,7 @@ export class FakePushGateway implements PushGateway {
     if (launchTarget) {
       void Promise.resolve(launchTarget).then(listener);
     }
-    return this.waitingEvents.subscribe(listener);
+    return this.events.on('waiting', listener);
   }
 
   async getPermission(): Promise<NotificationPermission> {
@@ -72,6 +74,6 @@ export class FakePushGateway implements PushGateway {
 
   private setNotifications(notifications: ShownNotification[]): void {
     this.notifications = notifications;
-    this.notificationChanges.emit();
+    this.events.emit('notificationChange');
   }
 }

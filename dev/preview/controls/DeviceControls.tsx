@@ -11,8 +11,8 @@ export function DeviceControls({ device }: { device: FakeDeviceServices }): Reac
 
   useEffect(() => {
     const subscriptions = [
-      biometrics.promptChanges.subscribe(renderAgain),
-      pushGateway.notificationChanges.subscribe(renderAgain),
+      biometrics.events.on('promptChange', renderAgain),
+      pushGateway.events.on('notificationChange', renderAgain),
       lifecycle.onChange(renderAgain),
       networkStatus.onChange(renderAgain),
     ];
