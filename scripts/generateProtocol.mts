@@ -12,13 +12,13 @@ const OUTPUT_DIRECTORY = 'protocol/src/generated';
 const GENERATED_FILE_NAMES = ['types.gen.ts', 'zod.gen.ts'];
 
 /** Returns the contents of each generated file, by its path. */
-async function generateFiles() {
+async function generateFiles(): Promise<Map<string, string>> {
   const openApiText = execFileSync('poetry', ['-C', 'server', 'run', 'roamtab-relay', 'openapi'], {
     encoding: 'utf8',
   });
   const document = JSON.parse(openApiText);
   // Every member has a literal `type`; a discriminator would wrap each in a needless intersection.
-  for (const schema of Object.values(document.components.schemas)) {
+  for (const schema of Object.values<{ discriminator?: unknown }>(document.components.schemas)) {
     delete schema.discriminator;
   }
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'roamtab-generate-'));
@@ -29,7 +29,7 @@ async function generateFiles() {
       plugins: ['@hey-api/typescript', { name: 'zod', requests: false, responses: false }],
       logs: { file: false, level: 'silent' },
     });
-    const generatedFiles = GENERATED_FILE_NAMES.map(name => [
+    const generatedFiles = GENERATED_FILE_NAMES.map((name): [string, string] => [
       path.join(OUTPUT_DIRECTORY, name),
       readFileSync(path.join(temporaryDirectory, name), 'utf8'),
     ]);
