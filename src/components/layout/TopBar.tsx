@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, maxFontScale, sizes, spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
@@ -16,6 +16,12 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
+/** The fill, border and safe-area padding of a bar at the screen's top edge. */
+export function useTopBarStyle(): StyleProp<ViewStyle> {
+  const { top, left, right } = useSafeAreaInsets();
+  return [useStyles().bar, { paddingTop: top, paddingLeft: left, paddingRight: right }];
+}
+
 export function TopBar({
   title,
   caption,
@@ -25,15 +31,10 @@ export function TopBar({
 }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const barStyle = useTopBarStyle();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.compact };
   return (
-    <View
-      style={[
-        styles.bar,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
+    <View style={barStyle}>
       <View style={styles.content}>
         {onBack ? (
           <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, maxFontScale, sizes, spacing, terminalSizes } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { maxFontScale, sizes, spacing, terminalSizes } from '../../theme';
+import { useTopBarStyle } from '../layout/TopBar';
 import { AppText } from '../shared/AppText';
 
 interface CompactHeaderProps {
@@ -24,20 +24,10 @@ export function CompactHeader({
   actions,
   isDocked = false,
 }: CompactHeaderProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const barStyle = useTopBarStyle();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.compact };
   return (
-    <View
-      style={
-        isDocked
-          ? styles.dockedBar
-          : [
-              styles.bar,
-              { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-            ]
-      }
-    >
+    <View style={isDocked ? styles.dockedBar : barStyle}>
       <View style={[styles.content, isDocked && styles.dockedContent]}>
         {leadingAction}
         <View style={styles.texts}>
@@ -64,12 +54,7 @@ export function CompactHeader({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    backgroundColor: colors.topBar,
-    borderBottomColor: colors.cardBorder,
-    borderBottomWidth: sizes.border,
-  },
+const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,4 +66,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   texts: { flex: 1, paddingHorizontal: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
-}));
+});
