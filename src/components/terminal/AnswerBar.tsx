@@ -9,15 +9,16 @@ import { Button } from '../shared/Button';
 import { Sheet } from '../shared/Sheet';
 import { AnswerButtons } from '../tabs/AnswerButtons';
 
-/**
- * One row of answers above the keypad, and a sheet for those that do not fit. Key it by the prompt's
- * id, so that neither a press nor the open sheet carries over to the next prompt.
- */
-export function AnswerBar({ tabId, prompt }: { tabId: string; prompt: Prompt }): ReactElement {
+interface AnswerRowProps {
+  tabId: string;
+  prompt: Prompt;
+  onShowAll(): void;
+}
+
+function AnswerRow({ tabId, prompt, onShowAll }: AnswerRowProps): ReactElement {
   const { t } = useTranslation('terminal');
   const { pendingIndex, isDisabled, answer } = usePromptAnswer(tabId, prompt.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { options, question } = prompt;
+  const { options } = prompt;
   const indexes = selectCompactOptions(options);
   return (
     <View style={styles.row}>
@@ -42,18 +43,45 @@ export function AnswerBar({ tabId, prompt }: { tabId: string; prompt: Prompt }):
           label={t('answers.showAll', { count: options.length })}
           variant="outlined"
           tone="accent"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={onShowAll}
           style={styles.shortOption}
         />
       )}
-      <Sheet
-        isOpen={isSheetOpen}
-        title={question || t('answers.title')}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <AnswerButtons tabId={tabId} prompt={prompt} />
-      </Sheet>
     </View>
+  );
+}
+
+interface AnswerBarProps {
+  tabId: string;
+  /** Null if there is nothing to answer. */
+  prompt: Prompt | null;
+}
+
+/**
+ * One row of answers above the keypad, and a sheet for those that do not fit. Neither a press nor
+ * the open sheet carries over to the next prompt.
+ */
+export function AnswerBar({ tabId, prompt }: AnswerBarProps): ReactElement {
+  const { t } = useTranslation('terminal');
+  const [sheetPromptId, setSheetPromptId] = useState<string>();
+  return (
+    <>
+      {prompt && prompt.options.length > 0 && (
+        <AnswerRow
+          key={prompt.id}
+          tabId={tabId}
+          prompt={prompt}
+          onShowAll={() => setSheetPromptId(prompt.id)}
+        />
+      )}
+      <Sheet
+        isOpen={prompt !== null && prompt.id === sheetPromptId}
+        title={prompt?.question || t('answers.title')}
+        onClose={() => setSheetPromptId(undefined)}
+      >
+        {prompt && <AnswerButtons tabId={tabId} prompt={prompt} />}
+      </Sheet>
+    </>
   );
 }
 

@@ -62,9 +62,7 @@ export function TerminalDock({
     >
       {children}
       <UploadList tabId={tab.id} />
-      {isScreenCurrent && prompt && prompt.options.length > 0 && (
-<AnswerBar key={prompt.id} tabId={tab.id} prompt={prompt} />
-      )}
+      <AnswerBar tabId={tab.id} prompt={isScreenCurrent ? prompt : null} />
       <Keypad
         rowCount={keyRowCount}
         isDisabled={isDisabled}
@@ -73,12 +71,15 @@ export function TerminalDock({
         onMoreKeys={() => setIsMoreKeysOpen(true)}
         onLaunch={launchCommand === null ? undefined : () => textSender.sendText(launchCommand)}
       />
-<View style={styles.bottomRow}>{header}<Composer
-        tabId={tab.id}
-        isDisabled={isDisabled}
-        isSending={textSender.isSendingDraft}
-        onSend={textSender.sendDraft}
-      /></View>
+      <View style={styles.bottomRow}>
+        {header}
+        <Composer
+          tabId={tab.id}
+          isDisabled={isDisabled}
+          isSending={textSender.isSendingDraft}
+          onSend={textSender.sendDraft}
+        />
+      </View>
       <MoreKeysSheet
         isOpen={isMoreKeysOpen}
         sendKey={sendKey}
