@@ -1,15 +1,16 @@
 """The connection to PostgreSQL, and the base of every table."""
 
-from collections.abc import Collection
+from collections.abc import AsyncIterator, Collection
+from contextlib import asynccontextmanager
 from datetime import datetime
 from functools import partial
 from typing import Any, ClassVar
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import ColumnElement, DateTime, MetaData, Text, Uuid, any_, literal
+from sqlalchemy import ColumnElement, DateTime, MetaData, Text, Uuid, any_, event, literal
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -18,6 +19,7 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
+from sqlalchemy.pool import ConnectionPoolEntry
 
 # Both are below the clients' request timeout of 15 s, so that an outage is answered with 503.
 CONNECT_TIMEOUT_SECONDS = 5
@@ -63,19 +65,36 @@ def create_engine(
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=command_timeout_seconds,
     )
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=connect,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Makes the pool reconnect after a restart, without the round trips of `pool_pre_ping`."""
+    if entry.driver_connection and entry.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_read_session(create_database_session: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """For a single query, which a transaction would cost two more round trips."""
+    async with create_database_session() as database:
+        await database.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield database
 
 
 def match_ids(column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:

@@ -4,7 +4,8 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from roamtab_relay.auth import limits
-from roamtab_relay.auth.sessions import Principal, authenticate_token
+from roamtab_relay.auth.sessions import Principal, load_principal
+from roamtab_relay.auth.tokens import verify_access_token
 from roamtab_relay.dependencies import Context, Database
 from roamtab_relay.errors import ApiError, ErrorCode
 
@@ -18,9 +19,10 @@ async def get_current_session(
 ) -> Principal:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    principal = await authenticate_token(database, context.settings, credentials.credentials)
-    await context.rate_limiter.check(limits.REQUESTS_BY_SESSION, principal.session_id)
-    return principal
+    claims = verify_access_token(context.settings, credentials.credentials)
+    # Before the query, so that neither a flood nor a slow Redis holds a database connection.
+    await context.rate_limiter.check(limits.REQUESTS_BY_SESSION, claims.session_id)
+    return await load_principal(database, claims)
 
 
 CurrentSession = Annotated[Principal, Depends(get_current_session)]

@@ -37,12 +37,10 @@ class Principal:
     device_name: str | None
 
 
-async def authenticate_token(
-    database: AsyncSession, settings: Settings, access_token: str
-) -> Principal:
-    """Raises `unauthorized` unless `access_token` is valid and its session still exists."""
-    session = await database.get(LoginSession, tokens.read_session_id(settings, access_token))
-    if session is None:
+async def load_principal(database: AsyncSession, claims: tokens.AccessClaims) -> Principal:
+    """Raises `unauthorized` if the session has ended."""
+    session = await database.get(LoginSession, claims.session_id)
+    if session is None or session.account_id != claims.account_id:
         raise ApiError(ErrorCode.UNAUTHORIZED)
     return Principal(session.id, session.account_id, session.computer_id, session.device_name)
 

@@ -3,6 +3,7 @@
 import hashlib
 import hmac
 import secrets
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -13,6 +14,12 @@ from roamtab_relay.settings import Settings
 
 AUDIENCE = "roamtab-relay"
 SECRET_BYTE_COUNT = 32
+
+
+@dataclass(frozen=True, slots=True)
+class AccessClaims:
+    account_id: UUID
+    session_id: UUID
 
 
 def generate_secret() -> str:
@@ -47,18 +54,18 @@ def create_access_token(settings: Settings, account_id: UUID, session_id: UUID) 
     return jwt.encode(claims, get_signing_key(settings))
 
 
-def read_session_id(settings: Settings, access_token: str) -> UUID:
-    """Verifies `access_token`, and raises `unauthorized` if it is invalid or expired."""
+def verify_access_token(settings: Settings, access_token: str) -> AccessClaims:
+    """Raises `unauthorized` if it is invalid or expired. Its session may still have ended."""
     try:
         claims = jwt.decode(
             access_token,
             get_signing_key(settings),
             audience=AUDIENCE,
-            options={"require": ["exp", "sid"]},
+            options={"require": ["exp", "sub", "sid"]},
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED) from error
-    return UUID(claims["sid"])
+    return AccessClaims(UUID(claims["sub"]), UUID(claims["sid"]))
 
 
 def create_refresh_token() -> str:

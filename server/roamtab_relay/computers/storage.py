@@ -1,6 +1,7 @@
 """What PostgreSQL keeps of live computers and tabs."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
@@ -13,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from roamtab_relay.auth.models import LoginSession
 from roamtab_relay.computers.models import StoredComputer, StoredTab
 from roamtab_relay.computers.schemas import Computer, Tab, TabReport, TabState
+from roamtab_relay.database import match_ids
 
 # The only fields of a tab that are stored. The others can hold terminal text or secrets.
 STORED_TAB_FIELDS = (
@@ -52,10 +54,14 @@ def create_computer_record(computer: StoredComputer, *, online: bool) -> Compute
     return Computer(**fields, online=online)
 
 
-async def load_stored_state(database: AsyncSession, account_id: UUID) -> StoredState:
+async def load_stored_state(
+    database: AsyncSession, account_id: UUID, known_computer_ids: Collection[UUID]
+) -> StoredState:
+    """The caller has the tabs of `known_computer_ids`, so only their muted ones are read."""
+    is_needed = StoredTab.is_muted | ~match_ids(StoredTab.computer_id, known_computer_ids)
     rows = await database.execute(
         select(StoredComputer, StoredTab)
-        .outerjoin(StoredTab)
+        .outerjoin(StoredTab, (StoredTab.computer_id == StoredComputer.id) & is_needed)
         .where(StoredComputer.account_id == account_id)
         .order_by(StoredTab.created_at)
     )

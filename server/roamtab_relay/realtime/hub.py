@@ -8,9 +8,15 @@ from uuid import UUID
 
 import httpx
 
-from roamtab_relay.auth.sessions import Principal, find_live_session_ids, save_device_name
+from roamtab_relay.auth.sessions import (
+    Principal,
+    find_live_session_ids,
+    load_principal,
+    save_device_name,
+)
+from roamtab_relay.auth.tokens import AccessClaims
 from roamtab_relay.computers.writer import ComputerWriter
-from roamtab_relay.database import SessionFactory
+from roamtab_relay.database import SessionFactory, open_read_session
 from roamtab_relay.push.gateway import PushGateway
 from roamtab_relay.rate_limits import RateLimiter
 from roamtab_relay.realtime import events
@@ -78,18 +84,27 @@ class Hub:
         self.rooms.publish(account_id, events.StoredStateChanged())
 
     @asynccontextmanager
-    async def connect(self, principal: Principal, outbox: Outbox) -> AsyncIterator[Connection]:
-        """Registers an authenticated socket for the duration of the block."""
-        async with self.rooms.open_room(principal.account_id) as room:
-            connection = self._create_connection(room, principal, outbox)
+    async def connect(self, claims: AccessClaims, outbox: Outbox) -> AsyncIterator[Connection]:
+        """Registers a socket during the block. Raises `unauthorized` if its session has ended."""
+        async with self.rooms.open_room(claims.account_id) as room:
+            connection = self._create_connection(
+                room, await self._authenticate(room, claims), outbox
+            )
             room.add_connection(connection)
             try:
-                # A revocation between the authentication and the registration found no socket.
-                await self._revoke_ended_sessions([connection])
                 yield connection
             finally:
                 room.remove_connection(connection.address)
                 await connection.finish()
+
+    async def _authenticate(self, room: Room, claims: AccessClaims) -> Principal:
+        """Queries again after a revocation during the query, which found no socket to close."""
+        while True:
+            revocation_count = room.revocation_count
+            async with open_read_session(self._create_database_session) as database:
+                principal = await load_principal(database, claims)
+            if room.revocation_count == revocation_count:
+                return principal
 
     def _create_room(self, account_id: UUID) -> Room:
         return Room(
@@ -125,10 +140,9 @@ class Hub:
 
     async def _check_open_sessions(self) -> None:
         """Catches sessions that expired, and revocations that Redis lost."""
-        if connections := self.rooms.list_connections():
-            await self._revoke_ended_sessions(connections)
-
-    async def _revoke_ended_sessions(self, connections: list[Connection]) -> None:
+        connections = self.rooms.list_connections()
+        if not connections:
+            return
         session_ids = {connection.principal.session_id for connection in connections}
         async with self._create_database_session() as database:
             live_session_ids = await find_live_session_ids(database, session_ids)

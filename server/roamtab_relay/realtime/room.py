@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from uuid import UUID
 
 from roamtab_relay.computers.storage import load_stored_state
-from roamtab_relay.database import SessionFactory
+from roamtab_relay.database import SessionFactory, open_read_session
 from roamtab_relay.realtime import events
 from roamtab_relay.realtime.agent_connection import AgentConnection
 from roamtab_relay.realtime.bus import Bus
@@ -31,6 +31,7 @@ class Room:
     ) -> None:
         self.inventory = Inventory()
         self.router = EventRouter(account_id, bus, self.apply_event)
+        self.revocation_count = 0
         self._bus = bus
         self._create_database_session = create_database_session
         self._notifier = notifier
@@ -86,6 +87,7 @@ class Room:
                 for agent in self._agents.values():
                     agent.detach_phones(lambda address: address == event.phone)
             case events.SessionsRevoked():
+                self.revocation_count += 1
                 for connection in self.router.connections.values():
                     if connection.principal.session_id in event.session_ids:
                         connection.revoke(event.reason)
@@ -131,6 +133,6 @@ class Room:
 
     async def _read_stored_state(self) -> None:
         known_ids = list(self.inventory.computers)
-        async with self._create_database_session() as database:
-            state = await load_stored_state(database, self.router.account_id)
+        async with open_read_session(self._create_database_session) as database:
+            state = await load_stored_state(database, self.router.account_id, known_ids)
         self._presence.merge_stored_state(state, known_ids)

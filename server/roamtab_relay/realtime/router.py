@@ -6,7 +6,7 @@ from contextlib import contextmanager, suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from roamtab_relay.auth.sessions import authenticate_token
+from roamtab_relay.auth.tokens import verify_access_token
 from roamtab_relay.context import RelayContext
 from roamtab_relay.dependencies import Context
 from roamtab_relay.errors import ApiError
@@ -47,11 +47,12 @@ async def serve_socket(
 async def run_connection(
     websocket: WebSocket, outbox: Outbox, context: RelayContext, hub: Hub, token: str
 ) -> None:
-    async with context.create_database_session() as database:
-        principal = await authenticate_token(database, context.settings, token)
-    await limits.enforce_limit(context.rate_limiter, limits.SOCKETS, principal.session_id)
-    gauge = metrics.OPEN_SOCKETS.labels("agent" if principal.computer_id else "phone")
-    async with hub.connect(principal, outbox) as connection:
+    claims = verify_access_token(context.settings, token)
+    await limits.enforce_limit(context.rate_limiter, limits.SOCKETS, claims.session_id)
+    async with hub.connect(claims, outbox) as connection:
+        gauge = metrics.OPEN_SOCKETS.labels(
+            "agent" if connection.principal.computer_id else "phone"
+        )
         reader = asyncio.create_task(read_messages(websocket, connection, context.rate_limiter))
         try:
             with gauge.track_inprogress():

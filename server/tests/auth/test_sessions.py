@@ -103,6 +103,7 @@ async def test_logout_ends_both_tokens(relay, phone):
         pytest.param({}, JWT_SECRET, "HS256", 200, id="unchanged"),
         pytest.param({"exp": 1}, JWT_SECRET, "HS256", 401, id="expired"),
         pytest.param({"aud": "other"}, JWT_SECRET, "HS256", 401, id="other audience"),
+        pytest.param({"sub": str(UUID(int=0))}, JWT_SECRET, "HS256", 401, id="other account"),
         pytest.param({}, "k" * 64, "HS256", 401, id="other key"),
         pytest.param({}, None, "none", 401, id="unsigned"),
     ],

@@ -1,6 +1,7 @@
 from sqlalchemy import delete
 
 from roamtab_relay.auth.models import LoginSession
+from roamtab_relay.auth.sessions import load_principal
 from roamtab_relay.realtime import hub
 from tests.support.clients import log_in, sign_in_computer, sign_up
 
@@ -94,6 +95,19 @@ async def test_a_socket_that_has_not_sent_hello_is_revoked_too(relay, phone, soc
     await phone.post("/auth/logout")
 
     assert await get_revocation(socket) == ("signed_out", 4403)
+
+
+async def test_a_sign_out_during_authentication_opens_no_socket(relay, phone, sockets, monkeypatch):
+    async def load_and_sign_out(*arguments):
+        principal = await load_principal(*arguments)
+        await phone.post("/auth/logout")
+        return principal
+
+    monkeypatch.setattr(hub, "load_principal", load_and_sign_out)
+
+    socket = await sockets.open(relay, phone.access_token)
+
+    assert await socket.receive_until_closed() == ([], 4401)
 
 
 async def test_the_periodic_check_closes_a_socket_whose_revocation_was_lost(
