@@ -4,6 +4,7 @@ import { restoreBufferPool } from './disableBufferPool';
 import { UnicodeGraphemesAddon } from '@xterm/addon-unicode-graphemes';
 import { Terminal } from '@xterm/headless';
 import { MAX_HISTORY_LINE_COUNT } from '@roamtab/protocol';
+import { getWindowsPty } from '../platform/windowsPty';
 
 restoreBufferPool();
 
@@ -15,6 +16,7 @@ export function createTerminal(cols: number, rows: number): Terminal {
     allowProposedApi: true,
     // A parse error would log terminal content.
     logLevel: 'off',
+    windowsPty: getWindowsPty(),
     windowOptions: {
       getCellSizePixels: true,
       getWinSizeChars: true,
