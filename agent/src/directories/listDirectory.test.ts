@@ -1,4 +1,5 @@
 import { mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import fsPromises from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -14,7 +15,10 @@ beforeEach(() => {
   context = { homeDirectory: mkdtempSync(path.join(tmpdir(), 'roamtab-')), computerName: 'Studio' };
 });
 
-afterEach(() => rmSync(context.homeDirectory, { recursive: true }));
+afterEach(() => {
+  jest.restoreAllMocks();
+  rmSync(context.homeDirectory, { recursive: true });
+});
 
 describe('resolveDirectory', () => {
   test.each(['~/missing', '~/file.txt', '~/nul\0byte', `~/${'x'.repeat(300)}`])(
@@ -28,6 +32,19 @@ describe('resolveDirectory', () => {
       });
     },
   );
+
+  // The error is injected, because permissions do not apply to root.
+  test.each([
+    ['stat', 'EACCES'],
+    ['stat', 'EPERM'],
+    ['access', 'EACCES'],
+  ])('%s failing with %s is reported as denied, not as missing', async (call, code) => {
+    jest.spyOn(fsPromises, call).mockRejectedValue(Object.assign(new Error(code), { code }));
+
+    const result = resolveDirectory('~', context);
+
+    await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+  });
 
   test('a name that really has quotes wins over the unquoted one', async () => {
     createDirectories("'draft'", 'draft');

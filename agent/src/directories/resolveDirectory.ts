@@ -4,6 +4,9 @@ import path from 'node:path';
 import { RequestError } from '../requestError';
 import { getPathCandidates } from './pathCandidates';
 
+/** macOS gives EPERM inside Documents, Desktop and Downloads until the user allows access. */
+const DENIED_CODES = ['EACCES', 'EPERM'];
+
 export interface DirectoryContext {
   homeDirectory: string;
   computerName: string;
@@ -29,13 +32,19 @@ export async function resolveDirectory(
   typedPath: string,
   context: DirectoryContext,
 ): Promise<string> {
+  let isAnyDenied = false;
   for (const candidate of getPathCandidates(typedPath, context.homeDirectory, path)) {
-    if (await isDirectory(candidate)) {
-      await access(candidate, constants.X_OK).catch(() => {
-        throw createAccessError(context);
-      });
-      return candidate;
+    try {
+      if ((await stat(candidate)).isDirectory()) {
+        await access(candidate, constants.X_OK);
+        return candidate;
+      }
+    } catch (error) {
+      isAnyDenied ||= DENIED_CODES.includes((error as NodeJS.ErrnoException).code ?? '');
     }
+  }
+  if (isAnyDenied) {
+    throw createAccessError(context);
   }
   throw new RequestError('directory_not_found', `Folder not found on ${context.computerName}`);
 }
