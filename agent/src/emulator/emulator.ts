@@ -14,6 +14,8 @@ import { XtermInternals } from './xtermInternals';
 /** Format characters, such as the byte order mark, that programs count as no column and xterm as one. */
 const ZERO_WIDTH_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+const TITLE_STACK_PATTERN = /\x1b\[(22|23)(?:;[\d;]*)?t/g;
+
 /** All events are emitted synchronously, during `write` or `resize`. */
 export interface EmulatorEvents {
   /** The screen or the modes may have changed. */
@@ -79,7 +81,7 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
     const alignedOutput = this.sequenceAligner.alignChunk(output);
     const windowOutput = this.listenerCount('windowOutput') > 0 && removeQueries(alignedOutput);
     if (windowOutput) {
-      this.emit('windowOutput', windowOutput);
+      this.emit('windowOutput', this.replaceTitleStackUse(windowOutput));
     }
     const replies = this.pendingReplies;
     this.pendingReplies = '';
@@ -122,12 +124,25 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
    * `windowOutput` continues from exactly this state. Omit the scrollback to redraw a window.
    */
   serializeForWindow(options: SerializeOptions): string {
-    const title = this.title && `\x1b]2;${this.title}\x1b\\`;
-    return this.windowSerializer.serializeState(options) + title;
+    return this.windowSerializer.serializeState(options) + (this.title && this.serializeTitle());
   }
 
   dispose(): void {
     this.removeAllListeners();
     this.terminal.dispose();
+  }
+
+  private serializeTitle(): string {
+    return `\x1b]2;${this.title}\x1b\\`;
+  }
+
+  /**
+   * A window's title stack holds its own title. A program that was running at the attach or the
+   * detach would pop that, or bury it.
+   */
+  private replaceTitleStackUse(output: string): string {
+    return output.replace(TITLE_STACK_PATTERN, (_sequence, operation) =>
+      operation === '23' ? this.serializeTitle() : '',
+    );
   }
 }

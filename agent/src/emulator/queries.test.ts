@@ -67,7 +67,7 @@ test('colour queries report the colours that were set', () => {
 });
 
 test.each([
-  ['styles and modes', '\x1b[1;31mc\x1b[?25l\x1b[>4;2m\x1b[>1u\x1b[2 q\x1b[u\x1b[2S\x1b[22;0t'],
+  ['styles and modes', '\x1b[1;31mc\x1b[?25l\x1b[>4;2m\x1b[>1u\x1b[2 q\x1b[u\x1b[2S'],
   ['a title with a question mark', '\x1b]2;why?\x07'],
   ['a link with a query string', '\x1b]8;;https://a.test/?a=1\x1b\\'],
   ['a colour change', '\x1b]11;#000000\x07'],

@@ -69,6 +69,19 @@ describe('attaching a window', () => {
   });
 });
 
+test("a program restores its title without using the window's title stack", () => {
+  const tab = createEmulator('\x1b]2;shell\x07\x1b[22;0;0t\x1b]2;editor\x07');
+  const window = attachWindow(tab, { windowOutput: '\x1b]2;window\x07\x1b[22;0t' });
+  const titles = [];
+  window.on('title', title => titles.push(title));
+
+  tab.write('\x1b[23;0;0t');
+  tab.write('\x1b[22;0;0t');
+  window.write('\x1b[23;0t');
+
+  expect(titles).toEqual(['shell', 'window']);
+});
+
 describe('resetting a window', () => {
   test.each([
     ['the normal screen', '\x1b7$ top\x1b[>1u\x1b[?1;1003;1004;1006;2004;2026h\x1b[?25l\x1b[41m'],

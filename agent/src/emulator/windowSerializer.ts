@@ -1,8 +1,8 @@
-import { DEFAULT_STYLE, type Row } from '@roamtab/protocol';
+import { DEFAULT_STYLE } from '@roamtab/protocol';
 import type { IBuffer, Terminal } from '@xterm/headless';
 import type { ModeTracker } from './modeTracker';
 import { readRow, readStyle } from './rowReader';
-import { serializeRow, serializeRows, serializeStyleChange } from './rowSerializer';
+import { serializeRow, serializeStyleChange } from './rowSerializer';
 import { WINDOW_RESET_SEQUENCE } from './windowReset';
 import type { CursorPosition, XtermInternals } from './xtermInternals';
 
@@ -42,17 +42,14 @@ export class WindowSerializer {
       // The line feeds move what the window showed into its own scrollback.
       includesScrollback ? '\n'.repeat(rows) : '',
       HOME_AND_ERASE,
-      serializeRows(
-        this.readRows(buffer.normal, includesScrollback ? Infinity : missedLineCount),
-        cols,
-      ),
+      this.serializeLines(buffer.normal, includesScrollback ? Infinity : missedLineCount),
       serializeKittyStack(kittyStacks.normal),
     ];
     if (buffer.active.type === 'alternate') {
       parts.push(
         moveCursor(this.internals.getSavedCursor('normal')),
         `\x1b[?1049h${HOME_AND_ERASE}`,
-        serializeRows(this.readRows(buffer.alternate, 0), cols),
+        this.serializeLines(buffer.alternate, 0),
         serializeKittyStack(kittyStacks.alternate),
       );
     }
@@ -66,17 +63,21 @@ export class WindowSerializer {
     return parts.join('');
   }
 
-  private readRows(buffer: IBuffer, scrollbackLineCount: number): Row[] {
-    const rows: Row[] = [];
-    const endIndex = buffer.baseY + this.terminal.rows;
-    for (
-      let index = Math.max(buffer.baseY - scrollbackLineCount, 0);
-      index < endIndex;
-      index += 1
-    ) {
-      rows.push(readRow(buffer.getLine(index)!, this.terminal.cols, this.internals));
+  /** Prints lines from the cursor down. Soft wraps stay soft, so that the window can reflow them. */
+  private serializeLines(buffer: IBuffer, scrollbackLineCount: number): string {
+    const { cols, rows } = this.terminal;
+    const startIndex = Math.max(buffer.baseY - scrollbackLineCount, 0);
+    const endIndex = buffer.baseY + rows;
+    const parts: string[] = [];
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const isLast = index === endIndex - 1;
+      const isContinued = !isLast && buffer.getLine(index + 1)!.isWrapped;
+      const row = readRow(buffer.getLine(index)!, cols, this.internals);
+      // Wrapping with a blank first keeps the next row's background colour out of the new line.
+      const lineEnd = isContinued ? ' \r' : '\r\n';
+      parts.push(serializeRow(row, isContinued ? cols : 0), isLast ? '' : lineEnd);
     }
-    return rows;
+    return parts.join('');
   }
 
   /** The scroll region and origin mode come first, because each moves the cursor. */
