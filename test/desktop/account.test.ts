@@ -201,6 +201,7 @@ describe('session', () => {
     await requestAsPhone('DELETE', '/account');
 
     await window.waitForText('Signed out: the account was deleted');
+    expect(window.getScreenText()).toContain(TAB_PROMPT);
     window.type('\recho alive-$((1+1))\r');
     await window.waitForText('alive-2');
   });

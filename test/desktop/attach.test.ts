@@ -75,6 +75,16 @@ describe('opening', () => {
     await window.waitForText('got-2');
   });
 
+  test('a shell that ends at once ends the command', async () => {
+    desktop.writeFile('.bash_profile', 'exit 1');
+
+    const window = desktop.openWindow('exec roamtab');
+
+    await window.exitCode;
+    // The second text appears if the window attached before the shell ended.
+    expect(window.getScreenText()).toMatch(/ended as soon as it started|\[Tab \w+ closed]/);
+  });
+
   test('inside a tab, the command explains itself and opens nothing', async () => {
     const window = await openAttachedWindow();
 

@@ -109,7 +109,7 @@ export class Agent {
 
   private announceRevocation(notice: string): void {
     this.pendingNotice = this.windows.size === 0 ? notice : null;
-    this.windows.forEach(window => window.writer.showNotice(notice));
+    this.windows.forEach(window => window.showNotice(notice));
   }
 
   /** A mistake in the file keeps the previous settings, so that tabs still open. */

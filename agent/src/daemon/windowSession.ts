@@ -87,6 +87,15 @@ export class WindowSession {
     });
   }
 
+  /** Shows the notice at the top, or at the bottom if it would cover the line being typed. */
+  showNotice(notice: string): void {
+    const text = ` Roamtab: ${notice} `;
+    const { cols, rows } = this.windowSize;
+    const rowCount = Math.ceil(text.length / cols);
+    const isCursorAtTop = this.tab.emulator.getScreen().cursorRow < rows / 2;
+    this.writer.showNotice(text, isCursorAtTop ? Math.max(rows - rowCount, 0) : 0);
+  }
+
   private getTabSize(): Size {
     return { cols: this.tab.emulator.cols, rows: this.tab.emulator.rows };
   }

@@ -104,7 +104,7 @@ test('a tab that closes during a flood leaves its last lines in the window', () 
 test('the screen is redrawn after a notice', () => {
   const { writer, writtenTexts } = createWriter();
 
-  writer.showNotice('Signed out');
+  writer.showNotice('Signed out', 0);
   jest.runAllTimers();
 
   expect(writtenTexts).toEqual([expect.stringContaining('Signed out'), 'screen']);

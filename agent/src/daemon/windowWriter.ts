@@ -57,9 +57,9 @@ export class WindowWriter {
     }
   }
 
-  /** Covers the window's top row for a while, without changing the tab's screen. */
-  showNotice(text: string): void {
-    this.writeOutput(`\x1b7\x1b[?6l\x1b[H\x1b[0;7m Roamtab: ${text} \x1b[0m\x1b[K\x1b8\x07`);
+  /** Covers the window from the zero-based `row` on for a while, without changing the tab's screen. */
+  showNotice(text: string, row: number): void {
+    this.writeOutput(`\x1b7\x1b[?6l\x1b[${row + 1}H\x1b[0;7m${text}\x1b[0m\x1b[K\x1b8\x07`);
     this.noticeTimer.start(NOTICE_DURATION_MS);
   }
 

@@ -10,5 +10,5 @@ export async function attachTab(idPrefix: string | undefined): Promise<void> {
     idPrefix === undefined
       ? (onlyTab ?? (await pickTab(tabs, 'Attach to which tab?')))
       : findTab(tabs, idPrefix);
-  await showTabs(tab.id);
+  await showTabs({ tabId: tab.id });
 }

@@ -33,5 +33,6 @@ export async function runTab(command: string[], options: RunOptions): Promise<vo
     return;
   }
   await requireAttachableWindow();
-  await showTabs((await openTab(cwd, launchCommand, getWindowSize())).id);
+  const tab = await openTab(cwd, launchCommand, getWindowSize());
+  await showTabs({ tabId: tab.id, isNew: true });
 }

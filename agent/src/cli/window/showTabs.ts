@@ -9,6 +9,18 @@ import { withRawTerminal } from './rawTerminal';
 import { showTabMenu } from './tabMenu';
 import { getWindowSize } from './windowSize';
 
+interface Target extends AttachTarget {
+  /** True if this command has just opened the tab. */
+  isNew?: boolean;
+}
+
+function createShellEndedError(): RequestError {
+  return new RequestError(
+    'shell_failed',
+    'The shell ended as soon as it started. Check the SHELL variable and your profile.',
+  );
+}
+
 export async function requireAttachableWindow(): Promise<void> {
   if (!isInteractive()) {
     throw createUsageError(
@@ -31,11 +43,13 @@ export async function requireAttachableWindow(): Promise<void> {
 }
 
 /** Returns the line to print once the window has left its last tab. */
-async function switchBetweenTabs(firstTabId: string): Promise<string> {
-  let target: AttachTarget = { tabId: firstTabId };
+async function switchBetweenTabs(firstTarget: Target): Promise<string> {
+  let target = firstTarget;
   for (;;) {
     const { tabId } = target;
-    const { cause, menuKey } = await attachWindow(target);
+    const { cause, menuKey } = await attachWindow(target).catch(error => {
+      throw target.isNew && error.code === 'not_found' ? createShellEndedError() : error;
+    });
     if (cause === 'tab_closed') {
       return `[Tab ${getShortId(tabId)} closed]`;
     }
@@ -46,7 +60,7 @@ async function switchBetweenTabs(firstTabId: string): Promise<string> {
     }
     if (choice.action === 'open') {
       const cwd = tabs.find(tab => tab.id === tabId)?.cwd ?? getCurrentDirectory();
-      target = { tabId: (await openTab(cwd, null, getWindowSize())).id };
+      target = { tabId: (await openTab(cwd, null, getWindowSize())).id, isNew: true };
     } else {
       target = { ...choice, isReturning: choice.tabId === tabId };
     }
@@ -54,6 +68,6 @@ async function switchBetweenTabs(firstTabId: string): Promise<string> {
 }
 
 /** Attaches this window to a tab, and to others from the menu, until it detaches or its tab closes. */
-export async function showTabs(firstTabId: string): Promise<void> {
-  console.log(await withRawTerminal(() => switchBetweenTabs(firstTabId)));
+export async function showTabs(firstTarget: Target): Promise<void> {
+  console.log(await withRawTerminal(() => switchBetweenTabs(firstTarget)));
 }
