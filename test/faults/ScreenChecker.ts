@@ -1,6 +1,6 @@
 import type { Screen } from '@roamtab/protocol';
 import type { ScreenStream } from '../../src/services/screen/screenStream';
-import { findRowMismatch, GRID_SIZE, readTick } from './screenModel';
+import { findInvalidRow, findRowMismatch, GRID_SIZE, readTick } from './screenModel';
 
 const CHECKED_HISTORY_LINE_COUNT = 150;
 
@@ -40,7 +40,11 @@ export class ScreenChecker {
   private checkScreen(screen: Screen): void {
     const tick = readTick(screen);
     // The shell's text is on the screen until it has scrolled off.
-    if (tick === null || tick < 2 * GRID_SIZE.rows) {
+    if (Math.max(tick ?? 0, this.lastTick) < 2 * GRID_SIZE.rows) {
+      return;
+    }
+    if (tick === null) {
+      this.violation ??= findInvalidRow(screen.rows);
       return;
     }
     if (tick < this.lastTick) {

@@ -54,3 +54,17 @@ export function findRowMismatch(rows: readonly Row[], startRowIndex: number, tic
   }
   return null;
 }
+
+/** Describes the first row that cannot occur during a tick: each must begin a line or a status. */
+export function findInvalidRow(rows: readonly Row[]): string | null {
+  const invalidText = rows.map(getRowText).find(text => {
+    const number = Number(/\d+/.exec(text)?.[0]);
+    const validTexts = [
+      createLine(number, 0).text,
+      createLine(number, Infinity).text,
+      `tick ${number}.`,
+    ];
+    return !validTexts.some(validText => validText.startsWith(text));
+  });
+  return invalidText === undefined ? null : `The program never printed the row "${invalidText}"`;
+}
