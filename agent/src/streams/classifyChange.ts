@@ -20,3 +20,13 @@ export function classifyChange(previous: Screen, screen: Screen): ChangeKind {
   const hasScrolled = screen.historyEndIndex !== previous.historyEndIndex;
   return hasScrolled || countLetters(texts) !== countLetters(previousTexts) ? 'text' : 'redraw';
 }
+
+/** True if the visible cursor has advanced in its row, and no other row has changed. */
+export function isEcho(previous: Screen, screen: Screen): boolean {
+  return (
+    screen.isCursorVisible &&
+    screen.cursorRow === previous.cursorRow &&
+    screen.cursorCol > previous.cursorCol &&
+    screen.rows.every((row, index) => index === screen.cursorRow || row === previous.rows[index])
+  );
+}

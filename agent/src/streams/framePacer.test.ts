@@ -14,6 +14,26 @@ test('output after idle time is sent at once', () => {
   expect(getFirstText(phone)).toBe('done');
 });
 
+test('the echo of a key is sent without a timer', () => {
+  const { emulator, publisher, resume } = createTab();
+  const phone = resume();
+  publisher.noteInput();
+  emulator.write('a');
+  expect(getFirstText(phone)).toBe('a');
+});
+
+test.each([
+  ['hides the cursor', '\x1b[?25la'],
+  ['changes another row', 'a\x1b7\r\nb\x1b8'],
+  ['is synchronized', '\x1b[?2026ha'],
+])('a reaction to a key that %s waits for the rest of the redraw', (_name, output) => {
+  const { emulator, publisher, resume } = createTab();
+  const phone = resume();
+  publisher.noteInput();
+  emulator.write(output);
+  expect(phone.frames).toHaveLength(1);
+});
+
 test('the reaction to input during a flood is sent at once', () => {
   const { publisher, resume, play } = createTab();
   const phone = resume();

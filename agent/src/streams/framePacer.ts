@@ -22,6 +22,8 @@ export type ChangeKind = 'none' | 'text' | 'redraw';
 export interface FrameSource {
   /** Compares the current screen with the last published one. */
   getChangeKind(): ChangeKind;
+  /** True if the current screen differs from the last published one as by typed text. */
+  isEcho(): boolean;
   publishFrame(): void;
 }
 
@@ -38,12 +40,14 @@ export class FramePacer {
   private textCheckMs = -Infinity;
   private urgentFrameCount = 0;
   private isInputBurst = false;
+  private isEchoExpected = false;
 
   constructor(private readonly source: FrameSource) {}
 
   noteInput(): void {
     const nowMs = performance.now();
     this.isInputBurst = nowMs - this.lastInputMs < INPUT_BURST_INTERVAL_MS;
+    this.isEchoExpected = !this.isInputBurst;
     this.lastInputMs = nowMs;
     this.urgentFrameCount = URGENT_FRAMES_PER_INPUT;
   }
@@ -53,7 +57,15 @@ export class FramePacer {
     this.pendingSinceMs ??= nowMs;
     this.lastChangeMs = nowMs;
     this.synchronizedSinceMs = isSynchronizedOutput ? (this.synchronizedSinceMs ?? nowMs) : null;
-    this.scheduleCheck(this.getDueMs(this.pendingSinceMs));
+    const isEcho = this.isEchoExpected && !isSynchronizedOutput && this.source.isEcho();
+    this.isEchoExpected = false;
+    if (isEcho) {
+      // An echo is complete, so it need not wait for the output to pause.
+      this.cancelFrame();
+      this.finishChange('text', nowMs);
+    } else {
+      this.scheduleCheck(this.getDueMs(this.pendingSinceMs));
+    }
   }
 
   cancelFrame(): void {

@@ -1,6 +1,6 @@
 import { type HistoryPage, isSameRow, type Screen } from '@roamtab/protocol';
 import type { Emulator } from '../emulator';
-import { classifyChange } from './classifyChange';
+import { classifyChange, isEcho } from './classifyChange';
 import { FramePacer } from './framePacer';
 
 /** Covers the screens in flight when a connection drops. Screens share their unchanged rows. */
@@ -17,6 +17,7 @@ export class ScreenPublisher {
   private readonly retainedScreens = new Map<number, Screen>();
   private readonly pacer = new FramePacer({
     getChangeKind: () => classifyChange(this.publishedScreen!, this.emulator.getScreen()),
+    isEcho: () => isEcho(this.publishedScreen!, this.emulator.getScreen()),
     publishFrame: () => this.publishScreen(),
   });
   private publishedScreen: Screen | null = null;

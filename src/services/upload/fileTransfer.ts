@@ -27,8 +27,6 @@ export class FileTransfer {
   private readonly streamId: number;
   private window = new SendWindow(0);
   private frameIndex = 0;
-  private sentByteCount = 0;
-  private ackedByteCount = 0;
   private failure: RequestError | null = null;
   private wakeSender = (): void => {};
   private readonly ackTimer = new Timer(() =>
@@ -82,13 +80,13 @@ export class FileTransfer {
       const { streamId, frameIndex } = this;
       this.options.relay.sendFrame({ kind: FrameKind.uploadChunk, streamId, frameIndex, body });
       this.frameIndex = incrementUint16(frameIndex);
-      this.sentByteCount += body.length;
+      this.window.recordChunk(body.length, Date.now());
       offset += body.length;
     }
   }
 
   private async waitForWindow(): Promise<void> {
-    while (!this.failure && this.sentByteCount - this.ackedByteCount >= this.window.byteCount) {
+    while (!this.failure && !this.window.isOpen) {
       this.ackTimer.start(ACK_TIMEOUT_MS);
       await new Promise<void>(resolve => {
         this.wakeSender = resolve;
@@ -105,8 +103,7 @@ export class FileTransfer {
       return;
     }
     if (message.type === 'upload_ack') {
-      this.window.recordAck(message.byteCount - this.ackedByteCount, Date.now());
-      this.ackedByteCount = message.byteCount;
+      this.window.recordAck(message.byteCount, Date.now());
       this.options.onProgress(message.byteCount);
       this.wakeSender();
     } else if (message.type === 'error') {
