@@ -39,3 +39,17 @@ test('a closed port is a network error', async () => {
 
   await expect(client.send(request)).rejects.toMatchObject({ code: 'network_error' });
 });
+
+test('a relay without TLS is reached directly, whatever HTTP_PROXY says', async () => {
+  const client = await createClient(200, '{}');
+  const requestUrls = [];
+  server.on('request', ({ url }) => requestUrls.push(url));
+  const environment = jest.replaceProperty(process, 'env', {
+    HTTP_PROXY: `http://127.0.0.1:${server.address().port}`,
+  });
+
+  await client.send(request).finally(() => environment.restore());
+
+  // A request to a proxy would hold the absolute URL.
+  expect(requestUrls).toEqual(['/account']);
+});

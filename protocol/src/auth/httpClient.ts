@@ -37,7 +37,13 @@ export class HttpClient {
   private readonly client: AxiosInstance;
 
   constructor(relayUrl: string) {
-    this.client = axios.create({ baseURL: relayUrl, timeout: REQUEST_TIMEOUT_MS, maxRedirects: 0 });
+    this.client = axios.create({
+      baseURL: relayUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      maxRedirects: 0,
+      // Under Node, a request without TLS would show its password or token to HTTP_PROXY.
+      proxy: relayUrl.startsWith('http:') ? false : undefined,
+    });
   }
 
   /** Rejects with `RequestError`. */
