@@ -27,14 +27,21 @@ test('an answer to a question that the desktop already answered is refused', asy
 }) => {
   // Withholding tab updates leaves the first question on the phone, as a slow link would.
   let isWithholdingUpdates = false;
-  await page.routeWebSocket(/\/ws/, socket =>
-    socket.connectToServer().onMessage(message => {
+  await page.routeWebSocket(/\/ws/, socket => {
+    const server = socket.connectToServer();
+    // Compressed messages could be neither read nor skipped here.
+    socket.onMessage(message =>
+      server.send(
+        JSON.stringify({ ...JSON.parse(String(message)), shouldCompressMessages: undefined }),
+      ),
+    );
+    server.onMessage(message => {
       const isTabUpdate = typeof message === 'string' && JSON.parse(message).type === 'state';
       if (!(isWithholdingUpdates && isTabUpdate)) {
         socket.send(message);
       }
-    }),
-  );
+    });
+  });
   const tabId = await agent.openTab([...DEMO_TOOL_COMMAND, '--fast']);
   await phone.launchSignedIn(account);
   await expect(phone.getText(FIRST_QUESTION)).toBeVisible();
