@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.accounts.models import Account
@@ -26,6 +26,11 @@ MAX_SUPERSEDED_TOKEN_COUNT = 8
 
 IS_SESSION_LIVE = LoginSession.last_seen_at > func.now() - SESSION_IDLE_LIFETIME
 
+# The queries that open a socket are built once, because building one costs more than running it.
+SELECT_PRINCIPAL = select(
+    LoginSession.id, LoginSession.account_id, LoginSession.computer_id, LoginSession.device_name
+).filter_by(id=bindparam("session_id"), account_id=bindparam("account_id"))
+
 
 @dataclass(frozen=True, slots=True)
 class Principal:
@@ -39,10 +44,11 @@ class Principal:
 
 async def load_principal(database: AsyncSession, claims: tokens.AccessClaims) -> Principal:
     """Raises `unauthorized` if the session has ended."""
-    session = await database.get(LoginSession, claims.session_id)
-    if session is None or session.account_id != claims.account_id:
+    connection = await database.connection()
+    row = (await connection.execute(SELECT_PRINCIPAL, vars(claims))).one_or_none()
+    if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    return Principal(session.id, session.account_id, session.computer_id, session.device_name)
+    return Principal(*row)
 
 
 async def find_live_session_ids(database: AsyncSession, session_ids: Collection[UUID]) -> set[UUID]:

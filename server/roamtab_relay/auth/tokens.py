@@ -16,7 +16,7 @@ AUDIENCE = "roamtab-relay"
 SECRET_BYTE_COUNT = 32
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class AccessClaims:
     account_id: UUID
     session_id: UUID

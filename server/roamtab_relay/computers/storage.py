@@ -7,14 +7,13 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Row, Uuid, all_, bindparam, exists, func, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.auth.models import LoginSession
 from roamtab_relay.computers.models import StoredComputer, StoredTab
 from roamtab_relay.computers.schemas import Computer, Tab, TabReport, TabState
-from roamtab_relay.database import match_ids
 
 # The only fields of a tab that are stored. The others can hold terminal text or secrets.
 STORED_TAB_FIELDS = (
@@ -30,6 +29,15 @@ STORED_TAB_FIELDS = (
 )
 TAB_KEY = (StoredTab.computer_id, StoredTab.id)
 MAX_OFFLINE_CLAIMS = 1000
+
+KNOWN_COMPUTER_IDS = bindparam("known_computer_ids", type_=ARRAY(Uuid()))
+IS_TAB_NEEDED = StoredTab.is_muted | (StoredTab.computer_id != all_(KNOWN_COMPUTER_IDS))
+SELECT_STORED_STATE = (
+    select(StoredComputer, StoredTab)
+    .outerjoin(StoredTab, (StoredTab.computer_id == StoredComputer.id) & IS_TAB_NEEDED)
+    .where(StoredComputer.account_id == bindparam("account_id"))
+    .order_by(StoredTab.created_at)
+)
 
 
 @dataclass
@@ -49,7 +57,7 @@ def redact_tab(tab: TabReport | StoredTab) -> TabReport:
     return TabReport(**fields, title=tab.program_name, launch_command=None, prompt=None)
 
 
-def create_computer_record(computer: StoredComputer, *, online: bool) -> Computer:
+def create_computer_record(computer: StoredComputer | Row[Any], *, online: bool) -> Computer:
     fields = {name: getattr(computer, name) for name in Computer.model_fields.keys() - {"online"}}
     return Computer(**fields, online=online)
 
@@ -58,13 +66,8 @@ async def load_stored_state(
     database: AsyncSession, account_id: UUID, known_computer_ids: Collection[UUID]
 ) -> StoredState:
     """The caller has the tabs of `known_computer_ids`, so only their muted ones are read."""
-    is_needed = StoredTab.is_muted | ~match_ids(StoredTab.computer_id, known_computer_ids)
-    rows = await database.execute(
-        select(StoredComputer, StoredTab)
-        .outerjoin(StoredTab, (StoredTab.computer_id == StoredComputer.id) & is_needed)
-        .where(StoredComputer.account_id == account_id)
-        .order_by(StoredTab.created_at)
-    )
+    parameters = {"account_id": account_id, "known_computer_ids": list(known_computer_ids)}
+    rows = await database.execute(SELECT_STORED_STATE, parameters)
     state = StoredState({}, defaultdict(list), set())
     for computer, tab in rows:
         if computer.id not in state.computers:

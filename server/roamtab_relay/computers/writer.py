@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Uuid, all_, bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.computers.models import StoredComputer, StoredTab
@@ -20,6 +20,23 @@ from roamtab_relay.computers.storage import (
 )
 from roamtab_relay.database import SessionFactory, match_ids
 from roamtab_relay.failures import log_and_suppress
+
+RECORD_CONNECTION = (
+    update(StoredComputer)
+    .where(StoredComputer.id == bindparam("computer_id"))
+    .values(
+        # Later than the previous connection even if the database's clock steps back.
+        connected_at=func.greatest(
+            func.now(), StoredComputer.connected_at + timedelta(microseconds=1)
+        ),
+        last_seen_at=func.now(),
+    )
+    .returning(StoredComputer)
+)
+DELETE_OTHER_TABS = delete(StoredTab).where(
+    StoredTab.computer_id == bindparam("computer_id"),
+    StoredTab.id != all_(bindparam("tab_ids", type_=ARRAY(Uuid()))),
+)
 
 
 @dataclass(slots=True)
@@ -40,29 +57,14 @@ class ComputerWriter:
         self, computer_id: UUID, agent_version: str, home_directory: str, tab_ids: list[UUID]
     ) -> tuple[Computer, datetime] | None:
         """Returns the computer and the time of this connection, or None if it was removed."""
-        # Later than the previous connection even if the database's clock steps back.
-        connected_at = func.greatest(
-            func.now(), StoredComputer.connected_at + timedelta(microseconds=1)
-        )
+        key = {"computer_id": computer_id}
+        values = {"agent_version": agent_version, "home_directory": home_directory}
         async with self._create_database_session() as database, database.begin():
-            computer = await database.scalar(
-                update(StoredComputer)
-                .where(StoredComputer.id == computer_id)
-                .values(
-                    agent_version=agent_version,
-                    home_directory=home_directory,
-                    connected_at=connected_at,
-                    last_seen_at=func.now(),
-                )
-                .returning(StoredComputer)
-            )
+            connection = await database.connection()
+            computer = (await connection.execute(RECORD_CONNECTION, key | values)).one_or_none()
             if computer is None:
                 return None
-            await database.execute(
-                delete(StoredTab).where(
-                    StoredTab.computer_id == computer_id, StoredTab.id.not_in(tab_ids)
-                )
-            )
+            await connection.execute(DELETE_OTHER_TABS, key | {"tab_ids": tab_ids})
         return create_computer_record(computer, online=True), computer.connected_at
 
     def track_computer(
