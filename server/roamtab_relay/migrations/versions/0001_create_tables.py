@@ -135,6 +135,12 @@ def upgrade() -> None:
         sa.Column("refresh_family_hash", sa.LargeBinary(), nullable=False),
         sa.Column("refresh_token_hash", sa.LargeBinary(), nullable=False),
         sa.Column(
+            "superseded_token_hashes",
+            postgresql.ARRAY(sa.LargeBinary()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column(
             "last_seen_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
