@@ -32,7 +32,7 @@ const rules = [
   {
     name: 'protocol-is-portable',
     from: { path: '^protocol/' },
-    to: { pathNot: '^(protocol/|node_modules/(zod|axios)/)' },
+    to: { pathNot: '^(protocol/|node_modules/(zod|axios|jwt-decode)/)' },
   },
   { name: 'app-imports-no-agent', from: { path: '^src/' }, to: { path: '^agent/' } },
   { name: 'agent-imports-no-app', from: { path: '^agent/' }, to: { path: '^src/' } },

@@ -86,6 +86,14 @@ describe('screen bodies', () => {
     expect(body).not.toMatch(/Compiling|please/);
   });
 
+  test('a short run that two unrelated rows share is sent, so that its word stays whole', () => {
+    const { body } = sendDelta(
+      createScreen(['cache/decoder/a']),
+      createScreen(['event/encoder/a']),
+    );
+    expect(body).toContain('event/encoder/a');
+  });
+
   test('rows that entered the scrollback come back as a page', () => {
     const { first, scrolledPage } = sendDelta(
       createScreen(['one', 'two'], { historyEndIndex: 7 }),

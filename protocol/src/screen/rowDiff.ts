@@ -18,8 +18,8 @@ export interface Segment {
   readonly isCopied: boolean;
 }
 
-/** Copying fewer columns costs more bytes than sending them. */
-const MIN_COPIED_COLUMN_COUNT = 6;
+/** A shorter run is often equal by chance, and copying it splits words that deflate would match whole. */
+const MIN_COPIED_COLUMN_COUNT = 12;
 
 export function getColumns(row: Row): Columns {
   const columns: (Cell | null)[] = [];
@@ -53,8 +53,7 @@ export function diffColumns(baseColumns: Columns, columns: Columns): Segment[] {
     while (end < columns.length && isSameCell(columns[end]!, baseColumns[end])) {
       end += columns[end]!.width;
     }
-    const isCommonSuffix = end > start && end === columns.length && end === baseColumns.length;
-    if (isCommonSuffix || end - start >= MIN_COPIED_COLUMN_COUNT) {
+    if (end - start >= MIN_COPIED_COLUMN_COUNT) {
       if (start > sentStart) {
         segments.push({ start: sentStart, end: start, isCopied: false });
       }
