@@ -1,5 +1,7 @@
 """Turns each exception that leaves a route into an `ErrorResponse`."""
 
+import re
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -7,7 +9,7 @@ from starlette.exceptions import HTTPException
 
 from roamtab_relay.errors import ApiError, ErrorCode, ErrorResponse
 from roamtab_relay.failures import BACKEND_ERRORS, is_outage, log_failure
-from roamtab_relay.schemas import SINGLE_LINE_PATTERN
+from roamtab_relay.schemas import MESSAGES_BY_PATTERN
 
 CODES_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
@@ -26,10 +28,12 @@ def describe_validation_error(error: RequestValidationError) -> str:
     """Names the first invalid field and the cause, and never repeats its value."""
     first = error.errors()[0]
     field_name = next(part for part in reversed(first["loc"]) if isinstance(part, str))
-    cause = first["msg"].removeprefix("Value error, ")
-    if first["type"] == "string_pattern_mismatch":
-        is_line = first["ctx"]["pattern"] == SINGLE_LINE_PATTERN
-        cause = "Line breaks and control characters are not allowed" if is_line else "Wrong format"
+    if field_name == "body":
+        cause = "It should be a JSON object, sent with Content-Type: application/json"
+    elif first["type"] == "string_pattern_mismatch":
+        cause = MESSAGES_BY_PATTERN[first["ctx"]["pattern"]]
+    else:
+        cause = re.sub("^(String|Input) ", "It ", first["msg"].removeprefix("Value error, "))
     return f"Check the {field_name}. {cause.rstrip('.')}."
 
 
@@ -46,7 +50,8 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
         code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
-        return create_error_response(ApiError(code, headers=dict(error.headers or {})))
+        message = "The server has no such address." if code == ErrorCode.NOT_FOUND else None
+        return create_error_response(ApiError(code, message, headers=dict(error.headers or {})))
 
     async def handle_failure(_: Request, error: Exception) -> JSONResponse:
         log_failure("request", error)

@@ -7,7 +7,15 @@ from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
-SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f-\x9f]*$"
+# A coarse check that the app's forms share. `normalize_email` makes the full one.
+EMAIL_PATTERN = r"^[^\s@]+@[^\s@]+\.[^\s@]+$"
+RESET_CODE_PATTERN = r"^[0-9]{6}$"
+MESSAGES_BY_PATTERN = {
+    SINGLE_LINE_PATTERN: "Line breaks and control characters are not allowed",
+    EMAIL_PATTERN: "It should look like name@example.com",
+    RESET_CODE_PATTERN: "It should have 6 digits",
+}
 
 
 class CamelModel(BaseModel):

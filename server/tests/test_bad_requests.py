@@ -79,6 +79,25 @@ async def test_malformed_body_is_refused(relay, content):
     assert get_refusal(response) == (422, "invalid_request")
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [
+        ({"email": "name@example,com"}, "Check the email. It should look like name@example.com."),
+        ({"code": "12345"}, "Check the code. It should have 6 digits."),
+        ({"password": "short"}, "Check the password. It should have at least 8 characters."),
+    ],
+)
+async def test_invalid_field_is_named_with_its_cause(relay, fields, expected_message):
+    path = "/auth/reset/confirm"
+    response = await relay.client.post(path, json=VALID_BODIES[path] | fields)
+    assert response.json()["message"] == expected_message
+
+
+async def test_body_of_another_content_type_is_told_the_expected_one(relay):
+    response = await relay.client.post("/auth/login", data=CREDENTIALS)
+    assert "Content-Type: application/json" in response.json()["message"]
+
+
 async def test_oversized_body_is_refused(relay):
     response = await relay.client.post("/auth/login", content=b" " * (MAX_BODY_BYTES + 1))
     assert get_refusal(response) == (413, "body_too_large")

@@ -6,19 +6,23 @@ from email_validator import validate_email
 from pydantic import AfterValidator, BeforeValidator, StringConstraints
 
 from roamtab_relay.computers.schemas import ComputerIdentity, OperatingSystem
-from roamtab_relay.schemas import CamelModel, sanitize_text
+from roamtab_relay.schemas import EMAIL_PATTERN, RESET_CODE_PATTERN, CamelModel, sanitize_text
 
 MAX_DEVICE_NAME_LENGTH = 100
-# A coarse check that the app's forms share. `normalize_email` makes the full one.
-EMAIL_PATTERN = r"^[^\s@]+@[^\s@]+\.[^\s@]+$"
+
+
+def normalize_typed_email(email: object) -> object:
+    """Folds an input method's full-width characters, and drops the invisible ones of a paste."""
+    if not isinstance(email, str):
+        return email
+    folded = unicodedata.normalize("NFKC", email).replace("\N{IDEOGRAPHIC FULL STOP}", ".")
+    return "".join(character for character in folded if unicodedata.category(character) != "Cf")
 
 
 def normalize_email(email: str) -> str:
     """Returns the canonical form under which an address is stored and looked up."""
     # test_environment admits the reserved .test domain and changes nothing else here.
-    result = validate_email(
-        unicodedata.normalize("NFKC", email), check_deliverability=False, test_environment=True
-    )
+    result = validate_email(email, check_deliverability=False, test_environment=True)
     return result.normalized.lower()
 
 
@@ -37,6 +41,7 @@ def sanitize_device_name(device_name: str) -> str:
 Email = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=254, pattern=EMAIL_PATTERN),
+    BeforeValidator(normalize_typed_email),
     AfterValidator(normalize_email),
 ]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256)]
@@ -44,7 +49,7 @@ NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=256)]
 DeviceName = Annotated[str, AfterValidator(sanitize_device_name)]
 OpaqueToken = Annotated[str, StringConstraints(min_length=1, max_length=8192)]
 ResetCodeText = Annotated[
-    str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(normalize_code)
+    str, StringConstraints(pattern=RESET_CODE_PATTERN), BeforeValidator(normalize_code)
 ]
 UserCode = Annotated[
     str, StringConstraints(min_length=1, max_length=32), BeforeValidator(normalize_code)

@@ -35,9 +35,15 @@ async def test_login_opens_a_session_of_the_same_account(relay, phone):
 
 @pytest.mark.parametrize(
     "reformat",
-    [str.upper, " {}\t\r\n".format, lambda email: email.replace("example", "\uff45xample")],
+    [
+        str.upper,
+        " {}\t\r\n".format,
+        lambda email: email.replace("example", "\uff45xample"),
+        lambda email: email.replace("@", "\uff20").replace(".", "\u3002"),
+        "\u202a{}\u202c\u200b".format,
+    ],
 )
-async def test_email_matches_regardless_of_case_spaces_and_width(relay, phone, reformat):
+async def test_email_matches_however_it_is_typed_or_pasted(relay, phone, reformat):
     response = await post_login(relay, reformat(phone.email))
     assert response.json()["accountId"] == phone.account_id
 

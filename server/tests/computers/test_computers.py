@@ -47,7 +47,7 @@ async def test_a_rename_reaches_the_agent_and_the_phone(pair):
     assert (await pair.phone_socket.wait_for("computers"))["computers"][0]["name"] == "书房"
 
 
-@pytest.mark.parametrize("name", ["", "  ", "a\x00", "x" * 256])
+@pytest.mark.parametrize("name", ["", "  ", "a\x00", "a\x9b2J", "x" * 256])
 async def test_an_unusable_name_is_refused(relay, phone, name):
     computer = await sign_in_computer(relay, phone)
 
