@@ -9,7 +9,13 @@ async function loadStoredText(text) {
 }
 
 test('settings in format 1 open whole', async () => {
-  const state = { lockEnabled: false, fontSize: 18, notifyWaiting: false, pushToken: 'token' };
+  const state = {
+    lockEnabled: false,
+    fontSize: 18,
+    wrapToFit: true,
+    notifyWaiting: false,
+    pushToken: 'token',
+  };
 
   await loadStoredText(JSON.stringify({ version: 1, state }));
 
@@ -22,6 +28,7 @@ test('one invalid value falls back to its default and loses no other', async () 
   expect(useSettingsStore.getState()).toEqual({
     lockEnabled: true,
     fontSize: 14,
+    wrapToFit: false,
     notifyWaiting: false,
     pushToken: null,
   });

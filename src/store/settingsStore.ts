@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   /** Has effect only where the device can authenticate. */
   lockEnabled: z.boolean().catch(true),
   fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE).catch(14),
+  /** Has effect only while the desktop holds a grid wider than the phone. */
+  wrapToFit: z.boolean().catch(false),
   notifyWaiting: z.boolean().catch(true),
   pushToken: z.string().nullable().catch(null),
 });

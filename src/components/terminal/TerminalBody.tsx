@@ -41,7 +41,7 @@ export function TerminalBody({
 }: TerminalBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const fontSize = useSettingsStore(settings => settings.fontSize);
-  const [isWrapToFit, setIsWrapToFit] = useState(false);
+  const isWrapToFit = useSettingsStore(settings => settings.wrapToFit);
   const [linkUrl, setLinkUrl] = useState<string | null>(null);
 
   const { stream, gridSize, setGridSize } = useScreenStream(tab.id, computer.online);
@@ -80,7 +80,7 @@ export function TerminalBody({
           source={stream}
           fontSize={fontSize}
           coveredHeight={dockPosition.coveredHeight}
-          isWrapToFit={isWrapToFit}
+          isWrapToFit={isWrapToFit && isDesktopSized}
           isSearchOpen={isSearchOpen}
           onSearchClose={onSearchClose}
           onFontSizeChange={setFontSize}
@@ -101,13 +101,14 @@ export function TerminalBody({
         isScreenCurrent={isScreenCurrent}
         sendKey={sendKey}
         textSender={textSender}
- header={dockedHeader}
+        header={dockedHeader}
       >
         {isDesktopSized && (
           <DesktopSizeBar
             isWrapToFit={isWrapToFit}
             canWrap={!isAlternate}
-            onWrapToggle={() => setIsWrapToFit(!isWrapToFit)}
+            canFit={isScreenCurrent}
+            onWrapToggle={() => updateSettings({ wrapToFit: !isWrapToFit })}
             onFit={() => stream.takeSize()}
           />
         )}

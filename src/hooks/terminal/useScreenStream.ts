@@ -1,9 +1,13 @@
+import debounce from 'lodash/debounce';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { ScreenStream } from '../../services/screen/screenStream';
 import { useServices } from '../../services/services';
 import { useVisibleTabStore } from '../../store/visibleTabStore';
 import type { GridSize } from '../../terminal/layout/cellMetrics';
 import { useAppPhase } from '../useAppPhase';
+
+/** A rotation lays the screen out in several passes, and each resize makes the program redraw. */
+const RESIZE_DEBOUNCE_MS = 200;
 
 interface TabScreen {
   stream: ScreenStream;
@@ -37,7 +41,7 @@ export function useScreenStream(tabId: string, isComputerOnline: boolean): TabSc
     }
   }, [isVisible, tabId]);
 
-  const setGridSize = useCallback(
+  const applySize = useCallback(
     (size: GridSize) => {
       screens.lastGridSize = size;
       stream.setSize(size);
@@ -45,5 +49,8 @@ export function useScreenStream(tabId: string, isComputerOnline: boolean): TabSc
     },
     [screens, stream],
   );
-  return { stream, gridSize, setGridSize };
+  const applySizeDebounced = useMemo(() => debounce(applySize, RESIZE_DEBOUNCE_MS), [applySize]);
+  useEffect(() => applySizeDebounced.cancel, [applySizeDebounced]);
+
+  return { stream, gridSize, setGridSize: gridSize ? applySizeDebounced : applySize };
 }

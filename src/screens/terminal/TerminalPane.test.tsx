@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   COMPUTER_ID,
   createComputer,
@@ -16,6 +16,20 @@ test("the first resume carries the phone's size", async () => {
   expect(relay.getMessages('resume')).toMatchObject([
     { tabId: TAB_ID, cols: expect.any(Number), rows: expect.any(Number) },
   ]);
+});
+
+test('the layout passes of a rotation send one resize, with the last size', async () => {
+  const { relay } = await renderTerminal();
+
+  for (const layout of [
+    { width: 832, height: 90 },
+    { width: 738, height: 250 },
+  ]) {
+    fireEvent(screen.getByTestId('terminal-view'), 'layout', { nativeEvent: { layout } });
+  }
+
+  await waitFor(() => expect(relay.getLastMessage('resize').rows).toBeGreaterThan(10));
+  expect(relay.getMessages('resize')).toHaveLength(1);
 });
 
 test('a dropped socket shows the banner with the attempt', async () => {
