@@ -1,13 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { waitUntil } from '../../dev/stack/waitUntil';
+import { createJpeg } from '../support/createJpeg';
 import { DesktopWindow } from '../support/DesktopWindow';
 import { expect, test } from '../support/fixtures';
 import { SHELL_PROMPT } from '../support/TestStack';
 
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 const RECONNECTING = /^Reconnecting \(attempt \d+\)$/;
 
 test('3. output of a command typed on the desktop appears while it runs', async ({
@@ -45,9 +44,9 @@ test.describe(() => {
   });
 
   test('7. a 3 MB photo is saved on the computer and its path is inserted', async ({ phone }) => {
-    const photo = Buffer.concat([JPEG_SIGNATURE, randomBytes(3_000_000)]);
+    const photo = createJpeg(3_000_000);
 
-    await phone.attachImage('photo.jpg', photo);
+    await phone.attachImages({ 'photo.jpg': photo });
 
     const remotePath = await waitUntil('a path after the prompt', async () => {
       const inputLine = (await phone.readTerminalText()).replaceAll('\n', '');

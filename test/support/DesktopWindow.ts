@@ -7,8 +7,9 @@ export class DesktopWindow {
   private readonly pty: IPty;
   private output = '';
 
-  constructor(agent: Agent, tabId: string) {
+  constructor(agent: Agent, tabId: string, columnCount = 80) {
     this.pty = spawn(process.execPath, [AGENT_SCRIPT_PATH, 'attach', tabId], {
+      cols: columnCount,
       env: { ...process.env, ...agent.environment },
     });
     this.pty.onData(data => (this.output += data));
