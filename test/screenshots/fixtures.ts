@@ -7,6 +7,7 @@ import { en } from '../../src/i18n/locales/en';
 import { zh } from '../../src/i18n/locales/zh';
 import { sizes } from '../../src/theme/metrics';
 import { expect, test as base } from '../support/fixtures';
+import { scaleText } from './scaleText';
 
 type Values = Record<string, string | number>;
 
@@ -24,8 +25,9 @@ interface Tour {
   capture(name: string): Promise<void>;
 }
 
-export const test = base.extend<{ tour: Tour }>({
-  tour: async ({ page, phone, locale, viewport }, use, { project }) => {
+export const test = base.extend<{ tour: Tour; textScale: number }>({
+  textScale: [1, { option: true }],
+  tour: async ({ page, phone, locale, viewport, textScale }, use, { project }) => {
     const i18n = createInstance();
     await i18n.init({ resources: { en, zh }, lng: locale, interpolation: { escapeValue: false } });
     const translate = (key: string, values?: Values) =>
@@ -55,6 +57,9 @@ export const test = base.extend<{ tour: Tour }>({
         }
       },
       async capture(name) {
+        if (textScale !== 1) {
+          await page.evaluate(scaleText, textScale);
+        }
         // Motion is reduced, so two frames complete every transition.
         await page.evaluate(
           () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),

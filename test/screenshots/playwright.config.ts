@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
+import { maxFontScale } from '../../src/theme/typography';
 
 const VIEWPORTS = [
   { width: 360, height: 740 },
@@ -8,22 +9,29 @@ const VIEWPORTS = [
   { width: 1180, height: 820 },
 ];
 
+function createProject(viewport, colorScheme: 'dark' | 'light', locale: string, textScale = 1) {
+  return {
+    name: `${viewport.width}x${viewport.height}-${colorScheme}-${locale}${textScale > 1 ? '-large' : ''}`,
+    use: {
+      viewport,
+      colorScheme,
+      locale,
+      textScale,
+      deviceScaleFactor: 2,
+      reducedMotion: 'reduce' as const,
+    },
+  };
+}
+
 export default defineConfig({
   ...baseConfig,
   globalSetup: '../support/globalSetup.ts',
   outputDir: '../../test-results/screenshots',
-  projects: VIEWPORTS.flatMap(viewport =>
-    (['dark', 'light'] as const).flatMap(colorScheme =>
-      ['en', 'zh'].map(locale => ({
-        name: `${viewport.width}x${viewport.height}-${colorScheme}-${locale}`,
-        use: {
-          viewport,
-          colorScheme,
-          locale,
-          deviceScaleFactor: 2,
-          reducedMotion: 'reduce' as const,
-        },
-      })),
-    ),
-  ),
+  projects: ['en', 'zh'].flatMap(locale => [
+    ...VIEWPORTS.flatMap(viewport => [
+      createProject(viewport, 'dark', locale),
+      createProject(viewport, 'light', locale),
+    ]),
+    createProject(VIEWPORTS[0], 'light', locale, maxFontScale.content),
+  ]),
 });
