@@ -53,7 +53,7 @@ export interface Recording {
 
 export class RecordingError extends Error {}
 
-function validate<Value>(schema: z.ZodType<Value>, value: unknown, location: string): Value {
+function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, location: string): Value {
   const result = schema.safeParse(value);
   if (!result.success) {
     const reasons = result.error.issues.map(issue => [...issue.path, issue.message].join(': '));
@@ -69,7 +69,7 @@ function parseJson<Value>(schema: z.ZodType<Value>, text: string, location: stri
   } catch (error) {
     throw new RecordingError(`${location}: invalid JSON: ${(error as Error).message}`);
   }
-  return validate(schema, value, location);
+  return validateValue(schema, value, location);
 }
 
 function readText(path: string): string {
@@ -102,7 +102,7 @@ export function readRecording(path: string): Recording {
     const [time, code, data] = parseJson(eventSchema, text, location);
     // Version 3 has intervals. In version 2, two recording threads can swap close timestamps.
     const eventSeconds = header.version === 3 ? seconds + time : Math.max(seconds, time);
-    seconds = validate(secondsSchema, eventSeconds, location);
+    seconds = validateValue(secondsSchema, eventSeconds, location);
     if (code === 'o' || code === 'i') {
       events.push({ seconds, type: code === 'o' ? 'output' : 'input', data });
     } else if (code === 'r') {
@@ -110,7 +110,7 @@ export function readRecording(path: string): Recording {
       events.push({
         seconds,
         type: 'resize',
-        size: validate(sizeSchema, { cols, rows }, location),
+        size: validateValue(sizeSchema, { cols, rows }, location),
       });
     }
   }

@@ -12,13 +12,13 @@ let path;
 beforeAll(() => (path = join(mkdtempSync(join(tmpdir(), 'roamtab-replay-')), 'sample.cast')));
 afterAll(() => rmSync(join(path, '..'), { recursive: true }));
 
-async function replay(text) {
+async function replayText(text) {
   writeFileSync(path, text);
   return replayRecording(readRecording(path));
 }
 
 it('gives the states, the decoded screen, its links and the prompts', async () => {
-  expect(await replay(`${HEADER}\n[1,${OUTPUT}]\n`)).toEqual({
+  expect(await replayText(`${HEADER}\n[1,${OUTPUT}]\n`)).toEqual({
     states: [
       { elapsedSeconds: 0, state: 'running' },
       { elapsedSeconds: 3.1, state: 'waiting' },
@@ -36,11 +36,11 @@ it.each([
   ['a byte order mark, CRLF and blank lines', `\ufeff${HEADER}\r\n\r\n[1,${OUTPUT}]\r\n`],
   ['version 3', `{"version":3,"term":{"cols":40,"rows":3}}\n[1,${OUTPUT}]\n[4,"x","0"]`],
 ])('gives the same result for %s', async (_name, text) => {
-  expect(await replay(text)).toEqual(await replay(`${HEADER}\n[1,${OUTPUT}]`));
+  expect(await replayText(text)).toEqual(await replayText(`${HEADER}\n[1,${OUTPUT}]`));
 });
 
 it('applies a resize', async () => {
-  expect((await replay(`${HEADER}\n[1,"r","20x7"]`)).rowTexts).toHaveLength(7);
+  expect((await replayText(`${HEADER}\n[1,"r","20x7"]`)).rowTexts).toHaveLength(7);
 });
 
 it.each([
@@ -51,5 +51,5 @@ it.each([
   [`${HEADER}\n[1e99,"o",""]`, ':2: '],
   [`${HEADER}\n[1,"r","wide"]`, ':2: cols: '],
 ])('names the fault in %j', async (text, message) => {
-  await expect(replay(text)).rejects.toThrow(message);
+  await expect(replayText(text)).rejects.toThrow(message);
 });

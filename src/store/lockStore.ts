@@ -41,7 +41,7 @@ export function createLockStore({
 
   const readClockMs = (): Promise<number> => lifecycle.getElapsedMs().catch(() => NaN);
 
-  async function authenticate(shouldUsePasscode: boolean): Promise<boolean> {
+  async function requestAuthentication(shouldUsePasscode: boolean): Promise<boolean> {
     const method = await biometrics.getMethod();
     store.setState({ method });
     if (method === null) {
@@ -58,7 +58,7 @@ export function createLockStore({
       return;
     }
     store.setState({ isAuthenticating: true, hasFailed: false });
-    const isAuthenticated = await authenticate(shouldUsePasscode).catch(() => false);
+    const isAuthenticated = await requestAuthentication(shouldUsePasscode).catch(() => false);
     if (isAuthenticated && backgroundStartMs) {
       // Android's passcode screen backgrounds the app. That time does not count.
       backgroundStartMs = readClockMs();

@@ -15,7 +15,7 @@ export interface DecodeOutput {
 }
 
 /** Runs inside Hermes. */
-export async function run({ frames, repeatCount = 1 }: DecodeInput): Promise<DecodeOutput> {
+export async function runProgram({ frames, repeatCount = 1 }: DecodeInput): Promise<DecodeOutput> {
   const messages = frames.map(bytes => Uint8Array.from(bytes));
   let lastFrame: DecodedFrame | undefined;
   const startMs = Date.now();

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { Emulator } from '../../agent/src/emulator';
 import { FrameDeflater } from '../../agent/src/streams/frameDeflater';
 import type { DecodeOutput } from './decodeFrames';
-import { run as readText } from './readText';
+import { runProgram as readText } from './readText';
 import { bundleForHermes, isHermesAvailable, runInHermes } from './runInHermes';
 
 const describeInHermes = isHermesAvailable || process.env.CI === 'true' ? describe : describe.skip;

@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { TestStack } from '../support/TestStack';
-import { run as parseMessages } from './parseMessages';
+import { runProgram as parseMessages } from './parseMessages';
 import { bundleForHermes, isHermesAvailable, runInHermes } from './runInHermes';
 
 const testInHermes = isHermesAvailable || process.env.CI === 'true' ? test : test.skip;

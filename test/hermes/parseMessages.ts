@@ -4,7 +4,7 @@ import { MessageInflater } from '../../src/services/relay/messageInflater';
 import { parseMessage } from '../../src/services/relay/parseMessage';
 
 /** Runs inside Hermes. `payloads` are one socket's text messages and frames. */
-export function run(payloads: (string | number[])[]): (RelayToPhoneMessage | null)[] {
+export function runProgram(payloads: (string | number[])[]): (RelayToPhoneMessage | null)[] {
   const inflater = new MessageInflater();
   return payloads.map(payload => {
     if (typeof payload === 'string') {

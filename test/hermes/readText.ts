@@ -24,7 +24,7 @@ function measureCall<Result>(compute: () => Result): [result: Result, elapsedMs:
 }
 
 /** Runs inside Hermes, over all of `rows`. */
-export function run({ rows, cols, query, wrapCols }: TextInput): TextOutput {
+export function runProgram({ rows, cols, query, wrapCols }: TextInput): TextOutput {
   const buffer = {
     cols,
     startIndex: 0,

@@ -19,7 +19,7 @@ const MAX_OUTPUT_BYTE_COUNT = 256 * 1024 * 1024;
 /** False on the systems that hermes-engine-cli has no binary for. */
 export const isHermesAvailable = binaryPath !== undefined;
 
-/** Bundles a module whose export `run` takes one JSON value and returns, or resolves, another. */
+/** Bundles a module whose export `runProgram` takes one JSON value and returns, or resolves, another. */
 export async function bundleForHermes(entryPath: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
@@ -41,13 +41,13 @@ export async function bundleForHermes(entryPath: string): Promise<string> {
   return code;
 }
 
-/** Calls the bundle's `run` in a new Hermes VM. Rejects with the stack of what it throws. */
+/** Calls the bundle's `runProgram` in a new Hermes VM. Rejects with the stack of what it throws. */
 export async function runInHermes<Output>(bundle: string, input: unknown): Promise<Output> {
   const script = `
     var global = globalThis;
     ${bundle};
     Promise.resolve(JSON.parse(${JSON.stringify(JSON.stringify(input))}))
-      .then(program.run)
+      .then(program.runProgram)
       .then(
         function (output) { print(JSON.stringify({ output: output })); },
         function (error) { print(JSON.stringify({ errorStack: String(error.stack) })); }

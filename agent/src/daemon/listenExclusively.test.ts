@@ -13,7 +13,7 @@ let servers;
 
 const echo = socket => socket.pipe(socket);
 
-async function listen() {
+async function startListener() {
   const server = createServer();
   servers.push(server);
   return listenExclusively(server, paths, { onConnection: echo, onListening: async () => {} });
@@ -32,7 +32,7 @@ afterEach(() => {
 test('of several simultaneous starts over a stale file, exactly one listens', async () => {
   writeFileSync(paths.socketPath, '');
 
-  const results = await Promise.all([listen(), listen(), listen()]);
+  const results = await Promise.all([startListener(), startListener(), startListener()]);
 
   expect(results.filter(Boolean)).toHaveLength(1);
 });
@@ -41,7 +41,7 @@ describe('without a private socket directory, as on Windows', () => {
   beforeEach(() => void (paths.socketDirectory = null));
 
   test('the background process is accepted, and the proof is not part of the data', async () => {
-    await listen();
+    await startListener();
 
     const socket = await connectSocket(paths);
     socket.end('request');

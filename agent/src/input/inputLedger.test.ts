@@ -3,7 +3,7 @@ import { InputLedger } from './inputLedger';
 let ledger;
 let written;
 
-function accept(data, fields, peerId = 1) {
+function acceptInput(data, fields, peerId = 1) {
   ledger.accept(peerId, fields, () => written.push(data));
 }
 
@@ -13,29 +13,29 @@ beforeEach(() => {
 });
 
 it('writes a repeated inputId once, across a reconnect', () => {
-  accept('deploy', { inputId: 'a', inputIndex: 0 });
+  acceptInput('deploy', { inputId: 'a', inputIndex: 0 });
   ledger.removePeer(1);
 
-  accept('deploy', { inputId: 'a', inputIndex: 1, isRunStart: true }, 2);
-  accept('\r', { inputIndex: 2 }, 2);
+  acceptInput('deploy', { inputId: 'a', inputIndex: 1, isRunStart: true }, 2);
+  acceptInput('\r', { inputIndex: 2 }, 2);
 
   expect(written).toEqual(['deploy', '\r']);
 });
 
 it('refuses everything after a gap until a new run starts', () => {
-  accept('rm -rf ', { inputIndex: 0 });
+  acceptInput('rm -rf ', { inputIndex: 0 });
 
-  expect(() => accept('\r', { inputIndex: 2 })).toThrow(
+  expect(() => acceptInput('\r', { inputIndex: 2 })).toThrow(
     expect.objectContaining({ code: 'input_gap' }),
   );
-  expect(() => accept('late', { inputIndex: 1 })).toThrow();
-  accept('build', { inputIndex: 3, isRunStart: true });
+  expect(() => acceptInput('late', { inputIndex: 1 })).toThrow();
+  acceptInput('build', { inputIndex: 3, isRunStart: true });
 
   expect(written).toEqual(['rm -rf ', 'build']);
 });
 
 it("refuses a new peer's input if the start of its run was lost", () => {
-  expect(() => accept('\r', { inputIndex: 8 })).toThrow();
+  expect(() => acceptInput('\r', { inputIndex: 8 })).toThrow();
 });
 
 it('treats input that could not be written as lost, and takes its retry', () => {
@@ -44,16 +44,16 @@ it('treats input that could not be written as lost, and takes its retry', () => 
   };
   expect(() => ledger.accept(1, { inputId: 'a', inputIndex: 0 }, failWrite)).toThrow('overflow');
 
-  expect(() => accept('\r', { inputIndex: 1 })).toThrow();
-  accept('text', { inputId: 'a', inputIndex: 2, isRunStart: true });
+  expect(() => acceptInput('\r', { inputIndex: 1 })).toThrow();
+  acceptInput('text', { inputId: 'a', inputIndex: 2, isRunStart: true });
 
   expect(written).toEqual(['text']);
 });
 
 it('numbers each phone on its own', () => {
-  accept('a', { inputIndex: 0 }, 1);
-  accept('b', { inputIndex: 0 }, 2);
-  accept('c', { inputIndex: 1 }, 1);
+  acceptInput('a', { inputIndex: 0 }, 1);
+  acceptInput('b', { inputIndex: 0 }, 2);
+  acceptInput('c', { inputIndex: 1 }, 1);
 
   expect(written).toEqual(['a', 'b', 'c']);
 });
@@ -62,19 +62,21 @@ it.each([
   ['continues its run', { inputIndex: 1 }],
   ['starts a run', { inputIndex: 1, isRunStart: true, senderId: 'phone' }],
 ])("refuses an old socket's input that %s after the new socket's input", (_title, lateFields) => {
-  accept('a', { inputIndex: 0, isRunStart: true, senderId: 'phone' }, 1);
-  accept('c', { inputIndex: 2, isRunStart: true, senderId: 'phone' }, 2);
+  acceptInput('a', { inputIndex: 0, isRunStart: true, senderId: 'phone' }, 1);
+  acceptInput('c', { inputIndex: 2, isRunStart: true, senderId: 'phone' }, 2);
 
-  expect(() => accept('b', lateFields, 1)).toThrow(expect.objectContaining({ code: 'input_gap' }));
-  accept('d', { inputIndex: 3 }, 2);
+  expect(() => acceptInput('b', lateFields, 1)).toThrow(
+    expect.objectContaining({ code: 'input_gap' }),
+  );
+  acceptInput('d', { inputIndex: 3 }, 2);
 
   expect(written).toEqual(['a', 'c', 'd']);
 });
 
 it('takes input numbered from 0 after the app restarts', () => {
-  accept('a', { inputIndex: 40, isRunStart: true, senderId: 'first launch' }, 1);
+  acceptInput('a', { inputIndex: 40, isRunStart: true, senderId: 'first launch' }, 1);
 
-  accept('b', { inputIndex: 0, isRunStart: true, senderId: 'second launch' }, 2);
+  acceptInput('b', { inputIndex: 0, isRunStart: true, senderId: 'second launch' }, 2);
 
   expect(written).toEqual(['a', 'b']);
 });

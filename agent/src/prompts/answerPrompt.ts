@@ -33,7 +33,7 @@ export function createPromptChangedError(): RequestError {
   return new RequestError('prompt_changed', 'This question has changed or was already answered.');
 }
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 
@@ -42,7 +42,7 @@ export async function waitForRedraw<Value>(read: () => Value | null): Promise<Va
   const deadlineMs = performance.now() + REDRAW_TIMEOUT_MS;
   let value = read();
   while (value === null && performance.now() < deadlineMs) {
-    await sleep(POLL_INTERVAL_MS);
+    await waitForDuration(POLL_INTERVAL_MS);
     value = read();
   }
   return value;
@@ -112,7 +112,7 @@ async function typeReply(target: AnswerTarget, prompt: ScreenPrompt, reply: stri
   await waitForRedraw(
     () => target.readScreen()?.textBeforeCursor !== before.textBeforeCursor || null,
   );
-  await sleep(KEY_SETTLE_MS);
+  await waitForDuration(KEY_SETTLE_MS);
   if ((await target.readIsCanonical()) === isCanonical && isEditing(target.readScreen())) {
     target.writeKey('enter');
   }

@@ -9,7 +9,7 @@ const HIDE_CURSOR = '\x1b[?25l';
 const blue = text => `\x1b[34m${text}\x1b[0m`;
 const inverse = text => `\x1b[7m${text}\x1b[0m`;
 
-function read(lines, { cols = 80, rows = 30, prefix = HIDE_CURSOR } = {}) {
+function readScreenPrompt(lines, { cols = 80, rows = 30, prefix = HIDE_CURSOR } = {}) {
   const emulator = new Emulator(cols, rows);
   emulator.write(prefix + lines.join('\r\n'));
   const screen = emulator.getScreen();
@@ -37,7 +37,7 @@ describe('a numbered menu', () => {
       '❯ 2. No, and tell Claude what to do differently (esc)',
     ]);
 
-    expect(read(['⏺ Shall I clean up?', ...dialog])).toMatchObject({
+    expect(readScreenPrompt(['⏺ Shall I clean up?', ...dialog])).toMatchObject({
       question: 'Do you want to proceed?',
       contextLines: ['Bash command', '  rm -rf build'],
       options: ['Yes', 'No, and tell Claude what to do differently (esc)'],
@@ -50,7 +50,7 @@ describe('a numbered menu', () => {
     const diff = [' 3 -let done = a ? b : c;', ' 3 +const done = isReady?'];
     const lines = ['⏺ Update(a.ts)', RULE, ' Edit file', dashes, ...diff, dashes, ...YES_NO_MENU];
 
-    expect(read([...lines, '', ' Esc to cancel · Tab to amend'])).toMatchObject({
+    expect(readScreenPrompt([...lines, '', ' Esc to cancel · Tab to amend'])).toMatchObject({
       question: 'Do you want to proceed?',
       contextLines: ['Edit file', '3 -let done = a ? b : c;', '3 +const done = isReady?'],
     });
@@ -59,7 +59,14 @@ describe('a numbered menu', () => {
   it('has the part of a tall dialog that scrolled off the screen as context', () => {
     const script = Array.from({ length: 50 }, (_, index) => `   step ${index}`);
 
-    const { contextLines } = read([RULE, ' Bash command', ...script, '', '', ...YES_NO_MENU]);
+    const { contextLines } = readScreenPrompt([
+      RULE,
+      ' Bash command',
+      ...script,
+      '',
+      '',
+      ...YES_NO_MENU,
+    ]);
 
     expect(contextLines).toHaveLength(51);
   });
@@ -67,10 +74,9 @@ describe('a numbered menu', () => {
   it('marks context whose beginning cannot be read', () => {
     const dialog = drawBox(['curl example.com |', 'sh', 'Run it?', '❯ 1. Yes', '  2. No']);
 
-    expect(read(dialog, { rows: 5, prefix: `${HIDE_CURSOR}\x1b[?1049h` }).contextLines).toEqual([
-      '…',
-      'sh',
-    ]);
+    expect(
+      readScreenPrompt(dialog, { rows: 5, prefix: `${HIDE_CURSOR}\x1b[?1049h` }).contextLines,
+    ).toEqual(['…', 'sh']);
   });
 
   it('without a frame has the command between its question and its options as context', () => {
@@ -85,7 +91,7 @@ describe('a numbered menu', () => {
       '',
     ];
 
-    expect(read([...lines, blue('› 1. Yes (y)'), '  2. No (esc)'])).toMatchObject({
+    expect(readScreenPrompt([...lines, blue('› 1. Yes (y)'), '  2. No (esc)'])).toMatchObject({
       question: 'Run the following command?',
       contextLines: ['$ ls a?'],
     });
@@ -95,7 +101,9 @@ describe('a numbered menu', () => {
     const options = [blue('❯ 1. date-fns'), '     Modular', '  2. dayjs', '     Small', RULE];
     const footer = ['  3. Chat about this', '', 'Enter to select · ↑/↓ to navigate'];
 
-    expect(read([RULE, ' ☐ Library', '', 'Which one?', '', ...options, ...footer])).toMatchObject({
+    expect(
+      readScreenPrompt([RULE, ' ☐ Library', '', 'Which one?', '', ...options, ...footer]),
+    ).toMatchObject({
       question: 'Which one?',
       options: ['date-fns — Modular', 'dayjs — Small', 'Chat about this'],
     });
@@ -105,14 +113,14 @@ describe('a numbered menu', () => {
     const question = ['Do you want to make this edit to', 'sort.ts?'];
     const options = ['❯ 1. Yes', '  2. Yes, allow all edits during', '     this session'];
 
-    expect(read(drawBox([...question, ...options], 38), { cols: 38 })).toMatchObject({
+    expect(readScreenPrompt(drawBox([...question, ...options], 38), { cols: 38 })).toMatchObject({
       question: 'Do you want to make this edit to sort.ts?',
       options: ['Yes', 'Yes, allow all edits during this session'],
     });
   });
 
   it('may have a highlight in place of a marker', () => {
-    expect(read(['是否继续？', '1. 是', inverse('2. 否')])).toMatchObject({
+    expect(readScreenPrompt(['是否继续？', '1. 是', inverse('2. 否')])).toMatchObject({
       question: '是否继续？',
       options: ['是', '否'],
       control: { selectedIndex: 1 },
@@ -124,7 +132,7 @@ describe('a numbered menu', () => {
 
     const lines = ['Which model?', `❯${options[0].slice(1)}`, ...options.slice(1)];
 
-    expect(read(lines).options).toHaveLength(12);
+    expect(readScreenPrompt(lines).options).toHaveLength(12);
   });
 });
 
@@ -132,7 +140,7 @@ describe('a menu without numbers', () => {
   it('is read from a pointer', () => {
     const lines = ['? Pick a framework', '  React', blue('❯ Vue'), '  Svelte'];
 
-    expect(read(lines)).toMatchObject({
+    expect(readScreenPrompt(lines)).toMatchObject({
       question: 'Pick a framework',
       options: ['React', 'Vue', 'Svelte'],
       control: { selectedIndex: 1 },
@@ -142,12 +150,15 @@ describe('a menu without numbers', () => {
   it('is read from a pointer that stands apart from its label', () => {
     const lines = ['? Pick one › - Use arrow-keys. Return to submit.', blue('❯   npm'), '    yarn'];
 
-    expect(read(lines)).toMatchObject({ question: 'Pick one', options: ['npm', 'yarn'] });
+    expect(readScreenPrompt(lines)).toMatchObject({
+      question: 'Pick one',
+      options: ['npm', 'yarn'],
+    });
   });
 
   it('stays the same prompt when its key hint disappears', () => {
-    const before = read(['? Pick one (Use arrow keys)', blue('❯ npm'), '  yarn']);
-    const after = read(['? Pick one ', '  npm', blue('❯ yarn')]);
+    const before = readScreenPrompt(['? Pick one (Use arrow keys)', blue('❯ npm'), '  yarn']);
+    const after = readScreenPrompt(['? Pick one ', '  npm', blue('❯ yarn')]);
 
     expect(getPromptKey(after)).toBe(getPromptKey(before));
   });
@@ -155,13 +166,13 @@ describe('a menu without numbers', () => {
   it('is read from a coloured pointer before a plain label', () => {
     const lines = [RULE, ' Trust this folder?', ' /srv/app', '', ` ${blue('❯')} No`, '   Yes'];
 
-    expect(read([...lines, '', ' enter to confirm']).options).toEqual(['No', 'Yes']);
+    expect(readScreenPrompt([...lines, '', ' enter to confirm']).options).toEqual(['No', 'Yes']);
   });
 
   it('is read from a row with one highlight', () => {
     const lines = ['┃ Permission required', '┃ $ ls', `┃  Allow  ${inverse(' Reject ')}`];
 
-    expect(read([...lines, '┃ enter confirm'])).toMatchObject({
+    expect(readScreenPrompt([...lines, '┃ enter confirm'])).toMatchObject({
       options: ['Allow', 'Reject'],
       control: { axis: 'horizontal', selectedIndex: 1 },
     });
@@ -172,7 +183,7 @@ it.each([
   ['below it', ['? Pick one', '  1) npm', '  2) yarn', '  Answer: ']],
   ['on the question', ['? Pick one ', '  1) npm', '  2) yarn\x1b[2A\x1b[12G']],
 ])('reads a list whose number is typed %s', (_name, lines) => {
-  expect(read(lines)).toMatchObject({
+  expect(readScreenPrompt(lines)).toMatchObject({
     question: 'Pick one',
     options: ['npm', 'yarn'],
     control: { replies: ['1', '2'] },
@@ -194,13 +205,13 @@ describe('a y/n question', () => {
     ['Are you sure you want to continue connecting (yes/no/[fingerprint])? ', 'yes'],
     ["Add file to the chat? (Y)es/(N)o/(D)on't ask again [Yes]: ", 'yes'],
   ])('%j takes %j for yes', (question, reply) => {
-    expect(read([question]).control.replies[0]).toBe(reply);
+    expect(readScreenPrompt([question]).control.replies[0]).toBe(reply);
   });
 
   it('is read whole when it wraps', () => {
     const question = 'Do you really want to remove all of these packages? [Y/n]';
 
-    expect(read([`${question} `], { cols: 20 }).question).toBe(question);
+    expect(readScreenPrompt([`${question} `], { cols: 20 }).question).toBe(question);
   });
 });
 
@@ -225,11 +236,13 @@ it.each([
   ['a y/n question with the cursor below it', ['Continue? [y/N] ', '']],
   ['a path that holds y/n', ['Copying to /tmp/y/n']],
 ])('finds no options in %s', (_name, lines) => {
-  expect(read(lines)).toBeNull();
+  expect(readScreenPrompt(lines)).toBeNull();
 });
 
 it('finds no options in a list that is being typed', () => {
-  expect(read(['Why?', '', blue('› 1. Add tests'), '  2. Ship it'], { prefix: '' })).toBeNull();
+  expect(
+    readScreenPrompt(['Why?', '', blue('› 1. Add tests'), '  2. Ship it'], { prefix: '' }),
+  ).toBeNull();
 });
 
 it('reads any mix of menu fragments without an error or a selection out of range', () => {
@@ -242,7 +255,7 @@ it('reads any mix of menu fragments without an error or a selection out of range
       fc.array(line, { maxLength: 8 }),
       fc.integer({ min: 2, max: 40 }),
       (lines, cols) => {
-        const prompt = read(lines, { cols, rows: 6 });
+        const prompt = readScreenPrompt(lines, { cols, rows: 6 });
         return (
           !prompt ||
           (prompt.options.length > 1 && (prompt.control.selectedIndex ?? 0) in prompt.options)

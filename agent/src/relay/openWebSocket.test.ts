@@ -11,7 +11,7 @@ let relay;
 let tunnelTargets;
 
 /** Resolves to the first event of the socket. */
-function connect(scheme) {
+function connectSocket(scheme) {
   return new Promise(resolve => {
     const socket = openWebSocket(`${scheme}://127.0.0.1:${relay.address().port}/ws?token=secret`, {
       onOpen() {
@@ -42,7 +42,7 @@ afterEach(() => {
 });
 
 test('a TLS relay is reached through a tunnel of HTTPS_PROXY', async () => {
-  await connect('wss');
+  await connectSocket('wss');
 
   expect(tunnelTargets).toEqual([`127.0.0.1:${relay.address().port}`]);
 });
@@ -50,7 +50,7 @@ test('a TLS relay is reached through a tunnel of HTTPS_PROXY', async () => {
 test('a host in NO_PROXY is reached directly', async () => {
   process.env.NO_PROXY = '127.0.0.1';
 
-  await connect('wss');
+  await connectSocket('wss');
 
   expect(tunnelTargets).toEqual([]);
 });
@@ -58,12 +58,12 @@ test('a host in NO_PROXY is reached directly', async () => {
 test('a relay without TLS is reached directly', async () => {
   process.env.ALL_PROXY = process.env.HTTPS_PROXY;
 
-  expect(await connect('ws')).toBe('open');
+  expect(await connectSocket('ws')).toBe('open');
 });
 
 test('a malformed HTTPS_PROXY closes the socket, so that the agent keeps retrying', async () => {
   process.env.HTTPS_PROXY = 'http://[';
   jest.spyOn(console, 'error').mockImplementation(() => {});
 
-  expect(await connect('wss')).toBe('close');
+  expect(await connectSocket('wss')).toBe('close');
 });

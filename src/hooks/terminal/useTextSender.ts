@@ -25,7 +25,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
   const [isSendingDraft, setIsSendingDraft] = useState(false);
   const [confirmation, setConfirmation] = useState<TextSender['confirmation']>(null);
 
-  function deliver(...inputs: Input[]): Promise<void> {
+  function deliverInputs(...inputs: Input[]): Promise<void> {
     onSent();
     return inputSender.sendAcknowledged(tabId, ...inputs);
   }
@@ -51,7 +51,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
     confirmIfNeeded(draft.text, async () => {
       setIsSendingDraft(true);
       try {
-        await submitDraft(tabId, deliver);
+        await submitDraft(tabId, deliverInputs);
       } finally {
         setIsSendingDraft(false);
       }
@@ -60,7 +60,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
 
   function sendPaste(text: string): void {
     if (text) {
-      confirmIfNeeded(text, () => deliver({ kind: 'paste', data: text }));
+      confirmIfNeeded(text, () => deliverInputs({ kind: 'paste', data: text }));
     } else {
       showToast(t('clipboardEmpty'));
     }
@@ -70,7 +70,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
     isSendingDraft,
     sendDraft,
     sendClipboard: () => void device.clipboard.getText().then(sendPaste, showErrorToast),
-    sendText: text => confirmIfNeeded(text, () => deliver({ kind: 'text', data: text })),
+    sendText: text => confirmIfNeeded(text, () => deliverInputs({ kind: 'text', data: text })),
     confirmation,
     dismissConfirmation: () => setConfirmation(null),
   };
