@@ -19,6 +19,8 @@ export function BrowserView({
       source={{ uri: url }}
       containerStyle={style}
       originWhitelist={ALL_ORIGINS}
+      // No cookie outlives the page, so none is left for the next account.
+      incognito
       allowsBackForwardNavigationGestures
       mediaCapturePermissionGrantType="deny"
       // A link with target="_blank" then loads in place, where its address is checked and shown.
