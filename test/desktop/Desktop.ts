@@ -91,6 +91,15 @@ export class Desktop {
     return window;
   }
 
+  async openAttachedWindow(
+    script = 'exec roamtab',
+    size?: { cols: number; rows: number },
+  ): Promise<TerminalWindow> {
+    const window = this.openWindow(script, size);
+    await window.waitForText(TAB_PROMPT);
+    return window;
+  }
+
   async dispose(): Promise<void> {
     await Promise.all(this.windows.map(window => window.close()));
     await this.runCommand(['stop', '--force']);

@@ -74,6 +74,11 @@ export class TerminalWindow {
     }
   }
 
+  async openMenu(key = MENU_KEY): Promise<void> {
+    this.type(key);
+    await this.waitForText('Detach');
+  }
+
   async close(): Promise<void> {
     if (!this.hasExited) {
       this.pty.resume();

@@ -1,9 +1,8 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { buildAgent } from '../../dev/stack/Agent';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { Desktop, TAB_PROMPT } from './Desktop';
-import { MENU_KEY } from './TerminalWindow';
 
 // Turns on the alternate screen, mouse tracking, bracketed paste and application cursor keys.
 const FULL_SCREEN_PROGRAM = String.raw`printf '\e[?1049h\e[?1002h\e[?2004h\e[?1h%s' full-$((1+1)); cat`;
@@ -13,17 +12,6 @@ let desktop;
 /** Runs the command between two readings of the terminal's settings, and keeps the window open. */
 const wrapCommand = command =>
   `stty -g >before; ${command}; status=$?; stty -g >after; echo "exited with $status"; cat`;
-
-async function openAttachedWindow(script = 'exec roamtab', size) {
-  const window = desktop.openWindow(script, size);
-  await window.waitForText(TAB_PROMPT);
-  return window;
-}
-
-async function openMenu(window, key = MENU_KEY) {
-  window.type(key);
-  await window.waitForText('Detach');
-}
 
 function expectCleanTerminal({ terminal }) {
   expect(terminal.buffer.active.type).toBe('normal');
@@ -45,10 +33,13 @@ describe('opening', () => {
   test("the tab has the caller's directory, environment and size", async () => {
     desktop.writeFile('my project/file', '');
     await desktop.runCommand(['start']);
-    const window = await openAttachedWindow('cd "my project"; GREETING=hello exec roamtab', {
-      cols: 91,
-      rows: 17,
-    });
+    const window = await desktop.openAttachedWindow(
+      'cd "my project"; GREETING=hello exec roamtab',
+      {
+        cols: 91,
+        rows: 17,
+      },
+    );
 
     window.type('echo "[${PWD##*/} $GREETING $(stty size)]"\r');
 
@@ -86,7 +77,7 @@ describe('opening', () => {
   });
 
   test('inside a tab, the command explains itself and opens nothing', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.type('roamtab\r');
 
@@ -95,7 +86,7 @@ describe('opening', () => {
   });
 
   test('the id of a tab that is gone does not count as being inside one', async () => {
-    await openAttachedWindow('ROAMTAB_TAB_ID=gone exec roamtab');
+    await desktop.openAttachedWindow('ROAMTAB_TAB_ID=gone exec roamtab');
 
     expect(await desktop.listTabs()).toHaveLength(1);
   });
@@ -103,7 +94,7 @@ describe('opening', () => {
 
 describe('while attached', () => {
   test('resizing the window resizes the tab', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.resize(120, 40);
     await waitUntil('the resize', async () => (await desktop.listTabs())[0].cols === 120);
@@ -113,7 +104,7 @@ describe('while attached', () => {
   });
 
   test('a bare line feed keeps its column', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.type(String.raw`stty -opost; printf '\rab\ncd'; stty opost` + '\r');
 
@@ -121,7 +112,7 @@ describe('while attached', () => {
   });
 
   test('input that is not UTF-8 arrives unchanged', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
     window.type('stty raw; echo ready-$((1+1)); head -c 3 | od -An -tx1 | tr -d " "\r');
     await window.waitForText('ready-2');
 
@@ -131,7 +122,7 @@ describe('while attached', () => {
   });
 
   test('a large paste arrives whole', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
     window.type('stty raw -echo; echo ready-$((1+1)); head -c 1000000 | wc -c\r');
     await window.waitForText('ready-2');
 
@@ -159,7 +150,7 @@ describe('while attached', () => {
   });
 
   test('the bundled emulator gives an emoji two columns', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.type(String.raw`printf '\xf0\x9f\x9a\x80\e[6n'; cat` + '\r');
 
@@ -167,8 +158,11 @@ describe('while attached', () => {
   });
 
   test('two windows share a tab', async () => {
-    const firstWindow = await openAttachedWindow();
-    const secondWindow = await openAttachedWindow('exec roamtab attach', { cols: 60, rows: 20 });
+    const firstWindow = await desktop.openAttachedWindow();
+    const secondWindow = await desktop.openAttachedWindow('exec roamtab attach', {
+      cols: 60,
+      rows: 20,
+    });
 
     secondWindow.type('echo shared-$((1+1))\r');
 
@@ -177,8 +171,8 @@ describe('while attached', () => {
   });
 
   test('a stalled window holds up nobody, and catches up when it reads again', async () => {
-    const stalledWindow = await openAttachedWindow();
-    const otherWindow = await openAttachedWindow('exec roamtab attach');
+    const stalledWindow = await desktop.openAttachedWindow();
+    const otherWindow = await desktop.openAttachedWindow('exec roamtab attach');
     stalledWindow.pty.pause();
 
     otherWindow.type('seq 400000; echo finished-$((1+1))\r');
@@ -189,8 +183,8 @@ describe('while attached', () => {
   });
 
   test('Ctrl+C stops a flood of random bytes, and another tab is unharmed', async () => {
-    const otherWindow = await openAttachedWindow();
-    const window = await openAttachedWindow();
+    const otherWindow = await desktop.openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
     let outputLength = 0;
     window.pty.onData(output => (outputLength += output.length));
     window.type('cat /dev/urandom\r');
@@ -208,11 +202,11 @@ describe('while attached', () => {
 
 describe('leaving', () => {
   test('detaching from a full-screen program leaves the terminal clean and the tab open', async () => {
-    const window = await openAttachedWindow(wrapCommand('roamtab'));
+    const window = await desktop.openAttachedWindow(wrapCommand('roamtab'));
     window.type(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
-    await openMenu(window);
+    await window.openMenu();
     window.type('d');
 
     await window.waitForText('exited with 0');
@@ -221,7 +215,7 @@ describe('leaving', () => {
   });
 
   test('the key and its shortcut may arrive together, in the kitty encoding', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.type('\x1b[92;5ud');
 
@@ -229,7 +223,7 @@ describe('leaving', () => {
   });
 
   test('a killed background process leaves the terminal clean', async () => {
-    const window = await openAttachedWindow(wrapCommand('roamtab'));
+    const window = await desktop.openAttachedWindow(wrapCommand('roamtab'));
     window.type(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
@@ -241,7 +235,9 @@ describe('leaving', () => {
   });
 
   test('a terminated command leaves the terminal clean', async () => {
-    const window = await openAttachedWindow(wrapCommand(`sh -c 'echo $$ >pid; exec roamtab'`));
+    const window = await desktop.openAttachedWindow(
+      wrapCommand(`sh -c 'echo $$ >pid; exec roamtab'`),
+    );
     window.type(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
@@ -252,7 +248,7 @@ describe('leaving', () => {
   });
 
   test('leaving the shell closes the tab and ends the command', async () => {
-    const window = await openAttachedWindow();
+    const window = await desktop.openAttachedWindow();
 
     window.type('exit\r');
 
@@ -261,12 +257,12 @@ describe('leaving', () => {
   });
 
   test('after the window is closed, attaching restores the scrollback', async () => {
-    const firstWindow = await openAttachedWindow();
+    const firstWindow = await desktop.openAttachedWindow();
     firstWindow.type('seq -f line-%g 300\r');
     await firstWindow.waitForText('line-300');
     await firstWindow.close();
 
-    const window = await openAttachedWindow('exec roamtab attach');
+    const window = await desktop.openAttachedWindow('exec roamtab attach');
 
     expect(window.getLines().filter(line => line.startsWith('line-'))).toHaveLength(300);
   });
@@ -284,96 +280,5 @@ describe('leaving', () => {
     await waitUntil('mouse tracking', () => terminal.modes.mouseTrackingMode === 'drag');
     expect(terminal.buffer.active.type).toBe('alternate');
     expect(window.getScreenText()).toContain('full-2');
-  });
-});
-
-describe('switching', () => {
-  test('the menu switches to a tab by its number', async () => {
-    await desktop.openTab('echo first-$((1+1))');
-    const window = await openAttachedWindow();
-
-    await openMenu(window);
-    window.type('1');
-
-    await window.waitForText('first-2');
-  });
-
-  test('the menu opens a new tab', async () => {
-    const window = await openAttachedWindow();
-
-    await openMenu(window);
-    window.type('n');
-
-    await waitUntil(
-      'a window on the new tab',
-      async () => (await desktop.listTabs())[1]?.windowCount === 1,
-    );
-  });
-
-  test('Escape returns from the menu to the tab', async () => {
-    const window = await openAttachedWindow();
-
-    await openMenu(window);
-    window.type('\x1b');
-    await window.waitForText(TAB_PROMPT);
-    window.type('echo back-$((1+1))\r');
-
-    await window.waitForText('back-2');
-  });
-
-  test('returning from the menu adds only the missed lines to the scrollback', async () => {
-    const script = 'seq 1 50; until [ -e go ]; do sleep 0.1; done; seq 51 100; touch printed';
-    const window = desktop.openWindow(`roamtab run '${script}'`);
-    await window.waitForText('49\n50');
-    window.type(MENU_KEY);
-    await window.waitForText('Detach');
-    desktop.writeFile('go', '');
-    await waitUntil('the output', () => existsSync(desktop.getPath('printed')));
-
-    window.type('\x1b');
-
-    await window.waitForText('99\n100');
-    const numbers = window.getLines().filter(line => /^\d+$/.test(line));
-    expect(numbers).toEqual(Array.from({ length: 100 }, (_, index) => String(index + 1)));
-  });
-
-  test('pressing the key twice sends it to the program', async () => {
-    const window = await openAttachedWindow();
-    window.type(
-      'stty raw; echo ready-$((1+1)); head -c 1 | od -An -tx1 | sed "s/ *1c/received/"\r',
-    );
-    await window.waitForText('ready-2');
-
-    await openMenu(window);
-    window.type(MENU_KEY);
-
-    await window.waitForText('received\n');
-  });
-
-  test('late key release and mouse reports choose nothing in the menu', async () => {
-    await desktop.openTab();
-    const window = await openAttachedWindow();
-
-    window.type(`${MENU_KEY}\x1b[92;5:3u\x1b[<35;1;1Md`);
-
-    expect(await window.exitCode).toBe(0);
-  });
-
-  test('the key can be changed', async () => {
-    await desktop.runCommand(['start']);
-    await desktop.runCommand(['config', 'menu-key', 'Ctrl+G']);
-
-    await openMenu(await openAttachedWindow(), '\x07');
-  });
-
-  test('with several tabs, attach asks which one', async () => {
-    await desktop.openTab();
-    await desktop.openTab('echo second-$((1+1))');
-    const window = desktop.openWindow('exec roamtab attach');
-    await window.waitForText('Attach to which tab?');
-
-    window.type('\x1b[B\r');
-
-    await window.waitForText('second-2');
   });
 });

@@ -35,7 +35,7 @@ export class WindowSerializer {
   ) {}
 
   serializeState({ includesScrollback, missedLineCount = 0 }: SerializeOptions): string {
-    const { buffer, rows, cols } = this.terminal;
+    const { buffer, rows } = this.terminal;
     const { kittyStacks } = this.modeTracker;
     const parts = [
       WINDOW_RESET_SEQUENCE,

@@ -1,4 +1,5 @@
-import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
+import { mkdtempSync, realpathSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -60,9 +61,10 @@ export function useRealTabs() {
     context.home = realpathSync(mkdtempSync(join(tmpdir(), 'roamtab-tab-')));
     context.registry = new TabRegistry();
   });
-  afterEach(() => {
+  afterEach(async () => {
     context.registry.closeAll();
-    rmSync(context.home, { recursive: true, force: true });
+    // A shell may still write its history while it ends.
+    await rm(context.home, { recursive: true, force: true, maxRetries: 5 });
   });
   return context;
 }
