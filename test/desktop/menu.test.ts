@@ -87,7 +87,9 @@ describe('switching', () => {
     await desktop.runCommand(['start']);
     await desktop.runCommand(['config', 'menu-key', 'Ctrl+G']);
 
-    await await.openMenu( desktop.openAttachedWindow(), '\x07');
+    const window = await desktop.openAttachedWindow();
+
+    await window.openMenu('\x07');
   });
 
   test('with several tabs, attach asks which one', async () => {
