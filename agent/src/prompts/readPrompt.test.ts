@@ -208,6 +208,14 @@ describe('a y/n question', () => {
     expect(readScreenPrompt([question]).control.replies[0]).toBe(reply);
   });
 
+  it('marks context that is cut', () => {
+    const hunk = Array.from({ length: 20 }, (_, index) => `+line ${index}`);
+
+    const { contextLines } = readScreenPrompt([...hunk, 'Stage this hunk [y,n,q,a,d,e,?]? ']);
+
+    expect(contextLines).toEqual(['…', ...hunk.slice(8)]);
+  });
+
   it('is read whole when it wraps', () => {
     const question = 'Do you really want to remove all of these packages? [Y/n]';
 

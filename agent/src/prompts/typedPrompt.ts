@@ -33,11 +33,12 @@ function readYesNoPrompt(text: ScreenText, line: Line): ScreenPrompt | null {
     return null;
   }
   const question = text.textBeforeCursor.trim().replace(LEADING_SYMBOL_PATTERN, '');
-  const linesAbove = text.readLinesAbove(line);
-  const contextLines = getDedentedTexts(linesAbove.filter(hasText).slice(-MAX_UNFRAMED_LINE_COUNT));
+  const linesAbove = text.readLinesAbove(line).filter(hasText);
+  const contextLines = getDedentedTexts(linesAbove.slice(-MAX_UNFRAMED_LINE_COUNT));
   return {
     question,
-    contextLines,
+    // Nothing shows where the subject begins, so the user must know that there is more above.
+    contextLines: linesAbove.length > contextLines.length ? ['…', ...contextLines] : contextLines,
     fullText: [...contextLines, question].join('\n'),
     options: ['Yes', 'No'],
     control: { kind: 'typed', replies: yesReply === 'yes' ? ['yes', 'no'] : ['y', 'n'] },
