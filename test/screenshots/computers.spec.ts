@@ -60,7 +60,16 @@ test('an offline computer', async ({ phone, account, agent, tour }) => {
   await tour.capture('tabs-offline');
 });
 
-test('the terminal', async ({ phone, account, tour }) => {
+test('the terminal', async ({ phone, stack, account, tour }) => {
+  for (const body of [
+    { label: 'Recipes', path: '~/code/recipes', command: 'claude --resume' },
+    { label: 'Storefront', path: '~/code/storefront', command: 'codex' },
+  ]) {
+    await stack.relay.request('POST', '/saved-directories', {
+      accessToken: account.accessToken,
+      body,
+    });
+  }
   await phone.launchSignedIn(account);
   await expect(phone.getButton('Yes')).toBeVisible();
   await tour.tapCard(DEMO_TITLE);

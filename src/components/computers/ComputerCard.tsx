@@ -50,7 +50,7 @@ export function ComputerCard({
           size={sizes.badgeLarge}
         />
         <View style={styles.texts}>
-          <AppText variant="title" numberOfLines={1}>
+          <AppText variant="title" numberOfLines={2}>
             {computer.name}
           </AppText>
           <AppText variant="monospaceSmall" tone="textMuted">

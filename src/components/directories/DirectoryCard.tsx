@@ -42,7 +42,7 @@ export function DirectoryCard({
         >
           {!isCompact && <IconBadge icon={Folder} />}
           <View style={styles.texts}>
-            <AppText variant="title" numberOfLines={1}>
+            <AppText variant="title" numberOfLines={2}>
               {directory.label}
             </AppText>
             <AppText

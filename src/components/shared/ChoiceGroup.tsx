@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     maxWidth: sizes.choiceMaxWidth,
+    paddingVertical: spacing.xs,
   },
   pill: {
     paddingHorizontal: spacing.card,

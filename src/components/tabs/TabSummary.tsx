@@ -45,7 +45,7 @@ export function TabSummary({
         <AppText
           variant="title"
           tone={computer.online ? 'text' : 'textMuted'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.besideAccessory}
         >
           {tab.title}

@@ -24,7 +24,7 @@ test('a tab is closed only after confirmation', async () => {
   const { relay, press } = await renderTabs();
   await press('Options for bash');
   await press('Close tab');
-  await screen.findByText('Close bash?');
+  await screen.findByText('Close “bash”?');
   expect(relay.getMessages('close_tab')).toEqual([]);
   await press('Close tab');
   expect(relay.getMessages('close_tab')).toMatchObject([{ tabId: TAB_ID }]);

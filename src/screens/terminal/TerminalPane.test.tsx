@@ -125,3 +125,24 @@ test('"Fit to phone" takes the size of a desktop-sized tab', async () => {
 
   expect(relay.getLastMessage('resize').shouldTakeSize).toBe(true);
 });
+
+test('an option that does not fit above the keypad is answered from the sheet', async () => {
+  const tab = createWaitingTab();
+  tab.prompt!.options = ['Allow once', 'Allow always', 'Modify', 'No'];
+  const { relay, press } = await renderTerminal({ tabs: [tab] });
+  expect(screen.getByRole('button', { name: 'No' })).toBeOnTheScreen();
+
+  await press('All 4 options');
+  await press('Modify');
+
+  expect(relay.getLastMessage('answer')).toMatchObject({ optionIndex: 2 });
+});
+
+test('the tab switcher does not repeat the prompt of the tab on screen', async () => {
+  const { press } = await renderTerminal({ tabs: [createWaitingTab()] });
+
+  await press('Switch tab');
+
+  await screen.findByText('Your tabs');
+  expect(screen.queryByText('Run this command?')).toBeNull();
+});
