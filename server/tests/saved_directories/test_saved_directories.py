@@ -67,7 +67,7 @@ async def test_path_is_stored_as_typed(phone, path):
 async def test_field_is_accepted_up_to_its_limit(phone, field, limit):
     assert (await post_directory(phone, **{field: "文" * limit})).status_code == 201
     refusal = await post_directory(phone, **{field: "文" * (limit + 1)})
-    expected = f"Check the {field}. String should have at most {limit} characters."
+    expected = f"Check the {field}. It should have at most {limit} characters."
     assert refusal.json()["message"] == expected
 
 
