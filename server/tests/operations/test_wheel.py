@@ -42,6 +42,6 @@ async def test_wheel_migrates_and_serves_outside_the_checkout(tmp_path, monkeypa
         await run_command(
             command, "migrate", env=create_environment(DATABASE_URL=url), cwd=tmp_path
         )
-        async with run_relay_process(command=command, DATABASE_URL=url) as relay:
+        async with run_relay_process(command=[command], DATABASE_URL=url) as relay:
             phone = await sign_up(relay)
             assert (await phone.get("/account")).json()["email"] == phone.email

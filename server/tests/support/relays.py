@@ -22,7 +22,8 @@ from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 JWT_SECRET = secrets.token_hex(32)
 RATE_LIMIT_MULTIPLIER = 1_000_000
-RELAY_COMMAND = Path(sys.executable).with_name("roamtab-relay")
+# `poetry -C server install` can write a relative shebang, which fails in another directory.
+RELAY_COMMAND = (sys.executable, Path(sys.executable).with_name("roamtab-relay"))
 
 
 class IsolatedSettings(Settings):
@@ -122,7 +123,7 @@ async def run_relay_process(*arguments, command=RELAY_COMMAND, **variables):
     with NamedTemporaryFile(prefix="roamtab-relay-", suffix=".log") as log_file:
         log_path = Path(log_file.name)
         process = await asyncio.create_subprocess_exec(
-            *(command, "serve", "--port", "0", *arguments),
+            *(*command, "serve", "--port", "0", *arguments),
             env=create_environment(**variables),
             cwd=log_path.parent,
             stdout=log_file,
