@@ -54,5 +54,5 @@ export function TerminalStatus({ computer, stream }: TerminalStatusProps): React
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+  banner: { position: 'absolute', top: spacing.xs, left: spacing.xs, right: spacing.xs },
 });
