@@ -9,6 +9,7 @@ const originalEnvironment = { ...process.env };
 let proxy;
 let relay;
 let tunnelTargets;
+let writeLog;
 
 /** Resolves to the first event of the socket. */
 function connectSocket(scheme) {
@@ -26,6 +27,7 @@ function connectSocket(scheme) {
 
 beforeEach(async () => {
   tunnelTargets = [];
+  writeLog = jest.spyOn(console, 'error').mockImplementation(() => {});
   proxy = createServer().on('connect', (request, socket) => {
     tunnelTargets.push(request.url);
     socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
@@ -37,6 +39,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   process.env = originalEnvironment;
+  writeLog.mockRestore();
   proxy.close();
   relay.close();
 });
@@ -61,9 +64,18 @@ test('a relay without TLS is reached directly', async () => {
   expect(await connectSocket('ws')).toBe('open');
 });
 
+test('a TLS failure is logged by its code, once for repeated attempts', async () => {
+  process.env = {};
+  await connectSocket('ws');
+
+  await connectSocket('wss');
+  await connectSocket('wss');
+
+  expect(writeLog.mock.calls).toEqual([[expect.stringMatching(/failed with [A-Z_]+\.$/)]]);
+});
+
 test('a malformed HTTPS_PROXY closes the socket, so that the agent keeps retrying', async () => {
   process.env.HTTPS_PROXY = 'http://[';
-  jest.spyOn(console, 'error').mockImplementation(() => {});
 
   expect(await connectSocket('wss')).toBe('close');
 });

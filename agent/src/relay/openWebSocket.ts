@@ -19,6 +19,16 @@ function getProxyUrl(url: string): string {
   return url.startsWith('wss:') ? getProxyForUrl(url.replace('wss:', 'https:')) : '';
 }
 
+let lastErrorCode: string | undefined;
+
+/** Logs the code alone, because a message can hold the URL's token, and not once per retry. */
+function logConnectionError({ code }: NodeJS.ErrnoException): void {
+  if (code !== undefined && code !== lastErrorCode) {
+    lastErrorCode = code;
+    logEvent(`The connection to the relay failed with ${code}.`);
+  }
+}
+
 export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
   const proxyUrl = getProxyUrl(url);
   if (proxyUrl && !URL.canParse(proxyUrl)) {
@@ -32,13 +42,16 @@ export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
     perMessageDeflate: false,
     maxPayload: MAX_MESSAGE_BYTE_COUNT,
   });
-  webSocket.on('open', () => handlers.onOpen());
+  webSocket.on('open', () => {
+    lastErrorCode = undefined;
+    handlers.onOpen();
+  });
   webSocket.on('message', (data: Buffer, isBinary) =>
     handlers.onMessage(isBinary ? data : data.toString()),
   );
   webSocket.on('close', code => handlers.onClose(code));
   // 'close' follows every error.
-  webSocket.on('error', () => {});
+  webSocket.on('error', logConnectionError);
   return {
     send(data) {
       if (webSocket.bufferedAmount > MAX_BUFFERED_BYTE_COUNT) {
