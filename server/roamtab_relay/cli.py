@@ -30,8 +30,8 @@ def main() -> None:
     """The Roamtab relay. Its settings are environment variables, such as DATABASE_URL."""
 
 
-@main.command()
-def migrate() -> None:
+@main.command("migrate")
+def run_migrations() -> None:
     """Bring the database's schema up to date."""
     settings = load_settings(DatabaseSettings)
     with report_database_errors():
@@ -39,11 +39,11 @@ def migrate() -> None:
     click.echo("The database's schema is up to date.")
 
 
-@main.command()
+@main.command("serve")
 @click.option("--host", default="127.0.0.1", help="Address to listen on.")
 @click.option("--port", default=8000, type=click.IntRange(0, 65535), help="0 picks a free port.")
 @click.option("--workers", "worker_count", default=1, type=click.IntRange(1), help="Process count.")
-def serve(host: str, port: int, worker_count: int) -> None:
+def serve_relay(host: str, port: int, worker_count: int) -> None:
     """Serve the HTTP API and the WebSocket."""
     settings = load_settings(Settings)
     if worker_count > 1 and settings.redis_url is None:

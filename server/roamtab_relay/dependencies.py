@@ -50,6 +50,6 @@ def limit_by_address(limit: RateLimit) -> Any:
     """Returns a route dependency that applies `limit` to each client address."""
 
     async def check_limit(context: Context, client_address: ClientAddress) -> None:
-        await context.rate_limiter.check(limit, client_address)
+        await context.rate_limiter.enforce_limit(limit, client_address)
 
     return Depends(check_limit)

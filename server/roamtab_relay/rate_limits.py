@@ -42,7 +42,7 @@ class RateLimiter:
     async def is_storage_reachable(self) -> bool:
         return await self._shards[0].storage.check()
 
-    async def check(self, limit: RateLimit, key: object) -> None:
+    async def enforce_limit(self, limit: RateLimit, key: object) -> None:
         """Counts one use of `limit` by `key`, and raises `rate_limited` past any of its rates."""
         try:
             await self._count_use(limit, key)

@@ -21,7 +21,7 @@ async def get_current_session(
         raise ApiError(ErrorCode.UNAUTHORIZED)
     claims = verify_access_token(context.settings, credentials.credentials)
     # Before the query, so that neither a flood nor a slow Redis holds a database connection.
-    await context.rate_limiter.check(limits.REQUESTS_BY_SESSION, claims.session_id)
+    await context.rate_limiter.enforce_limit(limits.REQUESTS_BY_SESSION, claims.session_id)
     return await load_principal(database, claims)
 
 

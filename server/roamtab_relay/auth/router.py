@@ -36,8 +36,8 @@ async def log_in(
 ) -> TokenResponse:
     """Opens a phone's session or, with `computer`, a computer's."""
     limiter = context.rate_limiter
-    await limiter.check(limits.LOGIN_BY_EMAIL_AND_ADDRESS, (body.email, client_address))
-    await limiter.check(limits.LOGIN_BY_EMAIL, body.email)
+    await limiter.enforce_limit(limits.LOGIN_BY_EMAIL_AND_ADDRESS, (body.email, client_address))
+    await limiter.enforce_limit(limits.LOGIN_BY_EMAIL, body.email)
     return await service.log_in(database, context, body)
 
 
@@ -72,7 +72,7 @@ async def request_password_reset(
     """Mails a 6-digit code. The response is the same whether or not the account exists."""
     if context.settings.smtp_host is None:
         raise ApiError(ErrorCode.RESET_NOT_CONFIGURED)
-    await context.rate_limiter.check(limits.RESET_MAIL_BY_EMAIL, body.email)
+    await context.rate_limiter.enforce_limit(limits.RESET_MAIL_BY_EMAIL, body.email)
     if mail := await password_reset.issue_code(database, context.settings, body.email):
         background_tasks.add_task(send_mail, context.settings, mail)
 
@@ -103,8 +103,8 @@ async def redeem_device_code(
 async def limit_user_code_attempts(
     phone: CurrentPhone, client_address: ClientAddress, context: Context
 ) -> None:
-    await context.rate_limiter.check(limits.USER_CODE_BY_ACCOUNT, phone.account_id)
-    await context.rate_limiter.check(limits.USER_CODE_BY_ADDRESS, client_address)
+    await context.rate_limiter.enforce_limit(limits.USER_CODE_BY_ACCOUNT, phone.account_id)
+    await context.rate_limiter.enforce_limit(limits.USER_CODE_BY_ADDRESS, client_address)
 
 
 @router.post("/device/lookup", dependencies=[Depends(limit_user_code_attempts)])

@@ -31,7 +31,7 @@ class PushGateway:
         self._create_database_session = create_database_session
         self._http_client = http_client
 
-    async def push(
+    async def send_notification(
         self, account_id: UUID, notification: Notification, excluded_session_ids: Collection[UUID]
     ) -> None:
         """Makes one attempt, because a retry could notify twice."""

@@ -88,7 +88,7 @@ class AgentConnection(Connection):
         if phone := self._phones_by_peer_id.get(peer_id):
             self._router.send_frame(self.address, phone, frame)
 
-    async def finish(self) -> None:
+    async def announce_disconnection(self) -> None:
         if self.is_ready:
             event = events.AgentDisconnected(agent=self.address, computer_id=self.computer_id)
             self._router.publish(event)

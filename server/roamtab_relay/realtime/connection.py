@@ -37,7 +37,7 @@ class Connection(ABC):
         """Passes on a frame from another socket of the account."""
 
     @abstractmethod
-    async def finish(self) -> None:
+    async def announce_disconnection(self) -> None:
         """Tells the account's other sockets that this one has ended."""
 
     def has_timed_out(self, now: float) -> bool:

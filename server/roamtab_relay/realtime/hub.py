@@ -95,7 +95,7 @@ class Hub:
                 yield connection
             finally:
                 room.remove_connection(connection.address)
-                await connection.finish()
+                await connection.announce_disconnection()
 
     async def _authenticate(self, room: Room, claims: AccessClaims) -> Principal:
         """Queries again after a revocation during the query, which found no socket to close."""

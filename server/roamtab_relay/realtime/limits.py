@@ -23,7 +23,7 @@ NOTIFICATIONS = RateLimit("notifications-by-computer", "120/minute", should_fail
 
 async def is_within_limit(rate_limiter: RateLimiter, limit: RateLimit, key: object) -> bool:
     try:
-        await rate_limiter.check(limit, key)
+        await rate_limiter.enforce_limit(limit, key)
     except ApiError:
         return False
     return True

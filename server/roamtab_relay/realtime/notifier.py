@@ -60,7 +60,7 @@ class Notifier:
     async def notify_offline(self, router: EventRouter, computer: Computer, tab: Tab) -> None:
         notification = create_notification(NotificationKind.COMPUTER_OFFLINE, computer, tab)
         claiming_session_ids = await self._offer(router, notification)
-        await self._gateway.push(router.account_id, notification, claiming_session_ids)
+        await self._gateway.send_notification(router.account_id, notification, claiming_session_ids)
 
     def grant_claim(self, router: EventRouter, claim: events.NotificationClaimed) -> None:
         """A late claim gets nothing, because the notification has gone to the gateway."""
@@ -85,7 +85,9 @@ class Notifier:
         notification = create_notification(NotificationKind.WAITING, computer, tab)
         claiming_session_ids = await self._offer(router, notification)
         if is_still_waiting(inventory.find_tab(tab.id), attention.prompt_id):
-            await self._gateway.push(router.account_id, notification, claiming_session_ids)
+            await self._gateway.send_notification(
+                router.account_id, notification, claiming_session_ids
+            )
 
     async def _offer(self, router: EventRouter, notification: Notification) -> set[UUID]:
         """Returns the sessions that claimed the notification in time."""

@@ -70,7 +70,7 @@ class PhoneConnection(Connection):
         agent = self._authorizer.authorize_upload_chunk(decode_phone_frame(data))
         self._router.send_frame(self.address, agent, data)
 
-    async def finish(self) -> None:
+    async def announce_disconnection(self) -> None:
         if self.is_ready:
             self._router.publish(events.PhoneDisconnected(phone=self.address))
 

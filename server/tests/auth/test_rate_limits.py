@@ -105,7 +105,7 @@ async def test_burst_larger_than_the_redis_pool_is_counted_exactly(
     limiter, email = relay.app.state.context.rate_limiter, create_email()
     allowance = get_allowance(limits.LOGIN_BY_EMAIL)
 
-    checks = [limiter.check(limits.LOGIN_BY_EMAIL, email) for _ in range(3 * allowance)]
+    checks = [limiter.enforce_limit(limits.LOGIN_BY_EMAIL, email) for _ in range(3 * allowance)]
     errors = filter(None, await asyncio.gather(*checks, return_exceptions=True))
 
     assert [type(error) for error in errors] == [ApiError] * 2 * allowance

@@ -13,4 +13,4 @@ async def exhaust_limit(relay, limit, key):
     """Uses up `limit` without the cost of that many requests."""
     with suppress(ApiError):
         for _ in range(get_allowance(limit)):
-            await relay.app.state.context.rate_limiter.check(limit, key)
+            await relay.app.state.context.rate_limiter.enforce_limit(limit, key)
