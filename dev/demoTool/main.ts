@@ -26,7 +26,7 @@ const EDIT_APPROVAL: Approval = {
 };
 
 function showStep(terminal: Terminal, action: string, result: string): void {
-  terminal.append(columnCount => [
+  terminal.appendBlock(columnCount => [
     '',
     ...wrapText(green('● '), action, columnCount, bold),
     ...wrapText(muted('  └ '), result, columnCount, muted),
@@ -42,7 +42,7 @@ async function requestApproval(terminal: Terminal, approval: Approval): Promise<
 }
 
 async function runTask(terminal: Terminal, request: string): Promise<void> {
-  terminal.append(columnCount => ['', ...wrapText(muted('> '), request, columnCount, muted)]);
+  terminal.appendBlock(columnCount => ['', ...wrapText(muted('> '), request, columnCount, muted)]);
   await showSpinner(terminal, 'Reading', 500);
   showStep(terminal, 'Read src/recipes/sort.ts', '42 lines');
   await streamAnswer(
@@ -72,7 +72,7 @@ async function runDemo(): Promise<void> {
   const terminal = new Terminal();
   terminal.setTitle('Fix recipe sorting');
   terminal.reportStatus('working');
-  terminal.append(() => ['', `${accent('◆')} ${bold('Demo AI')} ${muted('· scripted')}`]);
+  terminal.appendBlock(() => ['', `${accent('◆')} ${bold('Demo AI')} ${muted('· scripted')}`]);
 
   for (let request = 'Why do some recipes sort last?'; ; request = await readRequest(terminal)) {
     await runTask(terminal, request);

@@ -23,9 +23,9 @@ export class Terminal {
       }
     });
     stdout.write('\x1b[H\x1b[2J\x1b[?2004h\x1b[?25l');
-    stdout.on('resize', () => this.redraw());
+    stdout.on('resize', () => this.redrawScreen());
     process.on('exit', () => {
-      this.showLive(() => []);
+      this.showLiveBlock(() => []);
       this.reportStatus('clear');
       stdout.write('\x1b[?2004l\x1b[?25h');
     });
@@ -44,26 +44,26 @@ export class Terminal {
     stdout.write(`\x1b]2;${title}\x1b\\`);
   }
 
-  append(block: Block): void {
+  appendBlock(block: Block): void {
     this.blocks.push(block);
     this.liveBlock = () => [];
-    this.draw(this.getEraseSequence(), [block]);
+    this.drawBlocks(this.getEraseSequence(), [block]);
   }
 
-  showLive(block: Block): void {
+  showLiveBlock(block: Block): void {
     this.liveBlock = block;
-    this.draw(this.getEraseSequence(), []);
+    this.drawBlocks(this.getEraseSequence(), []);
   }
 
   private getEraseSequence(): string {
     return this.liveLineCount > 0 ? `\x1b[${this.liveLineCount}F\x1b[J` : '';
   }
 
-  private redraw(): void {
-    this.draw('\x1b[H\x1b[2J\x1b[3J', this.blocks);
+  private redrawScreen(): void {
+    this.drawBlocks('\x1b[H\x1b[2J\x1b[3J', this.blocks);
   }
 
-  private draw(eraseSequence: string, blocks: Block[]): void {
+  private drawBlocks(eraseSequence: string, blocks: Block[]): void {
     const columnCount = Math.max(stdout.columns, MIN_COLUMN_COUNT);
     const liveLines = this.liveBlock(columnCount);
     const lines = [...blocks.flatMap(block => block(columnCount)), ...liveLines];

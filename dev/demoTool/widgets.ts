@@ -23,7 +23,7 @@ export async function showSpinner(
   const frameCount = isFast ? 1 : durationMs / SPINNER_INTERVAL_MS;
   for (let index = 0; index < frameCount; index++) {
     const frame = SPINNER_FRAMES[index % SPINNER_FRAMES.length]!;
-    terminal.showLive(() => ['', `${accent(frame)} ${muted(`${label}…`)}`]);
+    terminal.showLiveBlock(() => ['', `${accent(frame)} ${muted(`${label}…`)}`]);
     await sleep(SPINNER_INTERVAL_MS);
   }
 }
@@ -34,10 +34,10 @@ export async function streamAnswer(terminal: Terminal, text: string): Promise<vo
     columnCount => ['', ...wrapText('● ', shownText, columnCount)];
   const words = isFast ? [] : text.split(' ');
   for (let count = 1; count <= words.length; count++) {
-    terminal.showLive(createBlock(words.slice(0, count).join(' ')));
+    terminal.showLiveBlock(createBlock(words.slice(0, count).join(' ')));
     await sleep(WORD_INTERVAL_MS);
   }
-  terminal.append(createBlock(text));
+  terminal.appendBlock(createBlock(text));
 }
 
 /** Resolves to the chosen index. As in real tools, a digit confirms by itself. */
@@ -50,7 +50,7 @@ export async function askApproval(
     index === selectedIndex
       ? wrapText(accent(`❯ ${index + 1}. `), label, width, accent)
       : wrapText(muted(`  ${index + 1}. `), label, width);
-  const draw: Block = columnCount => {
+  const drawBlock: Block = columnCount => {
     const width = columnCount - 4;
     const lines = [
       bold(accent(title)),
@@ -62,34 +62,34 @@ export async function askApproval(
     ];
     return ['', ...drawBox(lines, columnCount, accent)];
   };
-  terminal.showLive(draw);
+  terminal.showLiveBlock(drawBlock);
   terminal.reportStatus('blocked');
 
   for await (const [text, key] of terminal.readKeys()) {
     const step = Number(key.name === 'down') - Number(key.name === 'up');
     selectedIndex = (selectedIndex + step + options.length) % options.length;
-    const choice =
-      new Map([
-        ['return', selectedIndex],
-        ['escape', options.length - 1],
-      ]).get(key.name ?? '') ?? Number(text) - 1;
-    if (options[choice] !== undefined) {
+    const indexByKeyName: Record<string, number> = {
+      return: selectedIndex,
+      escape: options.length - 1,
+    };
+    const chosenIndex = indexByKeyName[key.name ?? ''] ?? Number(text) - 1;
+    if (options[chosenIndex] !== undefined) {
       terminal.reportStatus('working');
-      return choice;
+      return chosenIndex;
     }
-    terminal.showLive(draw);
+    terminal.showLiveBlock(drawBlock);
   }
   throw new Error('The keypress events of stdin ended');
 }
 
 export async function readRequest(terminal: Terminal): Promise<string> {
   let draft = '';
-  const draw: Block = columnCount => [
+  const drawBlock: Block = columnCount => [
     '',
     ...drawBox(wrapText('> ', draft, columnCount - 4), columnCount, muted),
     muted('  ctrl+c to quit'),
   ];
-  terminal.showLive(draw);
+  terminal.showLiveBlock(drawBlock);
   terminal.reportStatus('done');
 
   for await (const [text, key] of terminal.readKeys()) {
@@ -102,7 +102,7 @@ export async function readRequest(terminal: Terminal): Promise<string> {
     } else if (text !== undefined && !key.ctrl) {
       draft += text.replace(/\p{Cc}/gu, '');
     }
-    terminal.showLive(draw);
+    terminal.showLiveBlock(drawBlock);
   }
   throw new Error('The keypress events of stdin ended');
 }

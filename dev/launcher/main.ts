@@ -16,7 +16,7 @@ async function stopAndExit(error?: unknown): Promise<void> {
   if (error) {
     console.error(error instanceof SetupError ? error.message : error);
   }
-  await cleanups.run();
+  await cleanups.runCleanups();
   process.exit(error ? 1 : 0);
 }
 

@@ -81,12 +81,12 @@ export async function startDevStack(
   await agent.openTab(DEMO_TOOL_COMMAND);
 
   const preview = await startLivePreview(previewPort, relay.url);
-  cleanups.add(preview.stop);
+  cleanups.addCleanup(preview.stop);
 
   const processes = [relay.process, agent.process];
   if (metroPort !== null) {
     const metro = await startMetro({ host, port: metroPort, relayUrl: phoneRelayUrl });
-    cleanups.add(() => metro.stop());
+    cleanups.addCleanup(() => metro.stop());
     processes.push(metro);
   }
 

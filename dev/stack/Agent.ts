@@ -1,3 +1,4 @@
+import type { TabReport } from '@roamtab/protocol';
 import { pathToFileURL } from 'node:url';
 import { ManagedProcess, runCommand, type ProcessOptions } from './ManagedProcess';
 import { resolveRepositoryPath } from './paths';
@@ -77,6 +78,10 @@ export class Agent {
   /** The `connection` field of `roamtab status --json`, such as `online` or `revoked`. */
   async getConnectionState(): Promise<string> {
     return JSON.parse(await this.runCommand(['status', '--json'])).connection;
+  }
+
+  async listTabs(): Promise<TabReport[]> {
+    return JSON.parse(await this.runCommand(['list', '--json']));
   }
 
   /** Returns the tab's id. A `command` of one element is typed as a whole command line. */

@@ -4,7 +4,7 @@ type Cleanup = () => Promise<unknown>;
 export class CleanupStack {
   private readonly cleanups: Cleanup[] = [];
 
-  add(cleanup: Cleanup): void {
+  addCleanup(cleanup: Cleanup): void {
     this.cleanups.push(cleanup);
   }
 
@@ -12,11 +12,11 @@ export class CleanupStack {
     service: Service,
   ): Promise<Service> {
     await service.start();
-    this.add(() => service.stop());
+    this.addCleanup(() => service.stop());
     return service;
   }
 
-  async run(): Promise<void> {
+  async runCleanups(): Promise<void> {
     const errors: unknown[] = [];
     for (const cleanup of this.cleanups.splice(0).reverse()) {
       await cleanup().catch(error => errors.push(error));

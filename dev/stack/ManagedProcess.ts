@@ -82,6 +82,16 @@ export class ManagedProcess {
     }
   }
 
+  /** Like `waitUntilReady`, for a server that is ready once a GET of `url` succeeds. */
+  waitUntilServing(url: string): Promise<void> {
+    return this.waitUntilReady(() =>
+      fetch(url).then(
+        response => response.ok,
+        () => false,
+      ),
+    );
+  }
+
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     const killTimer = setTimeout(() => this.child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     this.child.kill(signal);

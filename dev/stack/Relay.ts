@@ -42,12 +42,7 @@ export class Relay {
         onOutput,
       },
     );
-    await this.process.waitUntilReady(() =>
-      fetch(`${this.url}/health`).then(
-        response => response.ok,
-        () => false,
-      ),
-    );
+    await this.process.waitUntilServing(`${this.url}/health`);
   }
 
   stop(signal?: NodeJS.Signals): Promise<void> {

@@ -20,11 +20,6 @@ export async function startMetro({ host, port, relayUrl }: MetroOptions): Promis
     [...REACT_NATIVE_CLI, 'start', '--host', host, '--port', String(port), '--no-interactive'],
     { environment: { ROAMTAB_RELAY_URL: relayUrl } },
   );
-  await metro.waitUntilReady(() =>
-    fetch(`http://${LOOPBACK_ADDRESS}:${port}/status`).then(
-      response => response.ok,
-      () => false,
-    ),
-  );
+  await metro.waitUntilServing(`http://${LOOPBACK_ADDRESS}:${port}/status`);
   return metro;
 }

@@ -28,7 +28,10 @@ function buildServerOptions(port: number, relayUrl: string): CommonServerOptions
   };
 }
 
-function describeServer(httpServer: HttpServer | null, stop: () => Promise<void>): PreviewServer {
+function createPreviewServer(
+  httpServer: HttpServer | null,
+  stop: () => Promise<void>,
+): PreviewServer {
   const { port } = httpServer?.address() as AddressInfo;
   return { port, url: `http://${LOOPBACK_ADDRESS}:${port}`, stop };
 }
@@ -49,7 +52,7 @@ export async function startLivePreview(port: number, relayUrl: string): Promise<
     server: buildServerOptions(port, relayUrl),
   });
   await server.listen();
-  return describeServer(server.httpServer, () => server.close());
+  return createPreviewServer(server.httpServer, () => server.close());
 }
 
 export async function buildPreview(outputDirectory: string): Promise<void> {
@@ -74,5 +77,5 @@ export async function startBuiltPreview(
     build: { outDir: outputDirectory },
     preview: buildServerOptions(0, relayUrl),
   });
-  return describeServer(server.httpServer, () => server.close());
+  return createPreviewServer(server.httpServer, () => server.close());
 }

@@ -53,9 +53,7 @@ test('6. a saved directory opens a tab in its path and runs its command', async 
   await phone.tapButton(/^Recipes/);
 
   await expect(phone.getTerminalRow('recipes.txt')).toBeAttached();
-  expect(JSON.parse(await agent.runCommand(['list', '--json']))).toMatchObject([
-    { cwd: projectDirectory },
-  ]);
+  expect(await agent.listTabs()).toMatchObject([{ cwd: projectDirectory }]);
 });
 
 test('11. Launch cmd inserts the command without running it', async ({ phone, account, agent }) => {

@@ -5,9 +5,8 @@ import { waitUntil } from '../../dev/stack/waitUntil';
 import { createJpeg } from '../support/createJpeg';
 import { DesktopWindow } from '../support/DesktopWindow';
 import { expect, test } from '../support/fixtures';
+import { RECONNECTING_BANNER } from '../support/Phone';
 import { SHELL_PROMPT } from '../support/TestStack';
-
-const RECONNECTING = /^Reconnecting \(attempt \d+\)$/;
 
 test('3. output of a command typed on the desktop appears while it runs', async ({
   phone,
@@ -65,16 +64,16 @@ test.describe(() => {
     await expect(phone.getText('Running')).toBeVisible();
 
     await phone.setAirplaneMode(true);
-    await expect(phone.getText(RECONNECTING)).toBeVisible();
+    await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
     await writeFile(join(agent.workingDirectory, 'start'), '');
     await waitUntil('the command to finish', () =>
       existsSync(join(agent.workingDirectory, 'finished')),
     );
-    await expect(phone.getText(RECONNECTING)).toBeVisible();
+    await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
     await expect(phone.getTerminalRow(/^tick/)).toHaveCount(0);
 
     await phone.setAirplaneMode(false);
-    await expect(phone.getText(RECONNECTING)).toBeHidden();
+    await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
     await expect(phone.getTerminalRow(/^tick/)).toHaveCount(20);
   });
 

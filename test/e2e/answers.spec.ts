@@ -6,7 +6,7 @@ const FIRST_QUESTION = 'Do you want to proceed?';
 const SECOND_QUESTION = /make this edit/;
 
 async function readPrompt(agent) {
-  return JSON.parse(await agent.runCommand(['list', '--json']))[0].prompt;
+  return (await agent.listTabs())[0].prompt;
 }
 
 test('one tap on the first screen answers the demo tool', async ({ phone, account, agent }) => {

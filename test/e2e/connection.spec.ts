@@ -1,7 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { RECONNECTING_BANNER } from '../support/Phone';
 import { SHELL_PROMPT } from '../support/TestStack';
-
-const RECONNECTING = /^Reconnecting \(attempt \d+\)$/;
 
 test.beforeEach(async ({ phone, account, agent: _agent }) => {
   await phone.launchSignedIn(account);
@@ -13,12 +12,12 @@ test('a key pressed while the link is cut is refused, and never arrives', async 
   phoneProxy,
 }) => {
   phoneProxy.cut();
-  await expect(phone.getText(RECONNECTING)).toBeVisible();
+  await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
   await phone.tapButton('Enter');
   await expect(phone.getText('Not connected')).toBeVisible();
 
   phoneProxy.restore();
-  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
   await phone.runCommand('echo back');
   await expect
     .poll(() => phone.readTerminalText())
@@ -32,11 +31,11 @@ test('a stalled link shows the banner, and a draft sent into it is written once'
   phoneProxy.stall();
   await phone.getField('Message').fill('echo once');
   await phone.tapButton('Send');
-  await expect(phone.getText(RECONNECTING)).toBeVisible();
+  await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
   await expect(phone.getField('Message')).toHaveValue('echo once');
 
   phoneProxy.restore();
-  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
   await phone.tapButton('Send');
   await expect(phone.getField('Message')).toHaveValue('');
   await phone.tapButton('Enter');
@@ -51,7 +50,7 @@ test('a tab survives a killed relay', async ({ phone, stack, agent }) => {
   await stack.relay.start();
 
   await expect.poll(() => agent.getConnectionState()).toBe('online');
-  await expect(phone.getText(RECONNECTING)).toBeHidden();
+  await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
   await expect(phone.getText(`${agent.name} is offline`)).toBeHidden();
   await phone.runCommand('echo "answer $answer"');
   await expect(phone.getTerminalRow('answer 42')).toBeAttached();

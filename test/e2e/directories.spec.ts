@@ -12,10 +12,6 @@ async function addDirectory(phone, label: string, path: string, command = '') {
   await expect(phone.getButton(`Edit ${label}`)).toBeVisible();
 }
 
-async function listTabs(agent) {
-  return JSON.parse(await agent.runCommand(['list', '--json']));
-}
-
 test.beforeEach(async ({ phone, account, agent: _agent }) => {
   await phone.launchSignedIn(account);
   await phone.selectSection('Folders');
@@ -32,7 +28,7 @@ test('a path in smart quotes, with ~, spaces and shell syntax, opens literally',
   await phone.tapButton(/^App/);
 
   await expect(phone.getTerminalRow(SHELL_PROMPT)).toBeAttached();
-  expect(await listTabs(agent)).toMatchObject([{ cwd: directory }]);
+  expect(await agent.listTabs()).toMatchObject([{ cwd: directory }]);
 });
 
 test('browsing fills in the path and the label', async ({ phone, agent }) => {
@@ -74,8 +70,8 @@ test('with two computers, the tab opens on the chosen one', async ({
   await phone.tapButton(/^Laptop/);
 
   await expect(phone.getTerminalRow(SHELL_PROMPT)).toBeAttached();
-  expect(await listTabs(laptopAgent)).toHaveLength(1);
-  expect(await listTabs(agent)).toHaveLength(0);
+  expect(await laptopAgent.listTabs()).toHaveLength(1);
+  expect(await agent.listTabs()).toHaveLength(0);
   await laptopAgent.stop();
 });
 
@@ -84,5 +80,5 @@ test('a double tap opens one tab', async ({ phone, agent }) => {
   await phone.getButton(/^Home/).dblclick();
 
   await expect(phone.getTerminalRow(SHELL_PROMPT)).toBeAttached();
-  expect(await listTabs(agent)).toHaveLength(1);
+  expect(await agent.listTabs()).toHaveLength(1);
 });

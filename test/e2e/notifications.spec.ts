@@ -32,7 +32,7 @@ test('a tap on a notification opens its tab and removes it', async ({ phone, pag
   expect(await readNotifiedTabIds(page)).toEqual([]);
 });
 
-// In both tests a later tab's notification proves that the earlier one has had its turn.
+// In both tests a later tab's notification proves that the relay has processed the earlier one.
 test('the tab on screen does not notify', async ({ phone, page, agent }) => {
   await agent.openTab(DEMO_COMMAND);
   await phone.tapButton(new RegExp(`^${DEMO_TITLE}`));

@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures';
-
-const INSTALL_HINT = 'Install the desktop terminal and sign in with this account.';
+import { INSTALL_HINT } from '../support/Phone';
 
 test('signing in shows the computer online', async ({ phone, account, agent }) => {
   await phone.launch();

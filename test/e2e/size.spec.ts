@@ -67,7 +67,7 @@ test.describe('with a desktop window attached', () => {
   let desktopWindow: DesktopWindow;
 
   async function readColumnCount(agent): Promise<number> {
-    return JSON.parse(await agent.runCommand(['list', '--json']))[0].cols;
+    return (await agent.listTabs())[0].cols;
   }
 
   test.beforeEach(async ({ phone, account, agent }) => {

@@ -18,7 +18,7 @@ export function createNetworkError(code = AxiosError.ERR_NETWORK): AxiosError {
   return new AxiosError('Network Error', code);
 }
 
-/** Stands in for the relay's HTTP API with scripted routes, keyed like `GET /computers`. */
+/** A fake of the relay's HTTP API with scripted routes, keyed like `GET /computers`. */
 export class FakeHttpApi {
   private readonly requests: { route: string; body: unknown }[] = [];
 

@@ -17,7 +17,7 @@ export const FAKE_ACCOUNT_ID = '00000000-0000-4000-8000-000000000001';
 type MessageOfType<Type> = Extract<PhoneMessage, { type: Type }>;
 
 /**
- * Stands in for the relay's socket. It answers `hello` and `ping`, and otherwise sends only what a test
+ * A fake of the relay's socket. It answers `hello` and `ping`, and otherwise sends only what a test
  * scripts. Messages in both directions are validated against the generated schemas.
  */
 export class FakeRelay {

@@ -26,6 +26,6 @@ export async function startCluster(cleanups: CleanupStack): Promise<Cluster> {
     ACCESS_TOKEN_LIFETIME_SECONDS: String(ACCESS_TOKEN_LIFETIME_SECONDS),
   };
   const stack = await TestStack.start(environment);
-  cleanups.add(() => stack.stop());
+  cleanups.addCleanup(() => stack.stop());
   return { stack, relays: [stack.relay, await stack.startRelay(environment)], postgres, redis };
 }

@@ -41,7 +41,7 @@ export class PostgresServer {
 
   static async create(cleanups: CleanupStack): Promise<PostgresServer> {
     const directory = await mkdtemp(join(tmpdir(), 'roamtab-postgres-'));
-    cleanups.add(() => rm(directory, { recursive: true }));
+    cleanups.addCleanup(() => rm(directory, { recursive: true }));
     if (IS_ROOT) {
       await chown(directory, NOBODY_ID, NOBODY_ID);
     }

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import which from 'which';
 import { z } from 'zod';
 import { CleanupStack } from '../../dev/stack/CleanupStack';
+import { shouldSkipTest } from '../support/shouldSkipTest';
 import { FAULT_KINDS } from './faultKinds';
 import { findPostgresProgram } from './PostgresServer';
 import { runCampaign } from './runCampaign';
@@ -29,7 +30,7 @@ function parseOptions() {
 async function main(): Promise<number> {
   const { count, seed } = parseOptions();
   const hasServers = which.sync('redis-server', { nothrow: true }) && findPostgresProgram('initdb');
-  if (!hasServers && process.env.CI !== 'true') {
+  if (shouldSkipTest(hasServers)) {
     console.log('Skipped the fault campaign: it needs the programs redis-server and initdb.');
     return 0;
   }
@@ -48,7 +49,7 @@ async function main(): Promise<number> {
     );
     return 1;
   } finally {
-    await cleanups.run();
+    await cleanups.runCleanups();
   }
 }
 

@@ -7,12 +7,12 @@ const STEP_INTERVAL_MS = 100;
 const HTTP_INTERVAL_MS = 1000;
 
 /** Prints, types and calls the HTTP API until the returned function is called. */
-function startTraffic({ program, typist, phone }: Pair, outputDurationMs: number): () => void {
+function startTraffic({ program, user, phone }: Pair, outputDurationMs: number): () => void {
   const outputTimer = setInterval(() => program.printTick(), STEP_INTERVAL_MS);
   const timers = [
     outputTimer,
     setTimeout(() => clearInterval(outputTimer), outputDurationMs),
-    setInterval(() => typist.performStep(), STEP_INTERVAL_MS),
+    setInterval(() => user.performStep(), STEP_INTERVAL_MS),
     // These requests may fail. They make refreshes that race with those of the socket.
     setInterval(
       () => phone.session.send({ method: 'GET', path: '/computers' }).catch(() => {}),

@@ -9,7 +9,7 @@ import { HeadlessPhone } from './HeadlessPhone';
 import { ScreenChecker } from './ScreenChecker';
 import { GRID_SIZE } from './screenModel';
 import { TabProgram } from './TabProgram';
-import { Typist } from './Typist';
+import { FakeUser } from './FakeUser';
 
 /** One account: a phone that views and types into a tab of its agent. */
 export interface Pair {
@@ -20,7 +20,7 @@ export interface Pair {
   program: TabProgram;
   stream: ScreenStream;
   screenChecker: ScreenChecker;
-  typist: Typist;
+  user: FakeUser;
 }
 
 async function startLink({ stack, relays }: Cluster, cleanups: CleanupStack, routeIndex: number) {
@@ -45,7 +45,7 @@ export async function startPair(
   );
 
   const phone = new HeadlessPhone(phoneLink.url);
-  cleanups.add(async () => phone.relay.disconnect());
+  cleanups.addCleanup(async () => phone.relay.disconnect());
   await phone.session.start(account);
   phone.relay.connect();
   await waitUntil('the phone to see its computer', () => phone.isComputerOnline);
@@ -58,8 +58,8 @@ export async function startPair(
   await program.waitUntilRunning();
 
   const stream = phone.viewTab(tabId);
-  cleanups.add(async () => stream.close());
+  cleanups.addCleanup(async () => stream.close());
   const screenChecker = new ScreenChecker(stream);
-  const typist = new Typist(phone.input, tabId);
-  return { phone, phoneLink, agent, agentLink, program, stream, screenChecker, typist };
+  const user = new FakeUser(phone.input, tabId);
+  return { phone, phoneLink, agent, agentLink, program, stream, screenChecker, user };
 }

@@ -27,18 +27,18 @@ async function waitForRecovery(pair: Pair, description: string, isRecovered: () 
 
 /** Rejects unless the pair recovers unaided and has kept every guarantee. No fault may be active. */
 export async function verifyPair(pair: Pair): Promise<void> {
-  const { program, screenChecker, typist } = pair;
+  const { program, screenChecker, user } = pair;
   await waitForRecovery(pair, `the phone to show tick ${program.tick}`, () =>
     screenChecker.hasConverged(program.tick),
   );
   // The PTY keeps its order, so all earlier input has been recorded when this text arrives.
-  const lastText = typist.extendDraft();
+  const lastText = user.extendDraft();
   await waitForRecovery(pair, 'the draft to be acknowledged', () => {
-    void typist.tapSend();
-    return typist.draftText === '';
+    void user.tapSend();
+    return user.draftText === '';
   });
   await waitForRecovery(pair, `the program to receive ${lastText}`, () =>
     program.receivedInput.includes(lastText),
   );
-  throwViolation(typist.log.findViolation(program.receivedInput));
+  throwViolation(user.log.findViolation(program.receivedInput));
 }

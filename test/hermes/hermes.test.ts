@@ -3,11 +3,12 @@ import { readFileSync } from 'node:fs';
 
 import { Emulator } from '../../agent/src/emulator';
 import { FrameDeflater } from '../../agent/src/streams/frameDeflater';
+import { shouldSkipTest } from '../support/shouldSkipTest';
 import type { DecodeOutput } from './decodeFrames';
 import { runProgram as readText } from './readText';
 import { bundleForHermes, isHermesAvailable, runInHermes } from './runInHermes';
 
-const describeInHermes = isHermesAvailable || process.env.CI === 'true' ? describe : describe.skip;
+const describeInHermes = shouldSkipTest(isHermesAvailable) ? describe.skip : describe;
 
 jest.setTimeout(180_000);
 

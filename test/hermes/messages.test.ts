@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import WebSocket from 'ws';
 
 import { waitUntil } from '../../dev/stack/waitUntil';
+import { shouldSkipTest } from '../support/shouldSkipTest';
 import { TestStack } from '../support/TestStack';
 import { runProgram as parseMessages } from './parseMessages';
 import { bundleForHermes, isHermesAvailable, runInHermes } from './runInHermes';
 
-const testInHermes = isHermesAvailable || process.env.CI === 'true' ? test : test.skip;
+const testInHermes = shouldSkipTest(isHermesAvailable) ? test.skip : test;
 const TIMEOUT_MS = 240_000;
 
 /** Returns what the real relay sends a phone while a tab opens. */

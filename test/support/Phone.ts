@@ -4,6 +4,9 @@ import { FAKE_TOKENS_KEY } from '../../dev/fakes/FakeTokenStorage';
 import type { Credentials } from '../../dev/stack/Agent';
 import { DEFAULT_COMPUTER_NAME, SHELL_PROMPT, type TestAccount } from './TestStack';
 
+export const INSTALL_HINT = 'Install the desktop terminal and sign in with this account.';
+export const RECONNECTING_BANNER = /^Reconnecting \(attempt \d+\)$/;
+
 /** Operates the app in the frameless preview. `window.device` holds its fake device services. */
 export class Phone {
   /** The visible rows of the terminal, as a screen reader gets them. */
@@ -130,12 +133,12 @@ export class Phone {
     return this.page.evaluate(() => window.device.lifecycle.setPhase('background'));
   }
 
-  /** Returns to the foreground with the device's clock advanced by `absenceMs`. */
-  returnToForeground(absenceMs = 0): Promise<void> {
+  /** Returns to the foreground with the device's clock advanced by `backgroundDurationMs`. */
+  returnToForeground(backgroundDurationMs = 0): Promise<void> {
     return this.page.evaluate(durationMs => {
       window.device.lifecycle.advanceClock(durationMs);
       window.device.lifecycle.setPhase('active');
-    }, absenceMs);
+    }, backgroundDurationMs);
   }
 
   /** Picks one file for each entry of `images`, whose keys are file names. */

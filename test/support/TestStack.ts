@@ -44,7 +44,7 @@ export class TestStack {
   static async start(relayEnvironment: NodeJS.ProcessEnv = {}): Promise<TestStack> {
     const stack = new TestStack();
     try {
-      stack.cleanups.add(() => dropDatabase(stack.databaseUrl));
+      stack.cleanups.addCleanup(() => dropDatabase(stack.databaseUrl));
       await prepareDatabase(stack.databaseUrl);
       await stack.cleanups.startService(stack.mailSink);
       stack.relay = await stack.startRelay(relayEnvironment);
@@ -56,7 +56,7 @@ export class TestStack {
   }
 
   stop(): Promise<void> {
-    return this.cleanups.run();
+    return this.cleanups.runCleanups();
   }
 
   /** Starts a relay process on this stack's database. Several need `REDIS_URL` to cooperate. */
@@ -94,7 +94,7 @@ export class TestStack {
   /** Resolves once the agent is online. Its tabs run bash in an empty home, `workingDirectory`. */
   async startAgent(credentials: Credentials, options: TestAgentOptions = {}): Promise<Agent> {
     const directory = await realpath(await mkdtemp(join(tmpdir(), 'roamtab-test-')));
-    this.cleanups.add(() => rm(directory, { recursive: true, force: true, maxRetries: 3 }));
+    this.cleanups.addCleanup(() => rm(directory, { recursive: true, force: true, maxRetries: 3 }));
     const homeDirectory = join(directory, 'home');
     await mkdir(homeDirectory);
     await writeFile(

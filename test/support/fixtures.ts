@@ -4,6 +4,7 @@ import type { Agent } from '../../dev/stack/Agent';
 import { startBuiltPreview, type PreviewServer } from '../../dev/stack/previewServer';
 import type { FaultProxy } from './FaultProxy';
 import { Phone } from './Phone';
+import { shouldSkipTest } from './shouldSkipTest';
 import { TestStack, type TestAccount } from './TestStack';
 
 interface WorkerFixtures {
@@ -60,8 +61,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
 /** Skips the current test where `program` is missing, except in CI. */
 export function requireProgram(program: string): void {
-  const isMissing = !which.sync(program, { nothrow: true });
-  test.skip(isMissing && process.env.CI !== 'true', `${program} is not installed`);
+  test.skip(shouldSkipTest(which.sync(program, { nothrow: true })), `${program} is not installed`);
 }
 
 export { expect };

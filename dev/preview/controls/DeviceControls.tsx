@@ -2,27 +2,27 @@ import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import type { FakeDeviceServices } from '../../fakes/createFakeDeviceServices';
 import { emitWaitingEvent } from './emitWaitingEvent';
 
-const LONG_ABSENCE_MS = 60_000;
+const BACKGROUND_DURATION_MS = 60_000;
 
 export function DeviceControls({ device }: { device: FakeDeviceServices }): ReactElement {
   const { biometrics, clipboard, lifecycle, networkStatus, pushGateway } = device;
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
   const [errorMessage, setErrorMessage] = useState('');
 
   useEffect(() => {
     const subscriptions = [
-      biometrics.events.on('promptChange', renderAgain),
-      pushGateway.events.on('notificationChange', renderAgain),
-      lifecycle.onChange(renderAgain),
-      networkStatus.onChange(renderAgain),
+      biometrics.events.on('promptChange', forceRender),
+      pushGateway.events.on('notificationChange', forceRender),
+      lifecycle.onChange(forceRender),
+      networkStatus.onChange(forceRender),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [biometrics, lifecycle, networkStatus, pushGateway]);
 
   const isInBackground = lifecycle.getPhase() !== 'active';
 
-  function returnAfterLongAbsence(): void {
-    lifecycle.advanceClock(LONG_ABSENCE_MS);
+  function returnFromBackground(): void {
+    lifecycle.advanceClock(BACKGROUND_DURATION_MS);
     lifecycle.setPhase('active');
   }
 
@@ -49,7 +49,7 @@ export function DeviceControls({ device }: { device: FakeDeviceServices }): Reac
           onChange={event => lifecycle.setPhase(event.target.checked ? 'background' : 'active')}
         />
       </label>
-      <button disabled={!isInBackground} onClick={returnAfterLongAbsence}>
+      <button disabled={!isInBackground} onClick={returnFromBackground}>
         Return after 60 s
       </button>
       <button onClick={emitWaiting}>Emit a waiting event</button>

@@ -1,11 +1,6 @@
+import type { Tab } from '@roamtab/protocol';
 import type { FakeDeviceServices } from '../../fakes/createFakeDeviceServices';
 import { RELAY_PATH } from '../relayPath';
-
-interface ListedTab {
-  id: string;
-  computerId: string;
-  state: string;
-}
 
 /** Acts as a tap on the notification of a waiting tab, or of the first tab if none waits. */
 export async function emitWaitingEvent(device: FakeDeviceServices): Promise<void> {
@@ -16,7 +11,7 @@ export async function emitWaitingEvent(device: FakeDeviceServices): Promise<void
   if (!response.ok) {
     throw new Error('Sign in first, or restart the app to renew its token.');
   }
-  const tabs: ListedTab[] = await response.json();
+  const tabs: Tab[] = await response.json();
   const tab = tabs.find(({ state }) => state === 'waiting') ?? tabs[0];
   if (!tab) {
     throw new Error('Open a tab first.');

@@ -8,12 +8,13 @@ import which from 'which';
 
 import { TabRegistry } from '../../../agent/src/tabs/tabRegistry';
 import { waitUntil } from '../../../dev/stack/waitUntil';
+import { shouldSkipTest } from '../shouldSkipTest';
 
 const TIMEOUT_MS = 20_000;
 
 /** `describe`, or `describe.skip` where `program` is missing outside CI. */
 export function describeWithProgram(program) {
-  return process.env.CI || which.sync(program, { nothrow: true }) ? describe : describe.skip;
+  return shouldSkipTest(which.sync(program, { nothrow: true })) ? describe.skip : describe;
 }
 
 export function getScreenText(tab) {

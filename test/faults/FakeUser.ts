@@ -7,7 +7,7 @@ import { InputLog } from './InputLog';
 const DRAFT_INTERVAL_STEP_COUNT = 5;
 
 /** A user who keeps typing into one tab, whatever the state of the connection. */
-export class Typist {
+export class FakeUser {
   readonly log = new InputLog();
   private stepCount = 0;
   private isSendingDraft = false;
