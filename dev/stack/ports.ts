@@ -1,19 +1,38 @@
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { SetupError } from './SetupError';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
-async function bindAndRelease(port: number, host: string): Promise<number> {
+/** Below the ephemeral range, which starts at 32,768 on Linux and at 49,152 on macOS and Windows. */
+const TEST_PORT_RANGE = [20_000, 32_768] as const;
+
+async function bindAndRelease(port: number, host: string): Promise<void> {
   const server = createServer().listen(port, host);
   await once(server, 'listening');
-  const boundPort = (server.address() as AddressInfo).port;
   await once(server.close(), 'close');
-  return boundPort;
 }
 
-export function findFreePort(): Promise<number> {
-  return bindAndRelease(0, LOOPBACK_ADDRESS);
+/**
+ * Returns a TCP port that stays free while its server starts or restarts. The system assigns no
+ * port of this range, and a UDP socket on the same number locks it against other test processes.
+ */
+export async function reservePort(): Promise<number> {
+  const port = randomInt(...TEST_PORT_RANGE);
+  const lockSocket = createSocket('udp4').unref();
+  try {
+    await once(lockSocket.bind(port, LOOPBACK_ADDRESS), 'listening');
+    await bindAndRelease(port, LOOPBACK_ADDRESS);
+    return port;
+  } catch (error) {
+    lockSocket.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') {
+      throw error;
+    }
+    return reservePort();
+  }
 }
 
 export async function assertPortIsFree(port: number, host: string, option: string): Promise<void> {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildDatabaseUrl, dropDatabase } from '../../dev/stack/database';
 import { ManagedProcess } from '../../dev/stack/ManagedProcess';
-import { assertPortIsFree, findFreePort, LOOPBACK_ADDRESS } from '../../dev/stack/ports';
+import { assertPortIsFree, reservePort, LOOPBACK_ADDRESS } from '../../dev/stack/ports';
 import { getPreviewCacheDirectory } from '../../dev/stack/previewServer';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { expect, test } from '../support/fixtures';
@@ -37,7 +37,7 @@ test.describe.configure({ mode: 'serial', timeout: 2 * START_TIMEOUT_MS });
 test.beforeAll(async () => {
   test.setTimeout(START_TIMEOUT_MS);
   for (const name of Object.keys(ports)) {
-    ports[name] = await findFreePort();
+    ports[name] = await reservePort();
   }
   stateDirectory = await mkdtemp(join(tmpdir(), 'roamtab-dev-'));
   launcher = startLauncher();

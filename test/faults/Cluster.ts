@@ -1,5 +1,5 @@
 import type { CleanupStack } from '../../dev/stack/CleanupStack';
-import { findFreePort } from '../../dev/stack/ports';
+import { reservePort } from '../../dev/stack/ports';
 import type { Relay } from '../../dev/stack/Relay';
 import { TestStack } from '../support/TestStack';
 import { PostgresServer } from './PostgresServer';
@@ -18,7 +18,7 @@ export interface Cluster {
 
 export async function startCluster(cleanups: CleanupStack): Promise<Cluster> {
   const postgres = await PostgresServer.create(cleanups);
-  const redis = await cleanups.startService(new RedisServer(await findFreePort()));
+  const redis = await cleanups.startService(new RedisServer(await reservePort()));
   // `TestStack` creates its database on this server.
   process.env.DATABASE_URL = postgres.url;
   const environment = {

@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path';
 import which from 'which';
 import type { CleanupStack } from '../../dev/stack/CleanupStack';
 import { ManagedProcess, runCommand } from '../../dev/stack/ManagedProcess';
-import { findFreePort, LOOPBACK_ADDRESS } from '../../dev/stack/ports';
+import { reservePort, LOOPBACK_ADDRESS } from '../../dev/stack/ports';
 
 /** Debian keeps the server's programs outside `PATH`. */
 const DEBIAN_DIRECTORY = '/usr/lib/postgresql';
@@ -47,7 +47,7 @@ export class PostgresServer {
     }
     const options = ['--auth=trust', '--username=roamtab', '--encoding=UTF8', '--no-locale'];
     await runCommand(buildCommand('initdb', ['-D', directory, ...options, '--no-sync']));
-    return cleanups.startService(new PostgresServer(directory, await findFreePort()));
+    return cleanups.startService(new PostgresServer(directory, await reservePort()));
   }
 
   async start(): Promise<void> {

@@ -6,7 +6,7 @@ import { Agent, buildAgent, type Credentials } from '../../dev/stack/Agent';
 import { CleanupStack } from '../../dev/stack/CleanupStack';
 import { buildDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/stack/database';
 import { MailSink } from '../../dev/stack/MailSink';
-import { findFreePort } from '../../dev/stack/ports';
+import { reservePort } from '../../dev/stack/ports';
 import { Relay } from '../../dev/stack/Relay';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { FaultProxy } from './FaultProxy';
@@ -65,7 +65,7 @@ export class TestStack {
       new Relay({
         databaseUrl: this.databaseUrl,
         jwtSecret: this.jwtSecret,
-        port: await findFreePort(),
+        port: await reservePort(),
         smtpPort: this.mailSink.port,
         environment: {
           RATE_LIMIT_MULTIPLIER: '1000',

@@ -18,7 +18,7 @@ from tests.support.clients import (
     sign_in_computer,
 )
 from tests.support.mail import run_mail_server
-from tests.support.programs import find_free_port
+from tests.support.programs import reserve_port
 from tests.support.waiting import wait_until
 
 NEW_PASSWORD = "a different password"
@@ -161,7 +161,7 @@ async def test_missing_smtp_settings_are_reported(start_relay, phone):
 async def test_unreachable_smtp_server_is_logged_but_not_revealed(
     start_relay, phone, wait_for_failure
 ):
-    relay = await start_relay(smtp_host="127.0.0.1", smtp_port=find_free_port())
+    relay = await start_relay(smtp_host="127.0.0.1", smtp_port=reserve_port())
     assert (await post_reset(relay, phone.email)).status_code == 204
     await wait_for_failure()
 

@@ -8,7 +8,7 @@ from click.testing import CliRunner
 from roamtab_relay.cli import main
 from roamtab_relay.settings import Settings
 from tests.support.databases import create_temporary_database, get_database_url
-from tests.support.programs import find_free_port
+from tests.support.programs import reserve_port
 from tests.support.relays import JWT_SECRET
 
 
@@ -78,7 +78,7 @@ async def test_serve_refuses_several_workers_without_redis(get_error_line):
 
 @pytest.mark.parametrize("command", ["serve", "migrate"])
 async def test_unreachable_database_is_reported_without_its_password(get_error_line, command):
-    url = f"postgresql://roamtab:hunter2@127.0.0.1:{find_free_port()}/roamtab"
+    url = f"postgresql://roamtab:hunter2@127.0.0.1:{reserve_port()}/roamtab"
     line = await get_error_line(command, DATABASE_URL=url)
     assert line.startswith("Error: Cannot use PostgreSQL")
     assert "hunter2" not in line

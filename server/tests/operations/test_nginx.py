@@ -14,7 +14,7 @@ from websockets import InvalidStatus
 from websockets.asyncio.client import connect
 
 from roamtab_relay.auth import limits
-from tests.support.programs import find_free_port, require_program
+from tests.support.programs import require_program, reserve_port
 from tests.support.rate_limits import exhaust_limit
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
@@ -75,7 +75,7 @@ def write_config(directory, port, relay_port):
 
 @asynccontextmanager
 async def run_nginx(directory, relay_port):
-    program, port = require_program("nginx"), find_free_port()
+    program, port = require_program("nginx"), reserve_port()
     tls_context = write_config(directory, port, relay_port)
     process = await asyncio.create_subprocess_exec(
         program, "-p", directory, "-c", "nginx.conf", "-e", "error.log"
@@ -109,7 +109,7 @@ async def test_socket_works_over_tls_and_leaves_no_token_in_the_logs(start_proxy
 
 
 async def test_logs_hold_no_token_while_the_relay_is_down(start_proxy, phone):
-    proxy = await start_proxy(find_free_port())
+    proxy = await start_proxy(reserve_port())
     with pytest.raises(InvalidStatus, match="502"):
         await proxy.connect_socket(phone.access_token)
     assert phone.access_token not in await proxy.read_logs_after_socket()

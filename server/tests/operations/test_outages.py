@@ -9,7 +9,7 @@ import pytest
 from roamtab_relay.operations.schema import migrate_database
 from tests.support.clients import PASSWORD, create_client, get_refusal, sign_up
 from tests.support.databases import create_temporary_database, execute_on_server
-from tests.support.programs import find_free_port
+from tests.support.programs import reserve_port
 
 UNAVAILABLE = (503, "service_unavailable")
 
@@ -47,13 +47,13 @@ async def test_session_survives_a_database_restart(start_relay, exit_stack):
 
 
 async def test_unreachable_database_gives_503(start_relay, phone):
-    relay = await start_relay(database_url=f"postgresql://127.0.0.1:{find_free_port()}/roamtab")
+    relay = await start_relay(database_url=f"postgresql://127.0.0.1:{reserve_port()}/roamtab")
     assert await list_refusals(relay, phone) == {UNAVAILABLE}
 
 
 @pytest.fixture
 async def relay_without_redis(start_relay):
-    return await start_relay(redis_url=f"redis://127.0.0.1:{find_free_port()}")
+    return await start_relay(redis_url=f"redis://127.0.0.1:{reserve_port()}")
 
 
 async def test_relay_is_not_ready_while_redis_is_down(relay_without_redis):
@@ -75,5 +75,5 @@ async def test_phone_can_refresh_and_sign_out_while_redis_is_down(relay_without_
 
 
 async def test_health_does_not_depend_on_the_database(start_relay):
-    relay = await start_relay(database_url=f"postgresql://127.0.0.1:{find_free_port()}/roamtab")
+    relay = await start_relay(database_url=f"postgresql://127.0.0.1:{reserve_port()}/roamtab")
     assert (await relay.client.get("/health")).status_code == 200

@@ -11,7 +11,7 @@ from tempfile import TemporaryDirectory
 
 import asyncpg
 
-from tests.support.programs import find_free_port, require_program
+from tests.support.programs import require_program, reserve_port
 from tests.support.waiting import wait_until
 
 # PostgreSQL refuses to run as root.
@@ -27,7 +27,7 @@ def find_server_program(name):
 class PostgresServer:
     def __init__(self, directory):
         self._directory = directory
-        self._port = find_free_port()
+        self._port = reserve_port()
         self._process = None
         self.url = f"postgresql://roamtab@127.0.0.1:{self._port}/postgres"
 

@@ -1,8 +1,14 @@
+import atexit
+import errno
 import os
+import secrets
 import shutil
 import socket
 
 import pytest
+
+# Below the ephemeral range, which starts at 32,768 on Linux and at 49,152 on macOS and Windows.
+TEST_PORT_RANGE = range(20_000, 32_768)
 
 
 def require_program(name):
@@ -14,10 +20,24 @@ def require_program(name):
     return path
 
 
-def find_free_port():
-    """For a program that cannot report the port that it was given for port 0."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+def reserve_port():
+    """Returns a TCP port that stays free while its server starts or restarts.
+
+    The system assigns no port of this range, and a UDP socket on the same number locks it against
+    other test processes.
+    """
+    while True:
+        address = ("127.0.0.1", secrets.choice(TEST_PORT_RANGE))
+        lock_socket = socket.socket(type=socket.SOCK_DGRAM)
+        atexit.register(lock_socket.close)
+        try:
+            lock_socket.bind(address)
+            socket.create_server(address).close()
+        except OSError as error:
+            if error.errno != errno.EADDRINUSE:
+                raise
+        else:
+            return address[1]
 
 
 def is_port_open(port):

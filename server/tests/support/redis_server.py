@@ -4,14 +4,14 @@ import asyncio
 from contextlib import asynccontextmanager
 from tempfile import gettempdir
 
-from tests.support.programs import find_free_port, is_port_open, require_program
+from tests.support.programs import is_port_open, require_program, reserve_port
 from tests.support.waiting import wait_until
 
 
 class RedisServer:
     def __init__(self):
         self._command = require_program("redis-server")
-        self._port = find_free_port()
+        self._port = reserve_port()
         self._process = None
         self.url = f"redis://127.0.0.1:{self._port}"
 
