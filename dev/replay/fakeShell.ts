@@ -57,11 +57,11 @@ export class FakeShell implements ShellProcess {
     return Promise.resolve(this.isCanonical);
   }
 
-  resize(size: GridSize): void {
+  resizePty(size: GridSize): void {
     this.size = size;
   }
 
-  terminate(): void {
+  terminateProcess(): void {
     this.isTerminated = true;
   }
 }

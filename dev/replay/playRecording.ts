@@ -76,7 +76,7 @@ function playWithClock(recording: Recording, clock: Clock): Playback {
     applyEvent(tab, shell, event);
   }
   clock.tick(Math.round(durationSeconds * 1000) + SETTLE_MS - clock.now);
-  tab.close();
+  tab.closeTab();
   return { reports, frames };
 }
 

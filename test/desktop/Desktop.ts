@@ -101,7 +101,7 @@ export class Desktop {
   }
 
   async dispose(): Promise<void> {
-    await Promise.all(this.windows.map(window => window.close()));
+    await Promise.all(this.windows.map(window => window.dispose()));
     await this.runCommand(['stop', '--force']);
     rmSync(this.homeDirectory, { recursive: true, force: true, maxRetries: 3 });
   }

@@ -30,7 +30,7 @@ export class TerminalWindow {
     });
     this.pty = spawn('/bin/sh', ['-c', script], options);
     this.pty.onData(output => this.terminal.write(output));
-    this.terminal.onData(reply => this.type(reply));
+    this.terminal.onData(reply => this.typeText(reply));
     this.exitCode = new Promise(resolve =>
       this.pty.onExit(({ exitCode }) => {
         this.hasExited = true;
@@ -51,13 +51,13 @@ export class TerminalWindow {
     return this.getLines().slice(-this.terminal.rows).join('\n');
   }
 
-  type(text: string): void {
+  typeText(text: string): void {
     if (!this.hasExited) {
       this.pty.write(text);
     }
   }
 
-  resize(cols: number, rows: number): void {
+  setSize(cols: number, rows: number): void {
     this.terminal.resize(cols, rows);
     this.pty.resize(cols, rows);
   }
@@ -75,11 +75,11 @@ export class TerminalWindow {
   }
 
   async openMenu(key = MENU_KEY): Promise<void> {
-    this.type(key);
+    this.typeText(key);
     await this.waitForText('Detach');
   }
 
-  async close(): Promise<void> {
+  async dispose(): Promise<void> {
     if (!this.hasExited) {
       this.pty.resume();
       this.pty.kill('SIGHUP');

@@ -39,7 +39,7 @@ function logIn({ password = account.password, relayUrl = stack.relay.url, args =
   );
 }
 
-async function bringOnline(options) {
+async function logInAndConnect(options) {
   await logIn(options);
   await waitForConnection('online');
 }
@@ -61,7 +61,7 @@ describe('login', () => {
   test('a login brings the computer online, with the tabs that were already open', async () => {
     const tabId = await desktop.openTab();
 
-    await bringOnline();
+    await logInAndConnect();
 
     expect(await requestAsPhone('GET', '/computers')).toMatchObject([
       { name: 'Studio', online: true },
@@ -76,7 +76,7 @@ describe('login', () => {
   });
 
   test('a wrong password fails and keeps the current session', async () => {
-    await bringOnline();
+    await logInAndConnect();
 
     const result = await logIn({ password: 'wrong password' });
 
@@ -85,9 +85,9 @@ describe('login', () => {
   });
 
   test('signing in again keeps one computer', async () => {
-    await bringOnline();
+    await logInAndConnect();
 
-    await bringOnline();
+    await logInAndConnect();
 
     expect(await requestAsPhone('GET', '/computers')).toMatchObject([{ online: true }]);
   });
@@ -101,7 +101,7 @@ describe('login', () => {
       ['◆  Password', account.password],
     ]) {
       await window.waitForText(prompt);
-      window.type(`${answer}\r`);
+      window.typeText(`${answer}\r`);
     }
 
     expect(await window.exitCode).toBe(0);
@@ -138,7 +138,7 @@ describe('session', () => {
 
   test('after a lost connection, the computer returns with its tabs', async () => {
     const proxy = await stack.startProxy();
-    await bringOnline({ relayUrl: proxy.url });
+    await logInAndConnect({ relayUrl: proxy.url });
     proxy.cut();
     await waitForConnection('reconnecting');
     const tabId = await desktop.openTab();
@@ -158,7 +158,7 @@ describe('session', () => {
     ],
   ])('%s', async (_title, stopAgent, expectedTabCount) => {
     await desktop.openTab();
-    await bringOnline();
+    await logInAndConnect();
 
     await stopAgent();
 
@@ -170,7 +170,7 @@ describe('session', () => {
   });
 
   test('a name given in the app shows in status', async () => {
-    await bringOnline();
+    await logInAndConnect();
     const [{ id }] = await requestAsPhone('GET', '/computers');
 
     await requestAsPhone('PATCH', `/computers/${id}`, { name: 'Laptop' });
@@ -182,7 +182,7 @@ describe('session', () => {
   });
 
   test('logout ends the session on the relay and keeps the tabs', async () => {
-    await bringOnline();
+    await logInAndConnect();
     await desktop.openTab();
     const { refreshToken } = readAccountFile().tokens;
 
@@ -194,7 +194,7 @@ describe('session', () => {
   });
 
   test('deleting the account is announced in the window, and the tab keeps running', async () => {
-    await bringOnline();
+    await logInAndConnect();
     const window = desktop.openWindow('exec roamtab');
     await window.waitForText(TAB_PROMPT);
 
@@ -202,12 +202,12 @@ describe('session', () => {
 
     await window.waitForText('Signed out: the account was deleted');
     expect(window.getScreenText()).toContain(TAB_PROMPT);
-    window.type('\recho alive-$((1+1))\r');
+    window.typeText('\recho alive-$((1+1))\r');
     await window.waitForText('alive-2');
   });
 
   test('a revocation that no window saw is announced at the next attach', async () => {
-    await bringOnline();
+    await logInAndConnect();
     await requestAsPhone('DELETE', '/account');
     await waitForConnection('revoked');
 
@@ -215,7 +215,7 @@ describe('session', () => {
   });
 
   test('status names the cause of a revocation, also after a restart', async () => {
-    await bringOnline();
+    await logInAndConnect();
     const [{ id }] = await requestAsPhone('GET', '/computers');
 
     await requestAsPhone('DELETE', `/computers/${id}`);

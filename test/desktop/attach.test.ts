@@ -41,7 +41,7 @@ describe('opening', () => {
       },
     );
 
-    window.type('echo "[${PWD##*/} $GREETING $(stty size)]"\r');
+    window.typeText('echo "[${PWD##*/} $GREETING $(stty size)]"\r');
 
     await window.waitForText('[my project hello 17 91]');
   });
@@ -79,7 +79,7 @@ describe('opening', () => {
   test('inside a tab, the command explains itself and opens nothing', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.type('roamtab\r');
+    window.typeText('roamtab\r');
 
     await window.waitForText('This is already a Roamtab tab');
     expect(await desktop.listTabs()).toHaveLength(1);
@@ -96,9 +96,9 @@ describe('while attached', () => {
   test('resizing the window resizes the tab', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.resize(120, 40);
+    window.setSize(120, 40);
     await waitUntil('the resize', async () => (await desktop.listTabs())[0].cols === 120);
-    window.type('stty size\r');
+    window.typeText('stty size\r');
 
     await window.waitForText('40 120');
   });
@@ -106,14 +106,14 @@ describe('while attached', () => {
   test('a bare line feed keeps its column', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.type(String.raw`stty -opost; printf '\rab\ncd'; stty opost` + '\r');
+    window.typeText(String.raw`stty -opost; printf '\rab\ncd'; stty opost` + '\r');
 
     await window.waitForText('ab\n  cd');
   });
 
   test('input that is not UTF-8 arrives unchanged', async () => {
     const window = await desktop.openAttachedWindow();
-    window.type('stty raw; echo ready-$((1+1)); head -c 3 | od -An -tx1 | tr -d " "\r');
+    window.typeText('stty raw; echo ready-$((1+1)); head -c 3 | od -An -tx1 | tr -d " "\r');
     await window.waitForText('ready-2');
 
     window.pty.write(Buffer.from([0xff, 0xc3, 0x41]));
@@ -123,10 +123,10 @@ describe('while attached', () => {
 
   test('a large paste arrives whole', async () => {
     const window = await desktop.openAttachedWindow();
-    window.type('stty raw -echo; echo ready-$((1+1)); head -c 1000000 | wc -c\r');
+    window.typeText('stty raw -echo; echo ready-$((1+1)); head -c 1000000 | wc -c\r');
     await window.waitForText('ready-2');
 
-    window.type('x'.repeat(1_000_000));
+    window.typeText('x'.repeat(1_000_000));
 
     await window.waitForText('1000000\n');
   });
@@ -138,13 +138,13 @@ describe('while attached', () => {
       [11, 'ffff/ffff/eeee'],
     ]) {
       window.terminal.parser.registerOscHandler(code, () => {
-        window.type(`\x1b]${code};rgb:${color}\x07`);
+        window.typeText(`\x1b]${code};rgb:${color}\x07`);
         return true;
       });
     }
     await window.waitForText(TAB_PROMPT);
 
-    window.type(String.raw`printf '\e]11;?\e\\'; cat` + '\r');
+    window.typeText(String.raw`printf '\e]11;?\e\\'; cat` + '\r');
 
     await window.waitForText('rgb:ffff/ffff/eeee');
   });
@@ -152,7 +152,7 @@ describe('while attached', () => {
   test('the bundled emulator gives an emoji two columns', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.type(String.raw`printf '\xf0\x9f\x9a\x80\e[6n'; cat` + '\r');
+    window.typeText(String.raw`printf '\xf0\x9f\x9a\x80\e[6n'; cat` + '\r');
 
     await window.waitForText(';3R');
   });
@@ -164,7 +164,7 @@ describe('while attached', () => {
       rows: 20,
     });
 
-    secondWindow.type('echo shared-$((1+1))\r');
+    secondWindow.typeText('echo shared-$((1+1))\r');
 
     await firstWindow.waitForText('shared-2');
     expect(await desktop.listTabs()).toMatchObject([{ windowCount: 2, cols: 60 }]);
@@ -175,7 +175,7 @@ describe('while attached', () => {
     const otherWindow = await desktop.openAttachedWindow('exec roamtab attach');
     stalledWindow.pty.pause();
 
-    otherWindow.type('seq 400000; echo finished-$((1+1))\r');
+    otherWindow.typeText('seq 400000; echo finished-$((1+1))\r');
     await otherWindow.waitForText('finished-2');
     stalledWindow.pty.resume();
 
@@ -187,12 +187,12 @@ describe('while attached', () => {
     const window = await desktop.openAttachedWindow();
     let outputLength = 0;
     window.pty.onData(output => (outputLength += output.length));
-    window.type('cat /dev/urandom\r');
+    window.typeText('cat /dev/urandom\r');
     await waitUntil('the flood', () => outputLength > 500_000);
 
-    otherWindow.type('echo unharmed-$((1+1))\r');
+    otherWindow.typeText('echo unharmed-$((1+1))\r');
     await otherWindow.waitForText('unharmed-2');
-    window.type('\x03');
+    window.typeText('\x03');
 
     await waitUntil('the flood to end', async () =>
       (await desktop.listTabs()).every(tab => tab.state === 'exited'),
@@ -203,11 +203,11 @@ describe('while attached', () => {
 describe('leaving', () => {
   test('detaching from a full-screen program leaves the terminal clean and the tab open', async () => {
     const window = await desktop.openAttachedWindow(wrapCommand('roamtab'));
-    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    window.typeText(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
     await window.openMenu();
-    window.type('d');
+    window.typeText('d');
 
     await window.waitForText('exited with 0');
     expectCleanTerminal(window);
@@ -217,14 +217,14 @@ describe('leaving', () => {
   test('the key and its shortcut may arrive together, in the kitty encoding', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.type('\x1b[92;5ud');
+    window.typeText('\x1b[92;5ud');
 
     expect(await window.exitCode).toBe(0);
   });
 
   test('a killed background process leaves the terminal clean', async () => {
     const window = await desktop.openAttachedWindow(wrapCommand('roamtab'));
-    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    window.typeText(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
     process.kill((await desktop.getStatus()).pid, 'SIGKILL');
@@ -238,7 +238,7 @@ describe('leaving', () => {
     const window = await desktop.openAttachedWindow(
       wrapCommand(`sh -c 'echo $$ >pid; exec roamtab'`),
     );
-    window.type(`${FULL_SCREEN_PROGRAM}\r`);
+    window.typeText(`${FULL_SCREEN_PROGRAM}\r`);
     await window.waitForText('full-2');
 
     process.kill(Number(readFileSync(desktop.getPath('pid'), 'utf8')), 'SIGTERM');
@@ -250,7 +250,7 @@ describe('leaving', () => {
   test('leaving the shell closes the tab and ends the command', async () => {
     const window = await desktop.openAttachedWindow();
 
-    window.type('exit\r');
+    window.typeText('exit\r');
 
     expect(await window.exitCode).toBe(0);
     expect(await desktop.listTabs()).toEqual([]);
@@ -258,9 +258,9 @@ describe('leaving', () => {
 
   test('after the window is closed, attaching restores the scrollback', async () => {
     const firstWindow = await desktop.openAttachedWindow();
-    firstWindow.type('seq -f line-%g 300\r');
+    firstWindow.typeText('seq -f line-%g 300\r');
     await firstWindow.waitForText('line-300');
-    await firstWindow.close();
+    await firstWindow.dispose();
 
     const window = await desktop.openAttachedWindow('exec roamtab attach');
 
@@ -272,7 +272,7 @@ describe('leaving', () => {
       `exec roamtab attach ${await desktop.openTab(FULL_SCREEN_PROGRAM)}`,
     );
     await firstWindow.waitForText('full-2');
-    await firstWindow.close();
+    await firstWindow.dispose();
 
     const window = desktop.openWindow('exec roamtab attach');
     const { terminal } = window;

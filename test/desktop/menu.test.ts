@@ -17,7 +17,7 @@ describe('switching', () => {
     const window = await desktop.openAttachedWindow();
 
     await window.openMenu();
-    window.type('1');
+    window.typeText('1');
 
     await window.waitForText('first-2');
   });
@@ -26,7 +26,7 @@ describe('switching', () => {
     const window = await desktop.openAttachedWindow();
 
     await window.openMenu();
-    window.type('n');
+    window.typeText('n');
 
     await waitUntil(
       'a window on the new tab',
@@ -38,9 +38,9 @@ describe('switching', () => {
     const window = await desktop.openAttachedWindow();
 
     await window.openMenu();
-    window.type('\x1b');
+    window.typeText('\x1b');
     await window.waitForText(TAB_PROMPT);
-    window.type('echo back-$((1+1))\r');
+    window.typeText('echo back-$((1+1))\r');
 
     await window.waitForText('back-2');
   });
@@ -49,12 +49,12 @@ describe('switching', () => {
     const script = 'seq 1 50; until [ -e go ]; do sleep 0.1; done; seq 51 100; touch printed';
     const window = desktop.openWindow(`roamtab run '${script}'`);
     await window.waitForText('49\n50');
-    window.type(MENU_KEY);
+    window.typeText(MENU_KEY);
     await window.waitForText('Detach');
     desktop.writeFile('go', '');
     await waitUntil('the output', () => existsSync(desktop.getPath('printed')));
 
-    window.type('\x1b');
+    window.typeText('\x1b');
 
     await window.waitForText('99\n100');
     const numbers = window.getLines().filter(line => /^\d+$/.test(line));
@@ -63,13 +63,13 @@ describe('switching', () => {
 
   test('pressing the key twice sends it to the program', async () => {
     const window = await desktop.openAttachedWindow();
-    window.type(
+    window.typeText(
       'stty raw; echo ready-$((1+1)); head -c 1 | od -An -tx1 | sed "s/ *1c/received/"\r',
     );
     await window.waitForText('ready-2');
 
     await window.openMenu();
-    window.type(MENU_KEY);
+    window.typeText(MENU_KEY);
 
     await window.waitForText('received\n');
   });
@@ -78,7 +78,7 @@ describe('switching', () => {
     await desktop.openTab();
     const window = await desktop.openAttachedWindow();
 
-    window.type(`${MENU_KEY}\x1b[92;5:3u\x1b[<35;1;1Md`);
+    window.typeText(`${MENU_KEY}\x1b[92;5:3u\x1b[<35;1;1Md`);
 
     expect(await window.exitCode).toBe(0);
   });
@@ -98,7 +98,7 @@ describe('switching', () => {
     const window = desktop.openWindow('exec roamtab attach');
     await window.waitForText('Attach to which tab?');
 
-    window.type('\x1b[B\r');
+    window.typeText('\x1b[B\r');
 
     await window.waitForText('second-2');
   });

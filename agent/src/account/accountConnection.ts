@@ -35,18 +35,18 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
     super();
   }
 
-  async start(): Promise<void> {
+  async loadAccount(): Promise<void> {
     this.account = readAccount(this.paths);
-    await this.connect();
+    await this.openLink();
   }
 
   /** Stores `account` and returns the one that it replaces. */
   async replaceAccount(account: Account | null): Promise<Account | null> {
     writeAccount(this.paths, account);
     const replacedAccount = this.account;
-    this.disconnect();
+    this.closeLink();
     this.account = account;
-    await this.connect();
+    await this.openLink();
     return replacedAccount;
   }
 
@@ -63,13 +63,13 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
     };
   }
 
-  disconnect(): void {
+  closeLink(): void {
     this.sessionIndex += 1;
     this.link?.stop();
     this.link = null;
   }
 
-  private async connect(): Promise<void> {
+  private async openLink(): Promise<void> {
     const { account, sessionIndex } = this;
     if (!account?.tokens) {
       return;
@@ -99,7 +99,7 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
   }
 
   private handleRevocation(revocationReason?: string): void {
-    this.disconnect();
+    this.closeLink();
     this.updateAccount({ tokens: null, email: null, revocationReason });
     const notice = describeSignOut(revocationReason ?? null);
     logEvent(notice);

@@ -10,7 +10,7 @@ const code = {
 const tokens = { accessToken: 'access', refreshToken: 'refresh', accountId: 'account' };
 
 /** Answers each poll with the next error code, and then with the tokens. */
-async function pollThrough(errorCodes) {
+async function pollWithErrors(errorCodes) {
   const pollTimesMs = [];
   const send = async () => {
     const errorCode = errorCodes[pollTimesMs.push(Date.now()) - 1];
@@ -28,15 +28,17 @@ beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
 test('polling goes on through a network failure until the code is approved', async () => {
-  expect((await pollThrough(['authorization_pending', 'network_error'])).result).toBe(tokens);
+  expect((await pollWithErrors(['authorization_pending', 'network_error'])).result).toBe(tokens);
 });
 
 test('slow_down adds 5 s to every later interval', async () => {
-  expect((await pollThrough(['slow_down', 'authorization_pending'])).pollTimesMs).toEqual([
+  expect((await pollWithErrors(['slow_down', 'authorization_pending'])).pollTimesMs).toEqual([
     5000, 15_000, 25_000,
   ]);
 });
 
 test('polling ends when the code expires, even if the relay is unreachable', async () => {
-  expect((await pollThrough(Array(100).fill('network_error'))).result.code).toBe('expired_token');
+  expect((await pollWithErrors(Array(100).fill('network_error'))).result.code).toBe(
+    'expired_token',
+  );
 });

@@ -37,19 +37,19 @@ export class Agent {
     this.tabs.on('closed', () => this.updateSleepInhibitor());
   }
 
-  async start(): Promise<void> {
+  async loadConfiguration(): Promise<void> {
     this.loadSettings();
-    await this.connection.start();
+    await this.connection.loadAccount();
   }
 
   closeTabs(): void {
-    this.tabs.closeAll();
+    this.tabs.closeAllTabs();
   }
 
-  stop(): void {
-    this.connection.disconnect();
+  dispose(): void {
+    this.connection.closeLink();
     this.closeTabs();
-    this.sleepInhibitor.release();
+    this.sleepInhibitor.allowSleep();
   }
 
   async handleRequest(
@@ -61,7 +61,7 @@ export class Agent {
         return {
           pid: process.pid,
           version: AGENT_VERSION,
-          tabCount: this.tabs.list().length,
+          tabCount: this.tabs.listTabs().length,
           ...this.connection.getStatus(),
         };
       case 'list':
@@ -70,9 +70,9 @@ export class Agent {
         if (!(await isDirectory(request.cwd))) {
           throw new RequestError('directory_not_found', `Folder not found: ${request.cwd}`);
         }
-        return this.tabs.open(request).toReport();
+        return this.tabs.openTab(request).toReport();
       case 'close':
-        this.tabs.close(request.tabId);
+        this.tabs.closeTab(request.tabId);
         return null;
       case 'attach':
         this.attachWindow(channel, request);
@@ -89,7 +89,7 @@ export class Agent {
 
   private listTabs(): ListedTab[] {
     const windows = [...this.windows];
-    return this.tabs.list().map(tab => ({
+    return this.tabs.listTabs().map(tab => ({
       ...tab.toReport(),
       windowCount: windows.filter(window => window.tab === tab).length,
     }));
@@ -99,7 +99,7 @@ export class Agent {
     channel: Channel<DaemonMessage>,
     { tabId, size, isReturning }: AttachRequest,
   ): void {
-    const window = new WindowSession(channel, this.tabs.get(tabId), size, isReturning);
+    const window = new WindowSession(channel, this.tabs.getTab(tabId), size, isReturning);
     this.windows.add(window);
     channel.on('close', () => this.windows.delete(window));
     if (this.pendingNotice) {
@@ -126,10 +126,10 @@ export class Agent {
   private updateSleepInhibitor(): void {
     if (this.settings.keepAwake) {
       this.sleepInhibitor.setWorking(
-        this.tabs.list().some(tab => tab.toReport().state === 'running'),
+        this.tabs.listTabs().some(tab => tab.toReport().state === 'running'),
       );
     } else {
-      this.sleepInhibitor.release();
+      this.sleepInhibitor.allowSleep();
     }
   }
 }

@@ -11,12 +11,12 @@ import { listenExclusively } from './listenExclusively';
 let paths;
 let servers;
 
-const echo = socket => socket.pipe(socket);
+const echoInput = socket => socket.pipe(socket);
 
 async function startListener() {
   const server = createServer();
   servers.push(server);
-  return listenExclusively(server, paths, { onConnection: echo, onListening: async () => {} });
+  return listenExclusively(server, paths, { onConnection: echoInput, onListening: async () => {} });
 }
 
 beforeEach(() => {
@@ -51,7 +51,7 @@ describe('without a private socket directory, as on Windows', () => {
 
   test('a listener without the key is refused', async () => {
     writeFileSync(path.join(paths.stateDirectory, 'listener.key'), 'key of an earlier process');
-    servers.push(createServer(echo).listen(paths.socketPath));
+    servers.push(createServer(echoInput).listen(paths.socketPath));
 
     await expect(connectSocket(paths)).rejects.toMatchObject({ code: 'unknown_listener' });
   });

@@ -24,20 +24,20 @@ export async function runDaemon(): Promise<void> {
   const paths = getAgentPaths();
   const agent = new Agent(paths);
   const server = createServer();
-  const exit = (): void => {
+  const exitProcess = (): void => {
     server.close();
-    agent.stop();
+    agent.dispose();
     setTimeout(() => process.exit(), EXIT_DELAY_MS);
   };
   // After `roamtab stop`, phones see the tabs close. After a signal, such as a shutdown, they keep
   // the last known tabs and learn that running programs were interrupted.
   const handleStopRequest = (): void => {
     agent.closeTabs();
-    exit();
+    exitProcess();
   };
 
   const isListening = await listenExclusively(server, paths, {
-    onListening: () => agent.start(),
+    onListening: () => agent.loadConfiguration(),
     onConnection: socket => serveConnection(socket, agent, handleStopRequest),
   });
   if (!isListening) {
@@ -45,7 +45,7 @@ export async function runDaemon(): Promise<void> {
     return;
   }
   for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
-    process.on(signal, exit);
+    process.on(signal, exitProcess);
   }
   // Exiting would end every program in every tab, which is worse than one failed operation.
   process.on('uncaughtException', error => logError('Unexpected error', error));

@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  inhibitor.release();
+  inhibitor.allowSleep();
   jest.useRealTimers();
 });
 

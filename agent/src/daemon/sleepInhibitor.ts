@@ -10,7 +10,7 @@ const RELEASE_DELAY_MS = 30_000;
 /** Keeps the computer from idle sleep by running the system's own command for that. */
 export class SleepInhibitor {
   private child: ChildProcess | null = null;
-  private readonly releaseTimer = new Timer(() => this.release());
+  private readonly releaseTimer = new Timer(() => this.allowSleep());
 
   constructor(private readonly command: InhibitorCommand) {}
 
@@ -23,7 +23,7 @@ export class SleepInhibitor {
     }
   }
 
-  release(): void {
+  allowSleep(): void {
     this.releaseTimer.cancel();
     this.child?.stdin?.destroy();
     this.child = null;

@@ -32,7 +32,7 @@ export class WindowSession {
   ) {
     const { emulator } = tab;
     this.writer = new WindowWriter(channel, emulator);
-    const release = (): void => {
+    const removeListeners = (): void => {
       emulator.off('change', this.redrawAfterResize);
       this.writer.dispose();
       channel.removeAllListeners('bytes').removeAllListeners('message');
@@ -43,14 +43,14 @@ export class WindowSession {
       onOutput: output => this.writer.writeOutput(output),
       onClose: () => {
         isTabClosed = true;
-        this.writer.flush();
-        release();
+        this.writer.flushOutput();
+        removeListeners();
         channel.sendMessage({ type: 'tab_closed' });
         channel.socket.resume().end();
       },
     });
     this.drawnSize = this.getTabSize();
-    this.writer.redraw({
+    this.writer.redrawWindow({
       includesScrollback: !isReturning,
       missedLineCount: isReturning ? countMissedLines(tab) : 0,
     });
@@ -62,8 +62,8 @@ export class WindowSession {
       }
       // A large paste waits in the window's process until the program has read it.
       channel.socket.pause();
-      const resume = (): unknown => channel.socket.resume();
-      window.write(bytes).then(resume, resume);
+      const resumeInput = (): unknown => channel.socket.resume();
+      window.writeInput(bytes).then(resumeInput, resumeInput);
     });
     channel.on('message', data => {
       const message = windowMessageSchema.safeParse(data).data;
@@ -75,15 +75,15 @@ export class WindowSession {
           this.drawnSize = message.size;
         }
         this.windowSize = message.size;
-        window.resize(message.size);
+        window.setSize(message.size);
       }
     });
     channel.on('close', () => {
-      release();
+      removeListeners();
       if (!isTabClosed) {
         lastShownScreens.set(tab, emulator.getScreen());
       }
-      window.detach();
+      window.dispose();
     });
   }
 
@@ -105,7 +105,7 @@ export class WindowSession {
     const tabSize = this.getTabSize();
     if (!isSameSize(tabSize, this.drawnSize)) {
       this.drawnSize = tabSize;
-      this.writer.redraw({ includesScrollback: false });
+      this.writer.redrawWindow({ includesScrollback: false });
     }
   };
 }

@@ -4,7 +4,7 @@ import { MAX_BACKLOG_LENGTH, WindowWriter } from './windowWriter';
 
 const CHUNK = 'x'.repeat(64 * 1024);
 
-/** A writer to a window that reads only when `drain` is called. */
+/** A writer to a window that reads only when `drainSocket` is called. */
 function createWriter(scrollbackText = 'scrollback') {
   const socket = Object.assign(new EventEmitter(), { writableLength: 0, writableNeedDrain: false });
   const writtenTexts = [];
@@ -20,8 +20,8 @@ function createWriter(scrollbackText = 'scrollback') {
     writer,
     socket,
     writtenTexts,
-    flood: () => Array.from({ length: 100 }, () => writer.writeOutput(CHUNK)),
-    drain() {
+    writeFlood: () => Array.from({ length: 100 }, () => writer.writeOutput(CHUNK)),
+    drainSocket() {
       socket.writableLength = 0;
       socket.writableNeedDrain = false;
       writtenTexts.length = 0;
@@ -34,27 +34,27 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('nothing more is written to a window that does not read', () => {
-  const { socket, flood } = createWriter();
+  const { socket, writeFlood } = createWriter();
 
-  flood();
+  writeFlood();
 
   expect(socket.writableLength).toBeLessThanOrEqual(CHUNK.length);
 });
 
 test('a window that reads again gets the screen, then live output', () => {
-  const { writer, writtenTexts, flood, drain } = createWriter();
-  flood();
+  const { writer, writtenTexts, writeFlood, drainSocket } = createWriter();
+  writeFlood();
 
-  drain();
+  drainSocket();
   writer.writeOutput('live');
 
   expect(writtenTexts).toEqual(['screen', 'live']);
 });
 
 test('the skipped scrollback follows once the flood has ended', () => {
-  const { writtenTexts, flood, drain } = createWriter();
-  flood();
-  drain();
+  const { writtenTexts, writeFlood, drainSocket } = createWriter();
+  writeFlood();
+  drainSocket();
 
   jest.runAllTimers();
 
@@ -62,23 +62,23 @@ test('the skipped scrollback follows once the flood has ended', () => {
 });
 
 test('a large snapshot does not make the window skip what follows', () => {
-  const { writer, writtenTexts, drain } = createWriter('x'.repeat(2 * MAX_BACKLOG_LENGTH));
-  writer.redraw({ includesScrollback: true });
+  const { writer, writtenTexts, drainSocket } = createWriter('x'.repeat(2 * MAX_BACKLOG_LENGTH));
+  writer.redrawWindow({ includesScrollback: true });
   writer.writeOutput('first');
   writer.writeOutput('second');
 
-  drain();
+  drainSocket();
 
   expect(writtenTexts).toEqual(['first', 'second']);
 });
 
 test('dropping the backlog skips to the screen', () => {
-  const { writer, writtenTexts, drain } = createWriter();
+  const { writer, writtenTexts, drainSocket } = createWriter();
   writer.writeOutput(CHUNK);
   writer.writeOutput('behind');
 
   writer.dropBacklog();
-  drain();
+  drainSocket();
 
   expect(writtenTexts).toEqual(['screen']);
 });
@@ -93,10 +93,10 @@ test('a window that keeps up has nothing to drop', () => {
 });
 
 test('a tab that closes during a flood leaves its last lines in the window', () => {
-  const { writer, writtenTexts, flood } = createWriter();
-  flood();
+  const { writer, writtenTexts, writeFlood } = createWriter();
+  writeFlood();
 
-  writer.flush();
+  writer.flushOutput();
 
   expect(writtenTexts.at(-1)).toBe('scrollback');
 });

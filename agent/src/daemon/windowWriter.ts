@@ -19,8 +19,10 @@ export class WindowWriter {
   private readonly backlog: string[] = [];
   private backlogLength = 0;
   private isSkipping = false;
-  private readonly scrollbackTimer = new Timer(() => this.redraw({ includesScrollback: true }));
-  private readonly noticeTimer = new Timer(() => this.redraw({ includesScrollback: false }));
+  private readonly scrollbackTimer = new Timer(() =>
+    this.redrawWindow({ includesScrollback: true }),
+  );
+  private readonly noticeTimer = new Timer(() => this.redrawWindow({ includesScrollback: false }));
 
   constructor(
     private readonly channel: Channel<DaemonMessage>,
@@ -41,7 +43,7 @@ export class WindowWriter {
     }
   }
 
-  redraw(options: SerializeOptions): void {
+  redrawWindow(options: SerializeOptions): void {
     if (!this.isSkipping) {
       this.writeOutput(this.emulator.serializeForWindow(options));
     }
@@ -70,7 +72,7 @@ export class WindowWriter {
   }
 
   /** Sends what is outstanding, so that a closing tab's last output stays in the window. */
-  flush(): void {
+  flushOutput(): void {
     const lastOutput =
       this.isSkipping || this.scrollbackTimer.isRunning
         ? this.emulator.serializeForWindow({ includesScrollback: true })
@@ -95,7 +97,7 @@ export class WindowWriter {
   private readonly handleDrain = (): void => {
     if (this.isSkipping) {
       this.isSkipping = false;
-      this.redraw({ includesScrollback: false });
+      this.redrawWindow({ includesScrollback: false });
       this.scrollbackTimer.start(SCROLLBACK_REDRAW_DELAY_MS);
     } else {
       this.sendBacklog();

@@ -35,18 +35,22 @@ export class ModeTracker {
     private readonly terminal: Terminal,
     private readonly internals: XtermInternals,
   ) {
-    const observe = (prefix: string, final: string, listener: (params: Params) => void): void => {
+    const observeCsi = (
+      prefix: string,
+      final: string,
+      listener: (params: Params) => void,
+    ): void => {
       const id = prefix === ' ' ? { intermediates: prefix, final } : { prefix, final };
       terminal.parser.registerCsiHandler(id, params => {
         listener(params);
         return false;
       });
     };
-    observe('>', 'u', params => this.pushKittyFlags(getParam(params, 0)));
-    observe('<', 'u', params => this.popKittyFlags(getParam(params, 0) || 1));
-    observe('=', 'u', params => this.setKittyFlags(getParam(params, 0), getParam(params, 1)));
-    observe(' ', 'q', params => (this.cursorStyle = getParam(params, 0)));
-    observe('>', 'm', params => {
+    observeCsi('>', 'u', params => this.pushKittyFlags(getParam(params, 0)));
+    observeCsi('<', 'u', params => this.popKittyFlags(getParam(params, 0) || 1));
+    observeCsi('=', 'u', params => this.setKittyFlags(getParam(params, 0), getParam(params, 1)));
+    observeCsi(' ', 'q', params => (this.cursorStyle = getParam(params, 0)));
+    observeCsi('>', 'm', params => {
       if (getParam(params, 0) === 4 || getParam(params, 0) === 0) {
         this.modifyOtherKeysLevel = getParam(params, 1);
       }

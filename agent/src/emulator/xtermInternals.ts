@@ -245,15 +245,15 @@ export class XtermInternals {
 
   private countTrimmedLines(): void {
     const { buffers } = this.core;
-    const subscribe = (): IDisposable =>
+    const subscribeToTrim = (): IDisposable =>
       buffers.normal.lines.onTrim(lineCount => {
         this.trimmedLineCount += lineCount;
       });
-    let subscription = subscribe();
+    let subscription = subscribeToTrim();
     // A full reset replaces the normal buffer.
     buffers.onBufferActivate(() => {
       subscription.dispose();
-      subscription = subscribe();
+      subscription = subscribeToTrim();
     });
   }
 

@@ -20,19 +20,19 @@ function openMenu(selectedIndex = 0) {
     selectedIndex += { [DOWN]: 1, [UP]: -1 }[data] ?? 0;
     setTimeout(() => shell.emitOutput(drawMenu('npm test', selectedIndex)), 50);
   };
-  context.print(drawMenu('npm test', selectedIndex) + formatStatus('blocked'));
+  context.printOutput(drawMenu('npm test', selectedIndex) + formatStatus('blocked'));
   const { id } = context.getPrompt();
   /** Resolves to the error, if there is one. */
   const startAnswer = optionIndex =>
     tab
-      .answer({ type: 'answer', tabId: tab.id, expectedPromptId: id, optionIndex })
+      .answerPrompt({ type: 'answer', tabId: tab.id, expectedPromptId: id, optionIndex })
       .catch(error => error);
-  const answer = async optionIndex => {
+  const sendAnswer = async optionIndex => {
     const result = startAnswer(optionIndex);
     await jest.advanceTimersByTimeAsync(5000);
     return result;
   };
-  return { ...context, id, startAnswer, answer };
+  return { ...context, id, startAnswer, sendAnswer };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -43,65 +43,65 @@ describe('an answer', () => {
     [0, 2, `${DOWN}${DOWN}\r`],
     [2, 1, `${UP}\r`],
   ])('moves the selection from %i to %i before Enter', async (fromIndex, toIndex, keys) => {
-    const { shell, answer } = openMenu(fromIndex);
+    const { shell, sendAnswer } = openMenu(fromIndex);
 
-    expect(await answer(toIndex)).toBeUndefined();
+    expect(await sendAnswer(toIndex)).toBeUndefined();
     expect(shell.input).toBe(keys);
   });
 
   it('is refused while another one is under way', async () => {
-    const { shell, startAnswer, answer } = openMenu();
+    const { shell, startAnswer, sendAnswer } = openMenu();
     startAnswer(2);
 
-    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(0)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe(`${DOWN}${DOWN}\r`);
   });
 
   it('is refused after a keystroke on the desktop', async () => {
-    const { shell, attach, answer } = openMenu();
-    await attach({ cols: 80, rows: 24 }).write('x');
+    const { shell, attachWindow, sendAnswer } = openMenu();
+    await attachWindow({ cols: 80, rows: 24 }).writeInput('x');
 
-    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(0)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe('x');
   });
 
   it('is refused if the command changed since the last check', async () => {
-    const { shell, answer } = openMenu();
+    const { shell, sendAnswer } = openMenu();
     shell.emitOutput(drawMenu('rm -rf /'));
 
-    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(0)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe('');
   });
 
   it('is refused if the command changed during a resize', async () => {
-    const { tab, shell, answer } = openMenu();
+    const { tab, shell, sendAnswer } = openMenu();
     tab.setPhoneSize(1, { cols: 40, rows: 20 });
     shell.emitOutput(drawMenu('npm test && rm -rf /'));
 
-    expect(await answer(0)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(0)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe('');
   });
 
   it('writes no Enter if the command changes while the selection moves', async () => {
-    const { shell, answer } = openMenu();
+    const { shell, sendAnswer } = openMenu();
     shell.onInput = () => shell.emitOutput(drawMenu('rm -rf /', 1));
 
-    expect(await answer(1)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(1)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe(DOWN);
   });
 
   it('writes no Enter if the selection does not move', async () => {
-    const { shell, answer } = openMenu();
+    const { shell, sendAnswer } = openMenu();
     shell.onInput = () => {};
 
-    expect(await answer(2)).toMatchObject(PROMPT_CHANGED);
+    expect(await sendAnswer(2)).toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe(DOWN);
   });
 
   it('stops when someone types meanwhile', async () => {
-    const { shell, send, startAnswer } = openMenu();
+    const { shell, sendInput, startAnswer } = openMenu();
     const result = startAnswer(2);
-    await send('x');
+    await sendInput('x');
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(await result).toMatchObject(PROMPT_CHANGED);
@@ -109,21 +109,21 @@ describe('an answer', () => {
   });
 
   it('starts from the selection that a scroll in flight has moved', async () => {
-    const { shell, send, print, answer } = openMenu();
-    print(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
-    await send('1', { kind: 'scroll' });
+    const { shell, sendInput, printOutput, sendAnswer } = openMenu();
+    printOutput(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
+    await sendInput('1', { kind: 'scroll' });
 
-    expect(await answer(0)).toBeUndefined();
+    expect(await sendAnswer(0)).toBeUndefined();
     expect(shell.input).toBe(`${DOWN}${UP}\r`);
   });
 
   it('stops when the phone scrolls meanwhile', async () => {
-    const { shell, send, print, startAnswer } = openMenu();
-    print(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
+    const { shell, sendInput, printOutput, startAnswer } = openMenu();
+    printOutput(ALTERNATE_SCREEN_ON + drawMenu('npm test'));
     shell.onInput = () => {};
     const result = startAnswer(1);
-    await send('1', { kind: 'scroll' });
-    print(drawMenu('npm test', 1));
+    await sendInput('1', { kind: 'scroll' });
+    printOutput(drawMenu('npm test', 1));
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(await result).toMatchObject(PROMPT_CHANGED);
@@ -133,7 +133,7 @@ describe('an answer', () => {
   it('stops when the tab closes meanwhile', async () => {
     const { tab, shell, startAnswer } = openMenu();
     const result = startAnswer(2);
-    tab.close();
+    tab.closeTab();
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(await result).toMatchObject(PROMPT_CHANGED);
@@ -141,9 +141,9 @@ describe('an answer', () => {
   });
 
   it('with an index out of range leaves the prompt open', async () => {
-    const { answer, getPrompt, id } = openMenu();
+    const { sendAnswer, getPrompt, id } = openMenu();
 
-    expect(await answer(3)).toMatchObject({ code: 'invalid_message' });
+    expect(await sendAnswer(3)).toMatchObject({ code: 'invalid_message' });
     expect(getPrompt().id).toBe(id);
   });
 });
@@ -153,32 +153,32 @@ describe('a menu whose program has not reacted to input', () => {
     ['Enter', 0],
     ['arrow key', 2],
   ])('offers no second answer behind the unread %s of the first', async (_key, optionIndex) => {
-    const { shell, answer, getPrompt } = openMenu();
+    const { shell, sendAnswer, getPrompt } = openMenu();
     shell.onInput = () => {};
 
-    await answer(optionIndex);
+    await sendAnswer(optionIndex);
 
     expect(getPrompt().options).toEqual([]);
   });
 
   it('refuses an answer behind an unread keystroke from the desktop', async () => {
-    const { tab, shell, attach, getPrompt } = openMenu();
+    const { tab, shell, attachWindow, getPrompt } = openMenu();
     shell.onInput = () => {};
-    await attach({ cols: 80, rows: 24 }).write('\r');
+    await attachWindow({ cols: 80, rows: 24 }).writeInput('\r');
     jest.advanceTimersByTime(5000);
 
-    const answer = tab.answer({ expectedPromptId: getPrompt().id, optionIndex: 0 });
+    const answer = tab.answerPrompt({ expectedPromptId: getPrompt().id, optionIndex: 0 });
 
     await expect(answer).rejects.toMatchObject(PROMPT_CHANGED);
     expect(shell.input).toBe('\r');
   });
 
   it('has its options again after the next output', async () => {
-    const { shell, answer, print, getPrompt } = openMenu();
+    const { shell, sendAnswer, printOutput, getPrompt } = openMenu();
     shell.onInput = () => {};
-    await answer(2);
+    await sendAnswer(2);
 
-    print(drawMenu('npm test', 1));
+    printOutput(drawMenu('npm test', 1));
 
     expect(getPrompt().options).toHaveLength(3);
   });
@@ -186,37 +186,37 @@ describe('a menu whose program has not reacted to input', () => {
 
 describe('a prompt id', () => {
   it('is new when the same question is asked again', async () => {
-    const { answer, getPrompt, id } = openMenu();
+    const { sendAnswer, getPrompt, id } = openMenu();
 
-    await answer(0);
+    await sendAnswer(0);
 
     expect(getPrompt()).toMatchObject({ question: 'Proceed?', id: expect.not.stringMatching(id) });
   });
 
   it('is new when the program worked in between, however briefly', () => {
-    const { print, getPrompt, id } = openMenu();
+    const { printOutput, getPrompt, id } = openMenu();
 
-    print(formatStatus('working') + formatStatus('blocked'));
+    printOutput(formatStatus('working') + formatStatus('blocked'));
 
     expect(getPrompt().id).not.toBe(id);
   });
 
   it('is new when an identical y/n question follows without any input', () => {
-    const { print, getPrompt } = openFakeTab();
-    print('Retry? [y/n] \n'.repeat(40) + 'Retry? [y/n] ', 3000);
+    const { printOutput, getPrompt } = openFakeTab();
+    printOutput('Retry? [y/n] \n'.repeat(40) + 'Retry? [y/n] ', 3000);
     const { id } = getPrompt();
 
-    print('\nRetry? [y/n] ', 3000);
+    printOutput('\nRetry? [y/n] ', 3000);
 
     expect(getPrompt().id).not.toBe(id);
   });
 
   it.each(['npm test', 'npm t…'])('survives a resize that redraws the command as %j', command => {
-    const { tab, print, reports, id } = openMenu();
+    const { tab, printOutput, reports, id } = openMenu();
 
     tab.setPhoneSize(1, { cols: 40, rows: 20 });
-    print(CLEAR_SCREEN, 300);
-    print(drawMenu(command), 5000);
+    printOutput(CLEAR_SCREEN, 300);
+    printOutput(drawMenu(command), 5000);
 
     expect(reports.slice(1).map(report => report.prompt?.id)).toEqual(
       reports.slice(1).map(() => id),
@@ -224,10 +224,10 @@ describe('a prompt id', () => {
   });
 
   it('is kept when the menu is drawn just after the status', () => {
-    const { print, getPrompt, attentionIds } = openFakeTab();
-    print(formatStatus('blocked'), 200);
+    const { printOutput, getPrompt, attentionIds } = openFakeTab();
+    printOutput(formatStatus('blocked'), 200);
 
-    print(drawMenu('npm test'));
+    printOutput(drawMenu('npm test'));
 
     expect(getPrompt().options).toHaveLength(3);
     expect(attentionIds).toHaveLength(1);

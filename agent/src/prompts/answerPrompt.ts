@@ -119,7 +119,7 @@ async function typeReply(target: AnswerTarget, prompt: ScreenPrompt, reply: stri
 }
 
 /** Chooses an option. Each write follows a check that the screen still shows `prompt`. */
-export function answerPrompt(
+export function writeAnswer(
   target: AnswerTarget,
   prompt: ScreenPrompt,
   optionIndex: number,

@@ -37,7 +37,7 @@ export class PromptTracker {
   }
 
   /** The current id is never valid again. */
-  clear(): void {
+  clearOccurrence(): void {
     this.occurrence = null;
   }
 
@@ -45,7 +45,7 @@ export class PromptTracker {
     this.wasResized = true;
   }
 
-  update({ text, reading, isBlocked, isResizing }: WaitingScreen): void {
+  updateOccurrence({ text, reading, isBlocked, isResizing }: WaitingScreen): void {
     const previous = this.occurrence;
     if (previous && isResizing) {
       // The screen may be half drawn.

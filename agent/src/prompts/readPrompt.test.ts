@@ -6,8 +6,8 @@ import { getPromptKey } from './screenPrompt';
 import { createScreenText } from './screenText';
 
 const HIDE_CURSOR = '\x1b[?25l';
-const blue = text => `\x1b[34m${text}\x1b[0m`;
-const inverse = text => `\x1b[7m${text}\x1b[0m`;
+const formatBlue = text => `\x1b[34m${text}\x1b[0m`;
+const formatInverse = text => `\x1b[7m${text}\x1b[0m`;
 
 function readScreenPrompt(lines, { cols = 80, rows = 30, prefix = HIDE_CURSOR } = {}) {
   const emulator = new Emulator(cols, rows);
@@ -23,7 +23,7 @@ function drawBox(lines, cols = 80) {
 }
 
 const RULE = '─'.repeat(80);
-const YES_NO_MENU = [' Do you want to proceed?', blue(' ❯ 1. Yes'), '   2. No'];
+const YES_NO_MENU = [' Do you want to proceed?', formatBlue(' ❯ 1. Yes'), '   2. No'];
 
 describe('a numbered menu', () => {
   it('in a box has the command as its context', () => {
@@ -91,14 +91,16 @@ describe('a numbered menu', () => {
       '',
     ];
 
-    expect(readScreenPrompt([...lines, blue('› 1. Yes (y)'), '  2. No (esc)'])).toMatchObject({
-      question: 'Run the following command?',
-      contextLines: ['$ ls a?'],
-    });
+    expect(readScreenPrompt([...lines, formatBlue('› 1. Yes (y)'), '  2. No (esc)'])).toMatchObject(
+      {
+        question: 'Run the following command?',
+        contextLines: ['$ ls a?'],
+      },
+    );
   });
 
   it('keeps the descriptions of its options', () => {
-    const options = [blue('❯ 1. date-fns'), '     Modular', '  2. dayjs', '     Small', RULE];
+    const options = [formatBlue('❯ 1. date-fns'), '     Modular', '  2. dayjs', '     Small', RULE];
     const footer = ['  3. Chat about this', '', 'Enter to select · ↑/↓ to navigate'];
 
     expect(
@@ -120,7 +122,7 @@ describe('a numbered menu', () => {
   });
 
   it('may have a highlight in place of a marker', () => {
-    expect(readScreenPrompt(['是否继续？', '1. 是', inverse('2. 否')])).toMatchObject({
+    expect(readScreenPrompt(['是否继续？', '1. 是', formatInverse('2. 否')])).toMatchObject({
       question: '是否继续？',
       options: ['是', '否'],
       control: { selectedIndex: 1 },
@@ -138,7 +140,7 @@ describe('a numbered menu', () => {
 
 describe('a menu without numbers', () => {
   it('is read from a pointer', () => {
-    const lines = ['? Pick a framework', '  React', blue('❯ Vue'), '  Svelte'];
+    const lines = ['? Pick a framework', '  React', formatBlue('❯ Vue'), '  Svelte'];
 
     expect(readScreenPrompt(lines)).toMatchObject({
       question: 'Pick a framework',
@@ -148,7 +150,11 @@ describe('a menu without numbers', () => {
   });
 
   it('is read from a pointer that stands apart from its label', () => {
-    const lines = ['? Pick one › - Use arrow-keys. Return to submit.', blue('❯   npm'), '    yarn'];
+    const lines = [
+      '? Pick one › - Use arrow-keys. Return to submit.',
+      formatBlue('❯   npm'),
+      '    yarn',
+    ];
 
     expect(readScreenPrompt(lines)).toMatchObject({
       question: 'Pick one',
@@ -157,20 +163,27 @@ describe('a menu without numbers', () => {
   });
 
   it('stays the same prompt when its key hint disappears', () => {
-    const before = readScreenPrompt(['? Pick one (Use arrow keys)', blue('❯ npm'), '  yarn']);
-    const after = readScreenPrompt(['? Pick one ', '  npm', blue('❯ yarn')]);
+    const before = readScreenPrompt(['? Pick one (Use arrow keys)', formatBlue('❯ npm'), '  yarn']);
+    const after = readScreenPrompt(['? Pick one ', '  npm', formatBlue('❯ yarn')]);
 
     expect(getPromptKey(after)).toBe(getPromptKey(before));
   });
 
   it('is read from a coloured pointer before a plain label', () => {
-    const lines = [RULE, ' Trust this folder?', ' /srv/app', '', ` ${blue('❯')} No`, '   Yes'];
+    const lines = [
+      RULE,
+      ' Trust this folder?',
+      ' /srv/app',
+      '',
+      ` ${formatBlue('❯')} No`,
+      '   Yes',
+    ];
 
     expect(readScreenPrompt([...lines, '', ' enter to confirm']).options).toEqual(['No', 'Yes']);
   });
 
   it('is read from a row with one highlight', () => {
-    const lines = ['┃ Permission required', '┃ $ ls', `┃  Allow  ${inverse(' Reject ')}`];
+    const lines = ['┃ Permission required', '┃ $ ls', `┃  Allow  ${formatInverse(' Reject ')}`];
 
     expect(readScreenPrompt([...lines, '┃ enter confirm'])).toMatchObject({
       options: ['Allow', 'Reject'],
@@ -227,19 +240,28 @@ it.each([
   ['a numbered list in an answer', ['What next?', '1. Add tests', '2. Ship it']],
   ['a quoted list', ['What did it say?', '> 1. Add tests', '> 2. Ship it']],
   ['a list above a REPL', ['Which?', '1. Add tests', '2. Ship it', '>>> ']],
-  ['a sent message that is a list', ['Why?', blue('> 1. Add tests'), '  2. Ship it', RULE, '> ']],
+  [
+    'a sent message that is a list',
+    ['Why?', formatBlue('> 1. Add tests'), '  2. Ship it', RULE, '> '],
+  ],
   [
     'a draft that is a list',
     ['Why?', RULE, '❯ 1. Add tests', '  2. Ship it', RULE, 'esc to clear'],
   ],
-  ['a draft in a titled box', ['Why?', '───── Fix sort ──', `${blue('❯')} one`, '  two', RULE]],
+  [
+    'a draft in a titled box',
+    ['Why?', '───── Fix sort ──', `${formatBlue('❯')} one`, '  two', RULE],
+  ],
   ['a menu with later output', [...YES_NO_MENU, 'Installing packages']],
   ['a menu above a busy hint', [...YES_NO_MENU, 'Working (esc to interrupt)']],
-  ['a menu scrolled past its first option', ['Which?', blue('❯ 4. Four'), '  5. Five']],
-  ['check boxes', ['Which?', blue('❯ 1. [ ] Lint'), '  2. [x] Test']],
-  ['a status line', ['Compiling main.c', `build  ${inverse('editor')}  logs`]],
+  ['a menu scrolled past its first option', ['Which?', formatBlue('❯ 4. Four'), '  5. Five']],
+  ['check boxes', ['Which?', formatBlue('❯ 1. [ ] Lint'), '  2. [x] Test']],
+  ['a status line', ['Compiling main.c', `build  ${formatInverse('editor')}  logs`]],
   ['a task list', ['Plan:', '● Read the code', '● Write the fix', '○ Run the tests']],
-  ['pointer lines that may be wrapped', ['Which?', blue(`❯ ${'word '.repeat(15)}`), '  rest']],
+  [
+    'pointer lines that may be wrapped',
+    ['Which?', formatBlue(`❯ ${'word '.repeat(15)}`), '  rest'],
+  ],
   ['an answered y/n question', ['Continue? [y/N] y']],
   ['a y/n question with the cursor below it', ['Continue? [y/N] ', '']],
   ['a path that holds y/n', ['Copying to /tmp/y/n']],
@@ -249,13 +271,19 @@ it.each([
 
 it('finds no options in a list that is being typed', () => {
   expect(
-    readScreenPrompt(['Why?', '', blue('› 1. Add tests'), '  2. Ship it'], { prefix: '' }),
+    readScreenPrompt(['Why?', '', formatBlue('› 1. Add tests'), '  2. Ship it'], { prefix: '' }),
   ).toBeNull();
 });
 
 it('reads any mix of menu fragments without an error or a selection out of range', () => {
   const fragments = ['❯ ', '● ', '○ ', '│ ', '1. ', '2. ', ' ', '  ', '日本', '?', 'Yes', '[y/n] '];
-  const parts = fc.constantFrom(...fragments, inverse('No'), blue('Ok'), '─────', 'enter');
+  const parts = fc.constantFrom(
+    ...fragments,
+    formatInverse('No'),
+    formatBlue('Ok'),
+    '─────',
+    'enter',
+  );
   const line = fc.array(parts, { maxLength: 5 }).map(items => items.join(''));
 
   fc.assert(

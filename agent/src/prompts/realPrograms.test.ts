@@ -20,7 +20,7 @@ const tabs = useRealTabs();
 
 function runScript(name, source) {
   writeFileSync(join(tabs.home, name), source);
-  return tabs.open({ launchCommand: `${name.endsWith('.mjs') ? 'node' : 'bash'} ${name}` });
+  return tabs.openTab({ launchCommand: `${name.endsWith('.mjs') ? 'node' : 'bash'} ${name}` });
 }
 
 function runClack(call) {
@@ -44,7 +44,7 @@ describe('a y/n question', () => {
   });
 
   it('is answered when it is typed directly into the shell', async () => {
-    const tab = tabs.open({ launchCommand: 'read -p "Sure (yes/no)? " a; echo "got=$a."' });
+    const tab = tabs.openTab({ launchCommand: 'read -p "Sure (yes/no)? " a; echo "got=$a."' });
 
     await sendAnswer(tab, await waitForPrompt(tab), 0);
 
@@ -78,7 +78,7 @@ describe('a y/n question', () => {
 
 it('shows the question of rm -i, whose replies the screen does not name, without options', async () => {
   writeFileSync(join(tabs.home, 'notes.txt'), 'text');
-  const tab = tabs.open({ launchCommand: 'rm -i notes.txt' });
+  const tab = tabs.openTab({ launchCommand: 'rm -i notes.txt' });
 
   const prompt = await waitForPrompt(tab);
 
@@ -141,7 +141,7 @@ describe('@clack/prompts', () => {
 
 describe('the demo tool', () => {
   it('asks its next question after an answer, and refuses the first id', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE });
+    const tab = tabs.openTab({ launchCommand: DEMO_COMMAND_LINE });
     const first = await waitForPrompt(tab);
     expect(first.contextLines).toContain('  npm test -- recipes');
 
@@ -152,7 +152,7 @@ describe('the demo tool', () => {
   });
 
   it('has whole options at the width of a phone', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE, size: PHONE_SIZE });
+    const tab = tabs.openTab({ launchCommand: DEMO_COMMAND_LINE, size: PHONE_SIZE });
 
     expect((await waitForPrompt(tab)).options).toEqual([
       'Yes',
@@ -162,7 +162,7 @@ describe('the demo tool', () => {
   });
 
   it('takes an answer right after a resize', async () => {
-    const tab = tabs.open({ launchCommand: DEMO_COMMAND_LINE });
+    const tab = tabs.openTab({ launchCommand: DEMO_COMMAND_LINE });
     const prompt = await waitForPrompt(tab);
 
     tab.setPhoneSize(1, PHONE_SIZE);
@@ -174,7 +174,7 @@ describe('the demo tool', () => {
 
 describeWithProgram('less')('a pager', () => {
   it('names the tab after the first program of its pipeline has ended', async () => {
-    const tab = tabs.open({ launchCommand: 'seq 500 | less' });
+    const tab = tabs.openTab({ launchCommand: 'seq 500 | less' });
 
     await waitForPrompt(tab);
 
@@ -183,7 +183,7 @@ describeWithProgram('less')('a pager', () => {
 
   it('waits without options on a file that holds a menu', async () => {
     writeFileSync(join(tabs.home, 'menu.txt'), 'Proceed?\n❯ 1. Yes\n  2. No\n');
-    const tab = tabs.open({ launchCommand: 'less menu.txt' });
+    const tab = tabs.openTab({ launchCommand: 'less menu.txt' });
 
     await waitOnTab(tab, () => tab.toReport().state === 'waiting');
 

@@ -59,7 +59,7 @@ export class PhonePeer {
     this.streams = new PeerStreams({
       sendFrame: options.sendFrame,
       sendStreamClosed: message => this.sendReply(message),
-      onViewerLeft: tabId => options.tabs.find(tabId)?.removePhone(options.peerId),
+      onViewerLeft: tabId => options.tabs.findTab(tabId)?.removePhone(options.peerId),
     });
     this.uploads = new PeerUploads(options.uploadDirectory, streamId =>
       this.sendReply({ type: 'stream_closed', streamId, reason: 'timeout' }),
@@ -109,7 +109,7 @@ export class PhonePeer {
       case 'open_tab':
         return this.openTab(request);
       case 'close_tab':
-        tabs.close(request.tabId);
+        tabs.closeTab(request.tabId);
         return 'done';
       case 'list_directory':
         return listDirectory(request.path, this.getDirectoryContext()).then(listing => ({
@@ -129,17 +129,17 @@ export class PhonePeer {
         return this.streams.closeStream(request.streamId);
       case 'resize': {
         const { tabId, cols, rows, shouldTakeSize = false } = request;
-        return tabs.get(tabId).setPhoneSize(peerId, { cols, rows }, shouldTakeSize);
+        return tabs.getTab(tabId).setPhoneSize(peerId, { cols, rows }, shouldTakeSize);
       }
       case 'input':
         return tabs
-          .get(request.tabId)
+          .getTab(request.tabId)
           .writeFromPhone(peerId, request)
           .then(() => 'done');
       case 'answer':
         return tabs
-          .get(request.tabId)
-          .answer(request)
+          .getTab(request.tabId)
+          .answerPrompt(request)
           .then(() => 'done');
       case 'upload_begin':
         this.uploads.begin(request.streamId, request.byteCount);
@@ -150,7 +150,7 @@ export class PhonePeer {
   }
 
   private async openTab(request: OpenTabMessage): Promise<AgentReply> {
-    const tab = this.options.tabs.open({
+    const tab = this.options.tabs.openTab({
       cwd: await resolveDirectory(request.cwd ?? '', this.getDirectoryContext()),
       launchCommand: request.command,
       size: getRequestedSize(request),
@@ -160,7 +160,7 @@ export class PhonePeer {
 
   private resumeStream(request: ResumeMessage): void {
     const { peerId, tabs } = this.options;
-    const tab = tabs.get(request.tabId);
+    const tab = tabs.getTab(request.tabId);
     const size = getRequestedSize(request);
     // Before the stream opens, so that its first frame has the final size.
     if (size) {

@@ -72,7 +72,7 @@ let tabs;
 let link;
 let onRevoked;
 
-const openTab = () => tabs.open({ cwd: directory, env: { SHELL: '/bin/sh', HOME: directory } });
+const openTab = () => tabs.openTab({ cwd: directory, env: { SHELL: '/bin/sh', HOME: directory } });
 const listUploads = () => readdirSync(path.join(directory, 'uploads'));
 
 beforeEach(async () => {
@@ -96,7 +96,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   link.stop();
-  tabs.closeAll();
+  tabs.closeAllTabs();
   relay.server.close();
   rmSync(directory, { recursive: true, force: true, maxRetries: 3 });
   jest.restoreAllMocks();

@@ -87,7 +87,7 @@ export class RelayLink {
   }
 
   private sendHello(): void {
-    const tabs = this.options.tabs.list();
+    const tabs = this.options.tabs.listTabs();
     const reports = tabs.map(tab => tab.toReport());
     // An oversized hello would be refused at every attempt, so the long fields then follow singly.
     const isOversized = Buffer.byteLength(JSON.stringify(reports)) > MAX_HELLO_BYTE_COUNT;

@@ -17,26 +17,26 @@ describe('a reported status', () => {
     ['blocked', 'waiting'],
     ['error', 'waiting'],
   ])('%s makes the tab %s', (status, state) => {
-    const { print, getState } = openFakeTab();
+    const { printOutput, getState } = openFakeTab();
 
-    print(formatStatus(status));
+    printOutput(formatStatus(status));
 
     expect(getState()).toBe(state);
   });
 
   it('overrides a screen that looks idle until it is cleared', () => {
-    const { print, getState } = openFakeTab();
-    print(`${BRACKETED_PASTE_ON}> ${formatStatus('working')}`, 10_000);
+    const { printOutput, getState } = openFakeTab();
+    printOutput(`${BRACKETED_PASTE_ON}> ${formatStatus('working')}`, 10_000);
     expect(getState()).toBe('running');
 
-    print(formatStatus('clear'));
+    printOutput(formatStatus('clear'));
 
     expect(getState()).toBe('waiting');
   });
 
   it('is not inherited by the next program', () => {
-    const { shell, print, getState } = openFakeTab();
-    print(formatStatus('done'));
+    const { shell, printOutput, getState } = openFakeTab();
+    printOutput(formatStatus('done'));
 
     shell.startProgram('sleep');
     jest.advanceTimersByTime(10_000);
@@ -47,10 +47,10 @@ describe('a reported status', () => {
 
 describe('input', () => {
   it('clears the marker at once, for 2 s', async () => {
-    const { print, send, reports, getState } = openFakeTab();
-    print(formatStatus('idle'));
+    const { printOutput, sendInput, reports, getState } = openFakeTab();
+    printOutput(formatStatus('idle'));
 
-    await send('a');
+    await sendInput('a');
     expect(reports.at(-1)).toMatchObject({ state: 'running', prompt: null, waitingSince: null });
 
     jest.advanceTimersByTime(QUIET_MS);
@@ -58,20 +58,20 @@ describe('input', () => {
   });
 
   it('that only scrolls keeps the marker', async () => {
-    const { print, send, getState } = openFakeTab();
-    print(`\x1b[?1049h${formatStatus('idle')}`);
+    const { printOutput, sendInput, getState } = openFakeTab();
+    printOutput(`\x1b[?1049h${formatStatus('idle')}`);
 
-    await send('-3', { kind: 'scroll' });
+    await sendInput('-3', { kind: 'scroll' });
 
     expect(getState()).toBe('waiting');
   });
 
   it("that is a window's focus report keeps the marker", async () => {
-    const { print, attach, getState } = openFakeTab();
-    const window = attach();
-    print(formatStatus('idle'));
+    const { printOutput, attachWindow, getState } = openFakeTab();
+    const window = attachWindow();
+    printOutput(formatStatus('idle'));
 
-    await window.write('\x1b[I');
+    await window.writeInput('\x1b[I');
 
     expect(getState()).toBe('waiting');
   });
@@ -100,40 +100,40 @@ describe('an unchanged screen', () => {
     ['a pager', 'text\n\x1b[7m(END)\x1b[0m', 'waiting'],
     ['a pager that follows a file', '\x1b[7mWaiting for data... (interrupt to abort)', 'running'],
   ])('of %s has the expected state', (_name, output, state) => {
-    const { print, getState } = openFakeTab();
+    const { printOutput, getState } = openFakeTab();
 
-    print(output, QUIET_MS);
+    printOutput(output, QUIET_MS);
 
     expect(getState()).toBe(state);
   });
 
   it('is running for its first 2 s', () => {
-    const { print, getState } = openFakeTab();
+    const { printOutput, getState } = openFakeTab();
 
-    print('Password: ', 1900);
+    printOutput('Password: ', 1900);
 
     expect(getState()).toBe('running');
   });
 
   it('keeps its marker and its id through the redraw after a resize', () => {
-    const { tab, print, getPrompt } = openFakeTab();
-    print(`${BRACKETED_PASTE_ON}wide layout`, QUIET_MS);
+    const { tab, printOutput, getPrompt } = openFakeTab();
+    printOutput(`${BRACKETED_PASTE_ON}wide layout`, QUIET_MS);
     const { id } = getPrompt();
 
     tab.setPhoneSize(1, { cols: 40, rows: 20 });
-    print('\x1b[2J', 300);
-    print('narrow layout', 5000);
+    printOutput('\x1b[2J', 300);
+    printOutput('narrow layout', 5000);
 
     expect(getPrompt().id).toBe(id);
   });
 });
 
 it('waits at a menu while a clock ticks below it', () => {
-  const { print, getState } = openFakeTab();
-  print('\x1b[?25lProceed?\n❯ 1. Yes\n  2. No\n\n');
+  const { printOutput, getState } = openFakeTab();
+  printOutput('\x1b[?25lProceed?\n❯ 1. Yes\n  2. No\n\n');
 
   for (let seconds = 0; seconds < 3; seconds++) {
-    print(`\resc to cancel, ${seconds}s`, 1000);
+    printOutput(`\resc to cancel, ${seconds}s`, 1000);
   }
 
   expect(getState()).toBe('waiting');
@@ -146,19 +146,19 @@ describe('a shell in the foreground', () => {
     ['its prompt without bracketed paste', ['me@host: '], 'exited'],
     ['read', [`${BRACKETED_PASTE_ON}$ `, `${BRACKETED_PASTE_OFF}\nName: `], 'waiting'],
   ])('at %s has the expected state', (_name, outputs, state) => {
-    const { print, getState } = openFakeTab({ isProgramRunning: false });
+    const { printOutput, getState } = openFakeTab({ isProgramRunning: false });
 
-    outputs.forEach(output => print(output, QUIET_MS));
+    outputs.forEach(output => printOutput(output, QUIET_MS));
 
     expect(getState()).toBe(state);
   });
 });
 
 it("shows a chat tool's last answer, not its input box", () => {
-  const { print, getPrompt } = openFakeTab();
+  const { printOutput, getPrompt } = openFakeTab();
   const rule = '─'.repeat(80);
 
-  print(
+  printOutput(
     `\x1b[?25l> Fix it\n● Fixed.\n\n${rule}\n> \n${rule}\n? for shortcuts${formatStatus('done')}`,
   );
 
@@ -166,9 +166,9 @@ it("shows a chat tool's last answer, not its input box", () => {
 });
 
 it('shows the end of a dialog whose options cannot be read', () => {
-  const { print, getPrompt } = openFakeTab();
+  const { printOutput, getPrompt } = openFakeTab();
 
-  print(`\x1b[?25lWhich?\n❯ 1. [ ] Lint\n  2. [x] Test${formatStatus('blocked')}`);
+  printOutput(`\x1b[?25lWhich?\n❯ 1. [ ] Lint\n  2. [x] Test${formatStatus('blocked')}`);
 
   expect(getPrompt()).toMatchObject({
     isQuestion: true,

@@ -59,9 +59,9 @@ export class TabMonitor {
   recordInput(): void {
     this.mayHaveUnreadInput = true;
     this.detector.recordInput();
-    this.prompts.clear();
+    this.prompts.clearOccurrence();
     if (this.state === 'waiting') {
-      this.check();
+      this.checkState();
     }
     this.scheduleCheck();
   }
@@ -85,7 +85,7 @@ export class TabMonitor {
 
   /** The prompt with this id, if the screen shows it right now and it has options. */
   findOpenPrompt(promptId: string): ScreenPrompt | null {
-    this.check();
+    this.checkState();
     const occurrence = this.prompts.current;
     return occurrence?.prompt.id === promptId && !this.isResizing ? occurrence.reading : null;
   }
@@ -94,18 +94,18 @@ export class TabMonitor {
     this.checkTimer.cancel();
   }
 
-  private check(): void {
+  private checkState(): void {
     const previousGroupId = this.foreground.groupId;
     this.foreground = this.readForeground();
     const observation = { ...this.readScreen(), foreground: this.foreground };
     this.state = this.detector.detectState(observation);
     if (this.state !== 'waiting' || this.foreground.groupId !== previousGroupId) {
-      this.prompts.clear();
+      this.prompts.clearOccurrence();
     }
     if (this.state === 'waiting') {
       const { isBlocked, isResizing } = this.detector;
       const reading = this.mayHaveUnreadInput ? null : observation.reading;
-      this.prompts.update({ text: observation.text, reading, isBlocked, isResizing });
+      this.prompts.updateOccurrence({ text: observation.text, reading, isBlocked, isResizing });
     }
     this.pendingSinceMs = null;
     const quietMs = performance.now() - this.eventAtMs;
@@ -126,7 +126,7 @@ export class TabMonitor {
     this.detector.recordStatus(status, this.readForeground().groupId);
     if (status === 'working') {
       // The next prompt may arrive before the next check, with the same text.
-      this.prompts.clear();
+      this.prompts.clearOccurrence();
     }
   }
 
@@ -144,7 +144,7 @@ export class TabMonitor {
     if (isHalfDrawn && pendingMs < MAX_SYNCHRONIZED_OUTPUT_MS) {
       this.checkTimer.start(CHECK_DELAY_MS / 4);
     } else {
-      this.check();
+      this.checkState();
     }
   }
 }

@@ -8,7 +8,7 @@ export class Attention {
   private promptId: string | null = null;
   private isAnnounced = false;
   private repeatAtMs = 0;
-  private readonly idleTimer = new Timer(() => this.refresh());
+  private readonly idleTimer = new Timer(() => this.scheduleAnnouncement());
 
   constructor(
     private readonly getDesktopActiveMs: () => number,
@@ -26,7 +26,7 @@ export class Attention {
     if (promptId === null) {
       this.repeatAtMs = 0;
     }
-    this.refresh();
+    this.scheduleAnnouncement();
   }
 
   dispose(): void {
@@ -34,7 +34,7 @@ export class Attention {
   }
 
   /** Call when the desktop may have become idle early. */
-  refresh(): void {
+  scheduleAnnouncement(): void {
     this.idleTimer.cancel();
     if (this.promptId === null || this.isAnnounced) {
       return;

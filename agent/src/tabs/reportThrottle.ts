@@ -22,7 +22,7 @@ export class ReportThrottle {
     this.latest = sent;
   }
 
-  update(report: TabReport): void {
+  submitReport(report: TabReport): void {
     this.latest = report;
     const delayMs = this.getDueAtMs() - performance.now();
     if (delayMs <= 0) {

@@ -18,12 +18,12 @@ describe('without a window', () => {
   });
 
   it('a second phone takes the size by typing, not by looking', async () => {
-    const { tab, shell, send } = openFakeTab();
+    const { tab, shell, sendInput } = openFakeTab();
     tab.setPhoneSize(1, PHONE);
     tab.setPhoneSize(2, TABLET);
     expect(shell.size).toEqual(PHONE);
 
-    await send('a', {}, 2);
+    await sendInput('a', {}, 2);
 
     expect(shell.size).toEqual(TABLET);
   });
@@ -31,31 +31,31 @@ describe('without a window', () => {
 
 describe('with an active window', () => {
   it('a phone cannot take the size', async () => {
-    const { tab, shell, send, attach } = openFakeTab();
-    attach(DESKTOP);
+    const { tab, shell, sendInput, attachWindow } = openFakeTab();
+    attachWindow(DESKTOP);
 
     tab.setPhoneSize(1, PHONE, true);
-    await send('a');
+    await sendInput('a');
 
     expect(shell.size).toEqual(DESKTOP);
   });
 
   it('the last window to type decides', async () => {
-    const { shell, attach } = openFakeTab();
-    const first = attach(DESKTOP);
-    attach(LAPTOP);
+    const { shell, attachWindow } = openFakeTab();
+    const first = attachWindow(DESKTOP);
+    attachWindow(LAPTOP);
 
-    await first.write('a');
+    await first.writeInput('a');
 
     expect(shell.size).toEqual(DESKTOP);
   });
 
   it("the phone's size applies once the window detaches", () => {
-    const { tab, shell, attach } = openFakeTab();
-    const window = attach(DESKTOP);
+    const { tab, shell, attachWindow } = openFakeTab();
+    const window = attachWindow(DESKTOP);
     tab.setPhoneSize(1, PHONE);
 
-    window.detach();
+    window.dispose();
 
     expect(shell.size).toEqual(PHONE);
   });
@@ -64,39 +64,42 @@ describe('with an active window', () => {
 describe('with an idle window', () => {
   function openIdleTab() {
     const context = openFakeTab();
-    const window = context.attach(DESKTOP);
+    const window = context.attachWindow(DESKTOP);
     jest.advanceTimersByTime(DESKTOP_ACTIVE_MS);
     context.tab.setPhoneSize(1, PHONE);
     return { ...context, window };
   }
 
   it('looking and scrolling change nothing', async () => {
-    const { shell, send } = openIdleTab();
+    const { shell, sendInput } = openIdleTab();
 
-    await send('-1', { kind: 'scroll' });
+    await sendInput('-1', { kind: 'scroll' });
 
     expect(shell.size).toEqual(DESKTOP);
   });
 
   it('typing on the phone takes the size', async () => {
-    const { shell, send } = openIdleTab();
+    const { shell, sendInput } = openIdleTab();
 
-    await send('a');
+    await sendInput('a');
 
     expect(shell.size).toEqual(PHONE);
   });
 
   it.each([
-    ['a desktop keystroke', ({ window }) => window.write('a'), DESKTOP],
+    ['a desktop keystroke', ({ window }) => window.writeInput('a'), DESKTOP],
     ['the phone leaving the tab', ({ tab }) => tab.removePhone(1), DESKTOP],
     ['the phone disconnecting', ({ registry }) => registry.removePhone(1), DESKTOP],
-    ['a focus report', ({ window }) => window.write('\x1b[I'), PHONE],
-  ])('"Fit to phone" followed by %s gives the expected size', async (_name, act, expectedSize) => {
-    const context = openIdleTab();
-    context.tab.setPhoneSize(1, PHONE, true);
+    ['a focus report', ({ window }) => window.writeInput('\x1b[I'), PHONE],
+  ])(
+    '"Fit to phone" followed by %s gives the expected size',
+    async (_name, performAction, expectedSize) => {
+      const context = openIdleTab();
+      context.tab.setPhoneSize(1, PHONE, true);
 
-    await act(context);
+      await performAction(context);
 
-    expect(context.shell.size).toEqual(expectedSize);
-  });
+      expect(context.shell.size).toEqual(expectedSize);
+    },
+  );
 });

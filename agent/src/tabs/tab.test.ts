@@ -18,19 +18,19 @@ describe('the title', () => {
     ['[2] 修复测试', '[2] 修复测试'],
     ['⠹', 'tool'],
   ])('%j is reported as %j', (title, expected) => {
-    const { tab, print } = openFakeTab();
+    const { tab, printOutput } = openFakeTab();
 
-    print(formatTitle(title));
+    printOutput(formatTitle(title));
 
     expect(tab.toReport().title).toBe(expected);
   });
 
   it('ends with the program that set it', () => {
-    const { tab, shell, print } = openFakeTab();
-    print(formatTitle('Fix tests'));
+    const { tab, shell, printOutput } = openFakeTab();
+    printOutput(formatTitle('Fix tests'));
 
     shell.returnToShell();
-    print('$ ');
+    printOutput('$ ');
 
     expect(tab.toReport().title).toBe('bash');
   });
@@ -38,21 +38,21 @@ describe('the title', () => {
 
 describe('reports', () => {
   it('follow a spinner only with the activity time, every 30 s', () => {
-    const { print, reports } = openFakeTab();
+    const { printOutput, reports } = openFakeTab();
 
     for (let index = 0; index < 650; index++) {
       const frame = '⠋⠙⠹'[index % 3];
-      print(`${formatTitle(`${frame} tool`)}\r${frame} Working`);
+      printOutput(`${formatTitle(`${frame} tool`)}\r${frame} Working`);
     }
 
     expect(reports).toHaveLength(3);
   });
 
   it('of constant changes come once a second, and end with the last', () => {
-    const { print, reports } = openFakeTab();
+    const { printOutput, reports } = openFakeTab();
 
     for (let percent = 1; percent <= 100; percent++) {
-      print(formatTitle(`${percent}%`));
+      printOutput(formatTitle(`${percent}%`));
     }
     jest.advanceTimersByTime(1000);
 
@@ -61,19 +61,19 @@ describe('reports', () => {
   });
 
   it('of a prompt are not delayed by earlier changes', () => {
-    const { print, reports } = openFakeTab();
+    const { printOutput, reports } = openFakeTab();
     for (let percent = 1; percent <= 15; percent++) {
-      print(formatTitle(`${percent}%`));
+      printOutput(formatTitle(`${percent}%`));
     }
 
-    print(formatStatus('done'));
+    printOutput(formatStatus('done'));
 
     expect(reports.at(-1).state).toBe('waiting');
   });
 
   it('stop while a tab is idle', () => {
-    const { print, reports } = openFakeTab();
-    print('output', 60_000);
+    const { printOutput, reports } = openFakeTab();
+    printOutput('output', 60_000);
     const reportCount = reports.length;
 
     jest.advanceTimersByTime(3_600_000);
@@ -82,9 +82,12 @@ describe('reports', () => {
   });
 
   it('stay valid whatever the program and the user supply', () => {
-    const { tab, shell, print } = openFakeTab({ launchCommand: 'echo \0\ud800' });
+    const { tab, shell, printOutput } = openFakeTab({ launchCommand: 'echo \0\ud800' });
     shell.directory = `/${'😀'.repeat(5000)}`;
-    print(`${formatTitle(`a${'😀'.repeat(300)}`)}${'long line '.repeat(900)}\nGo? [y/n] `, 3000);
+    printOutput(
+      `${formatTitle(`a${'😀'.repeat(300)}`)}${'long line '.repeat(900)}\nGo? [y/n] `,
+      3000,
+    );
 
     const report = zTabReport.parse(tab.toReport());
 
@@ -96,31 +99,31 @@ describe('reports', () => {
 
 describe('attention', () => {
   it('is announced once per prompt', async () => {
-    const { print, send, attentionIds } = openFakeTab();
-    print(formatStatus('done'), 100_000);
+    const { printOutput, sendInput, attentionIds } = openFakeTab();
+    printOutput(formatStatus('done'), 100_000);
     expect(attentionIds).toHaveLength(1);
 
-    await send('\r');
-    print(formatStatus('done'), 100_000);
+    await sendInput('\r');
+    printOutput(formatStatus('done'), 100_000);
 
     expect(new Set(attentionIds).size).toBe(2);
   });
 
   it('is not repeated for each second of a countdown', () => {
-    const { print, attentionIds } = openFakeTab();
-    print(formatStatus('blocked'));
+    const { printOutput, attentionIds } = openFakeTab();
+    printOutput(formatStatus('blocked'));
 
     for (let seconds = 30; seconds > 10; seconds--) {
-      print(`\rRestart in ${seconds} s? [y/n] `, 1000);
+      printOutput(`\rRestart in ${seconds} s? [y/n] `, 1000);
     }
 
     expect(attentionIds).toHaveLength(1);
   });
 
   it('is held until the desktop is idle', () => {
-    const { tab, print, attach, attentionIds, getPrompt } = openFakeTab();
-    attach();
-    print(formatStatus('done'), DESKTOP_ACTIVE_MS - 1);
+    const { tab, printOutput, attachWindow, attentionIds, getPrompt } = openFakeTab();
+    attachWindow();
+    printOutput(formatStatus('done'), DESKTOP_ACTIVE_MS - 1);
     expect(tab.attentionPromptId).toBeNull();
 
     jest.advanceTimersByTime(1);
@@ -129,53 +132,56 @@ describe('attention', () => {
   });
 
   it('is released when the active window detaches', () => {
-    const { print, attach, attentionIds } = openFakeTab();
-    const window = attach();
-    print(formatStatus('done'));
+    const { printOutput, attachWindow, attentionIds } = openFakeTab();
+    const window = attachWindow();
+    printOutput(formatStatus('done'));
 
-    window.detach();
+    window.dispose();
 
     expect(attentionIds).toHaveLength(1);
   });
 
   it('is dropped if the tab stops waiting before the desktop is idle', () => {
-    const { print, attach, attentionIds } = openFakeTab();
-    attach();
-    print(formatStatus('done'));
+    const { printOutput, attachWindow, attentionIds } = openFakeTab();
+    attachWindow();
+    printOutput(formatStatus('done'));
 
-    print(formatStatus('working'), 2 * DESKTOP_ACTIVE_MS);
+    printOutput(formatStatus('working'), 2 * DESKTOP_ACTIVE_MS);
 
     expect(attentionIds).toEqual([]);
   });
 });
 
 it.each([0, 1, 2])('answers a query once with %i windows attached', windowCount => {
-  const { shell, print, attach } = openFakeTab();
-  Array.from({ length: windowCount }, () => attach());
+  const { shell, printOutput, attachWindow } = openFakeTab();
+  Array.from({ length: windowCount }, () => attachWindow());
 
-  print('\x1b[6n');
+  printOutput('\x1b[6n');
 
   expect(shell.input).toBe('\x1b[1;1R');
 });
 
 it('erases keys typed during a slow profile before the launch command', async () => {
-  const { shell, print, send } = openFakeTab({ isProgramRunning: false, launchCommand: 'ls' });
-  await send('x');
+  const { shell, printOutput, sendInput } = openFakeTab({
+    isProgramRunning: false,
+    launchCommand: 'ls',
+  });
+  await sendInput('x');
 
-  print(`${BRACKETED_PASTE_ON}$ `, 20_000);
+  printOutput(`${BRACKETED_PASTE_ON}$ `, 20_000);
 
   expect(shell.input).toBe('x\x15\x1b[200~ls\x1b[201~\r');
 });
 
 it('leaves no timer behind when it closes', async () => {
   jest.clearAllTimers();
-  const { tab, print, send, attach } = openFakeTab();
-  const window = attach();
-  print(formatStatus('done'));
-  await send('text', { kind: 'text' });
+  const { tab, printOutput, sendInput, attachWindow } = openFakeTab();
+  const window = attachWindow();
+  printOutput(formatStatus('done'));
+  await sendInput('text', { kind: 'text' });
 
-  tab.close();
-  window.detach();
+  tab.closeTab();
+  window.dispose();
 
   expect(jest.getTimerCount()).toBe(0);
 });

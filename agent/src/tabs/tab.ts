@@ -40,9 +40,9 @@ export interface WindowOptions {
 /** A desktop terminal window's connection to a tab. */
 export interface TabWindow {
   /** Resolves once the PTY has accepted all of `data`. */
-  write(data: string | Uint8Array): Promise<void>;
-  resize(size: GridSize): void;
-  detach(): void;
+  writeInput(data: string | Uint8Array): Promise<void>;
+  setSize(size: GridSize): void;
+  dispose(): void;
 }
 
 /** A shell with its terminal, shared by any number of windows and phones. */
@@ -129,8 +129,8 @@ export class Tab extends EventEmitter<TabEvents> {
   }
 
   /** Rejects with `prompt_changed` unless the option was chosen in the expected prompt. */
-  answer(message: AnswerMessage): Promise<void> {
-    return this.input.answer(message);
+  answerPrompt(message: AnswerMessage): Promise<void> {
+    return this.input.answerPrompt(message);
   }
 
   setPhoneSize(peerId: number, size: GridSize, shouldTakeSize = false): void {
@@ -159,17 +159,18 @@ export class Tab extends EventEmitter<TabEvents> {
       this.applySize();
     };
     const window: TabWindow = {
-      write: async data => (this.isClosed ? undefined : this.input.writeFromWindow(data, takeSize)),
-      resize: newSize => {
+      writeInput: async data =>
+        this.isClosed ? undefined : this.input.writeFromWindow(data, takeSize),
+      setSize: newSize => {
         this.sizes.setWindowSize(window, newSize);
         this.applySize();
       },
-      detach: () => {
+      dispose: () => {
         this.emulator.off('windowOutput', onOutput);
         this.off('closed', onClose);
         this.sizes.removeWindow(window);
         this.applySize();
-        this.attention.refresh();
+        this.attention.scheduleAnnouncement();
       },
     };
     this.sizes.addWindow(window, size);
@@ -179,8 +180,8 @@ export class Tab extends EventEmitter<TabEvents> {
     return window;
   }
 
-  close(): void {
-    this.shell.terminate();
+  closeTab(): void {
+    this.shell.terminateProcess();
     this.dispose(null);
   }
 
@@ -190,7 +191,7 @@ export class Tab extends EventEmitter<TabEvents> {
     if (!this.isClosed && (cols !== this.emulator.cols || rows !== this.emulator.rows)) {
       this.monitor.recordResize();
       this.emulator.resize(cols, rows);
-      this.shell.resize({ cols, rows });
+      this.shell.resizePty({ cols, rows });
     }
   }
 
@@ -202,7 +203,7 @@ export class Tab extends EventEmitter<TabEvents> {
     this.cwd = this.shell.getDirectory() ?? this.cwd;
     this.titles.recordForeground(observation.foreground.groupId);
     const report = this.toReport();
-    this.reports.update(report);
+    this.reports.submitReport(report);
     this.attention.setPromptId(report.prompt?.id ?? null);
 
     const command = this.pendingCommand;

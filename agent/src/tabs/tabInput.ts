@@ -7,7 +7,7 @@ import { InputWriter } from '../input/inputWriter';
 import { isUserInput } from '../input/userInput';
 import type { ShellProcess } from '../platform/shell/shellProcess';
 import {
-  answerPrompt,
+  writeAnswer,
   createPromptChangedError,
   waitForRedraw,
   type AnswerTarget,
@@ -79,7 +79,7 @@ export class TabInput {
     this.parts.monitor.recordInput();
   }
 
-  async answer({ expectedPromptId, optionIndex }: AnswerMessage): Promise<void> {
+  async answerPrompt({ expectedPromptId, optionIndex }: AnswerMessage): Promise<void> {
     const { monitor } = this.parts;
     if (this.isRedrawPending()) {
       await waitForRedraw(() => !this.isRedrawPending() || null);
@@ -97,7 +97,7 @@ export class TabInput {
     }
     // Uses up the id, so that a second answer is refused while this one is under way.
     this.recordUserInput();
-    await answerPrompt(this.createAnswerTarget(), prompt, optionIndex);
+    await writeAnswer(this.createAnswerTarget(), prompt, optionIndex);
   }
 
   removePeer(peerId: number): void {

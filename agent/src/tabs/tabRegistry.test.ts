@@ -37,7 +37,7 @@ for (const [shell, profileName] of [
   ['dash', '.profile'],
 ]) {
   describeWithProgram(shell)(`a ${shell} tab`, () => {
-    const open = options => tabs.open({ env: { SHELL: shell }, ...options });
+    const openTab = options => tabs.openTab({ env: { SHELL: shell }, ...options });
 
     beforeEach(() => {
       writeHomeFile(profileName, '');
@@ -51,7 +51,7 @@ for (const [shell, profileName] of [
         `${process.execPath} -e 'process.stdin.resume(); setTimeout(process.exit, 1000)'`,
       );
 
-      const tab = open({ launchCommand: "printf '%s-%s\\n' launched 日本語" });
+      const tab = openTab({ launchCommand: "printf '%s-%s\\n' launched 日本語" });
 
       await waitForText(tab, 'launched-日本語');
     });
@@ -63,14 +63,14 @@ for (const [shell, profileName] of [
       const replacedEnv = jest.replaceProperty(process, 'env', serviceEnv);
 
       // As from the phone, which passes no environment.
-      const tab = tabs.registry.open({ cwd: tabs.home, launchCommand: 'profile-tool' });
+      const tab = tabs.registry.openTab({ cwd: tabs.home, launchCommand: 'profile-tool' });
       replacedEnv.restore();
 
       await waitForText(tab, 'tool-42');
     });
 
     it('is running during a program and exited after ^C', async () => {
-      const tab = open({ launchCommand: 'sleep 100' });
+      const tab = openTab({ launchCommand: 'sleep 100' });
       await waitOnTab(tab, () => tab.toReport().programName === 'sleep');
       expect(tab.toReport().state).toBe('running');
 
@@ -84,7 +84,7 @@ for (const [shell, profileName] of [
       const directory = join(tabs.home, 'my 项目');
       mkdirSync(directory);
 
-      const tab = open({ launchCommand: "cd 'my 项目'" });
+      const tab = openTab({ launchCommand: "cd 'my 项目'" });
 
       await waitOnTab(tab, () => tab.toReport().cwd === directory);
     });
@@ -93,7 +93,7 @@ for (const [shell, profileName] of [
 
 describe('a tab', () => {
   it("has the caller's variables and its own id", async () => {
-    const tab = tabs.open({
+    const tab = tabs.openTab({
       env: { COLOR: 'teal' },
       launchCommand: 'echo "$COLOR/$ROAMTAB_TAB_ID"',
     });
@@ -105,12 +105,12 @@ describe('a tab', () => {
     writeHomeFile('venv/project-tool', '#!/bin/sh\necho tool-$((6*7))');
     const PATH = `${tabs.home}/venv:${process.env.PATH}`;
 
-    await waitForText(tabs.open({ env: { PATH }, launchCommand: 'project-tool' }), 'tool-42');
+    await waitForText(tabs.openTab({ env: { PATH }, launchCommand: 'project-tool' }), 'tool-42');
   });
 
   it("does not type the launch command into the profile's question", async () => {
     writeHomeFile('.bash_profile', 'read -p "Update? [Y/n] " reply');
-    const tab = tabs.open({ launchCommand: 'echo "reply=$reply."' });
+    const tab = tabs.openTab({ launchCommand: 'echo "reply=$reply."' });
     await waitOnTab(tab, () => tab.toReport().state === 'waiting');
 
     await sendInput(tab, 'n\r');
@@ -119,7 +119,7 @@ describe('a tab', () => {
   });
 
   it('is running after the shell replaces itself with a program', async () => {
-    const tab = tabs.open({ launchCommand: 'exec sleep 100' });
+    const tab = tabs.openTab({ launchCommand: 'exec sleep 100' });
 
     await waitOnTab(tab, () => tab.toReport().programName === 'sleep');
     expect(tab.toReport().state).toBe('running');
@@ -127,26 +127,26 @@ describe('a tab', () => {
 
   it('goes away when its shell ends', async () => {
     const onClose = jest.fn();
-    const tab = tabs.open({ launchCommand: 'exit 3' });
+    const tab = tabs.openTab({ launchCommand: 'exit 3' });
     tab.attachWindow({ size: { cols: 80, rows: 24 }, onOutput: () => {}, onClose });
 
     await new Promise(resolve => tabs.registry.once('closed', resolve));
 
-    expect(tabs.registry.list()).toEqual([]);
+    expect(tabs.registry.listTabs()).toEqual([]);
     expect(onClose).toHaveBeenCalledWith(3);
   });
 
   it('ends a shell that ignores SIGHUP when it is closed', async () => {
-    const tab = tabs.open({ launchCommand: "trap '' HUP; echo pid=$$." });
+    const tab = tabs.openTab({ launchCommand: "trap '' HUP; echo pid=$$." });
     const [, pid] = await waitOnTab(tab, () => /pid=(\d+)\./.exec(getScreenText(tab)));
 
-    tabs.registry.close(tab.id);
+    tabs.registry.closeTab(tab.id);
 
     await waitOnTab(tab, () => !isRunning(Number(pid)));
   });
 
   it('gives the PTY the size of the phone', async () => {
-    const tab = tabs.open({ launchCommand: 'stty size' });
+    const tab = tabs.openTab({ launchCommand: 'stty size' });
 
     tab.setPhoneSize(1, { cols: 47, rows: 21 });
 
@@ -156,7 +156,7 @@ describe('a tab', () => {
   it('delivers a large paste whole to a program that starts reading late', async () => {
     const text = '0123456789 日本語\t'.repeat(20_000);
     const command = `stty raw -echo; echo ready-$((6*7)); sleep 1; head -c ${Buffer.byteLength(text)} >part; mv part received`;
-    const tab = tabs.open({ launchCommand: command });
+    const tab = tabs.openTab({ launchCommand: command });
     await waitForText(tab, 'ready-42');
 
     await sendInput(tab, text, 'paste');
@@ -166,7 +166,7 @@ describe('a tab', () => {
   });
 
   it.each([10_000, 800_000])('takes ^C behind %i unread bytes, and runs none', async byteCount => {
-    const tab = tabs.open({ launchCommand: 'sleep 100' });
+    const tab = tabs.openTab({ launchCommand: 'sleep 100' });
     await waitOnTab(tab, () => tab.toReport().programName === 'sleep');
     await sendInput(tab, 'touch ran\n'.repeat(byteCount / 10), 'paste');
 
@@ -179,9 +179,9 @@ describe('a tab', () => {
   });
 
   it('stops a flood of random bytes on ^C, while another tab keeps working', async () => {
-    const floodedTab = tabs.open({ launchCommand: 'cat /dev/urandom' });
+    const floodedTab = tabs.openTab({ launchCommand: 'cat /dev/urandom' });
     await waitOnTab(floodedTab, () => floodedTab.toReport().programName === 'cat');
-    await waitForText(tabs.open({ launchCommand: 'echo other-$((6*7))' }), 'other-42');
+    await waitForText(tabs.openTab({ launchCommand: 'echo other-$((6*7))' }), 'other-42');
 
     await sendInput(floodedTab, 'interrupt', 'key');
 
@@ -196,17 +196,17 @@ describe('opening a tab', () => {
     ['a file as its directory', () => ({ cwd: process.execPath }), 'directory_not_found'],
     ['an oversized command', () => ({ launchCommand: 'x'.repeat(300_000) }), 'limit_exceeded'],
   ])('is refused with %s', (_name, getOptions, code) => {
-    expect(() => tabs.open(getOptions())).toThrow(expect.objectContaining({ code }));
-    expect(tabs.registry.list()).toEqual([]);
+    expect(() => tabs.openTab(getOptions())).toThrow(expect.objectContaining({ code }));
+    expect(tabs.registry.listTabs()).toEqual([]);
   });
 
   it('is refused at the tab limit', () => {
     const registry = new TabRegistry(() => new FakeShell());
     for (let count = 0; count < MAX_TAB_COUNT; count++) {
-      registry.open({ cwd: '/' });
+      registry.openTab({ cwd: '/' });
     }
 
-    expect(() => registry.open({ cwd: '/' })).toThrow('100 tabs');
-    registry.closeAll();
+    expect(() => registry.openTab({ cwd: '/' })).toThrow('100 tabs');
+    registry.closeAllTabs();
   });
 });

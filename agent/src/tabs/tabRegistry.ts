@@ -38,7 +38,7 @@ export class TabRegistry extends EventEmitter<TabRegistryEvents> {
   }
 
   /** Emits the tab's first `report` before it returns. */
-  open({ cwd, env, size: requestedSize, launchCommand: command }: OpenTabOptions): Tab {
+  openTab({ cwd, env, size: requestedSize, launchCommand: command }: OpenTabOptions): Tab {
     if (this.tabs.size >= MAX_TAB_COUNT) {
       const message = `This computer has ${MAX_TAB_COUNT} tabs open. Close one first.`;
       throw new RequestError('limit_exceeded', message);
@@ -63,28 +63,28 @@ export class TabRegistry extends EventEmitter<TabRegistryEvents> {
     return tab;
   }
 
-  find(tabId: string): Tab | undefined {
+  findTab(tabId: string): Tab | undefined {
     return this.tabs.get(tabId);
   }
 
-  get(tabId: string): Tab {
-    const tab = this.find(tabId);
+  getTab(tabId: string): Tab {
+    const tab = this.findTab(tabId);
     if (!tab) {
       throw new RequestError('not_found', 'This tab is closed.');
     }
     return tab;
   }
 
-  list(): Tab[] {
+  listTabs(): Tab[] {
     return [...this.tabs.values()];
   }
 
-  close(tabId: string): void {
-    this.get(tabId).close();
+  closeTab(tabId: string): void {
+    this.getTab(tabId).closeTab();
   }
 
-  closeAll(): void {
-    this.list().forEach(tab => tab.close());
+  closeAllTabs(): void {
+    this.listTabs().forEach(tab => tab.closeTab());
   }
 
   /** The phone's socket has closed. */

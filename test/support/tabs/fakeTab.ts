@@ -21,7 +21,7 @@ export function openFakeTab({ isProgramRunning = true, ...options } = {}) {
   const attentionIds = [];
   registry.on('report', report => reports.push(report));
   registry.on('attention', (_tabId, promptId) => attentionIds.push(promptId));
-  const tab = registry.open({ cwd: '/project', size: { cols: 80, rows: 24 }, ...options });
+  const tab = registry.openTab({ cwd: '/project', size: { cols: 80, rows: 24 }, ...options });
   return {
     tab,
     shell,
@@ -29,13 +29,13 @@ export function openFakeTab({ isProgramRunning = true, ...options } = {}) {
     reports,
     attentionIds,
     /** Writes output, with LF as a line break, and lets `durationMs` pass. */
-    print(output, durationMs = 100) {
+    printOutput(output, durationMs = 100) {
       shell.emitOutput(output.replaceAll('\n', '\r\n'));
       jest.advanceTimersByTime(durationMs);
     },
-    send: (data, fields = {}, peerId = PEER_ID) =>
+    sendInput: (data, fields = {}, peerId = PEER_ID) =>
       tab.writeFromPhone(peerId, { type: 'input', tabId: tab.id, data, ...fields }),
-    attach: (size = { cols: 120, rows: 40 }) =>
+    attachWindow: (size = { cols: 120, rows: 40 }) =>
       tab.attachWindow({ size, onOutput: () => {}, onClose: () => {} }),
     getState: () => tab.toReport().state,
     getPrompt: () => tab.toReport().prompt,

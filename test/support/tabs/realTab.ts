@@ -43,7 +43,12 @@ export function sendInput(tab, data, kind = 'raw') {
 }
 
 export function sendAnswer(tab, prompt, optionIndex) {
-  return tab.answer({ type: 'answer', tabId: tab.id, expectedPromptId: prompt.id, optionIndex });
+  return tab.answerPrompt({
+    type: 'answer',
+    tabId: tab.id,
+    expectedPromptId: prompt.id,
+    optionIndex,
+  });
 }
 
 /** Gives each test of the enclosing block a registry of real shells and an empty home directory. */
@@ -51,8 +56,8 @@ export function useRealTabs() {
   const context = {
     home: '',
     registry: new TabRegistry(),
-    open: ({ env = {}, ...options } = {}) =>
-      context.registry.open({
+    openTab: ({ env = {}, ...options } = {}) =>
+      context.registry.openTab({
         cwd: context.home,
         env: { PATH: process.env.PATH, HOME: context.home, SHELL: 'bash', HISTFILE: '', ...env },
         ...options,
@@ -63,7 +68,7 @@ export function useRealTabs() {
     context.registry = new TabRegistry();
   });
   afterEach(async () => {
-    context.registry.closeAll();
+    context.registry.closeAllTabs();
     // A shell may still write its history while it ends.
     await rm(context.home, { recursive: true, force: true, maxRetries: 5 });
   });

@@ -36,21 +36,21 @@ function forwardInput(channel: DaemonChannel, menuKey: string, onMenuKey: () => 
   );
   const sendSize = (): void => channel.sendMessage({ type: 'resize', size: getWindowSize() });
   const handleChunk = (chunk: Buffer): void => {
-    const { input, bytesAfterKey } = scanner.scan(colorReader.removeReplies(chunk));
+    const { input, bytesAfterKey } = scanner.scanChunk(colorReader.removeReplies(chunk));
     channel.sendBytes(input);
     if (bytesAfterKey) {
-      stop();
+      stopForwarding();
       stdin.unshift(bytesAfterKey);
       onMenuKey();
     }
   };
-  const stop = (): void => {
+  const stopForwarding = (): void => {
     stdin.off('data', handleChunk).pause();
     stdout.off('resize', sendSize);
   };
   stdin.on('data', handleChunk).resume();
   stdout.on('resize', sendSize);
-  return stop;
+  return stopForwarding;
 }
 
 async function passBytes(

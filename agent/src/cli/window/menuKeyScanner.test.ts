@@ -4,7 +4,7 @@ import { MenuKeyScanner } from './menuKeyScanner';
 
 function scanChunks(chunks, menuKey = 'ctrl+\\') {
   const scanner = new MenuKeyScanner(menuKey);
-  const results = chunks.map(chunk => scanner.scan(Buffer.from(chunk, 'latin1')));
+  const results = chunks.map(chunk => scanner.scanChunk(Buffer.from(chunk, 'latin1')));
   return {
     input: results.map(({ input }) => input.toString('latin1')).join(''),
     textAfterKey: results.at(-1).bytesAfterKey?.toString('latin1') ?? null,

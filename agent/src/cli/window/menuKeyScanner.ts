@@ -34,7 +34,7 @@ export class MenuKeyScanner {
     return String.fromCharCode(this.keyCode & 0x1f);
   }
 
-  scan(chunk: Buffer): ScanResult {
+  scanChunk(chunk: Buffer): ScanResult {
     // Latin-1 maps bytes to characters one to one, so input that is not UTF-8 survives.
     const text = this.heldText + chunk.toString('latin1');
     this.heldText = '';

@@ -17,7 +17,7 @@ export class MacosProbe implements ProcessProbe {
   private groupId: number;
   private directory: string | null = null;
   private refreshedName = '';
-  private readonly refreshTimer = new Timer(() => this.refresh());
+  private readonly refreshTimer = new Timer(() => this.readProcessInfo());
 
   constructor(
     private readonly pty: IPty,
@@ -54,7 +54,7 @@ export class MacosProbe implements ProcessProbe {
     return name === this.shellName || isShellName(name);
   }
 
-  private refresh(): void {
+  private readProcessInfo(): void {
     const name = this.getName();
     if (name === this.refreshedName && !this.isShellName(name)) {
       return;

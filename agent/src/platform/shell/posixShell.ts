@@ -111,13 +111,13 @@ export class PosixShell implements ShellProcess {
     });
   }
 
-  resize({ cols, rows }: GridSize): void {
+  resizePty({ cols, rows }: GridSize): void {
     if (this.isOpen) {
       this.pty.resize(cols, rows);
     }
   }
 
-  terminate(): void {
+  terminateProcess(): void {
     if (!this.hasExited) {
       this.pty.kill('SIGHUP');
       this.killTimer.start(KILL_DELAY_MS);

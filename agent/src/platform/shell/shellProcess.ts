@@ -34,8 +34,8 @@ export interface ShellProcess extends ProcessProbe, PtyInput {
   onExit(listener: (exitCode: number) => void): void;
   /** True if the kernel buffers input until Enter; null if that is unknown. */
   readIsCanonical(): Promise<boolean | null>;
-  resize(size: GridSize): void;
-  terminate(): void;
+  resizePty(size: GridSize): void;
+  terminateProcess(): void;
 }
 
 export interface ShellOptions {

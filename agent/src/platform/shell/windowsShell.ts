@@ -48,13 +48,13 @@ export class WindowsShell implements ShellProcess {
     return Promise.resolve(null);
   }
 
-  resize({ cols, rows }: GridSize): void {
+  resizePty({ cols, rows }: GridSize): void {
     if (!this.hasExited) {
       this.pty.resize(cols, rows);
     }
   }
 
-  terminate(): void {
+  terminateProcess(): void {
     if (!this.hasExited) {
       this.pty.kill();
     }
