@@ -11,7 +11,9 @@ function FakeAppleButton({ isDark, style, onPress }: ButtonProps): ReactElement 
       onPress={onPress}
       style={[styles.button, { backgroundColor: isDark ? 'white' : 'black' }, style]}
     >
-      <Text style={[styles.label, { color: isDark ? 'black' : 'white' }]}>Sign in with Apple</Text>
+      <Text allowFontScaling={false} style={[styles.label, { color: isDark ? 'black' : 'white' }]}>
+        Sign in with Apple
+      </Text>
     </Pressable>
   );
 }

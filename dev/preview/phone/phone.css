@@ -47,6 +47,11 @@ textarea {
   outline: none;
 }
 
+/* A phone breaks a word that is wider than its row, where a browser widens the text. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* A phone's multi-line field grows with its text. */
 textarea {
   field-sizing: content;
