@@ -17,50 +17,50 @@ test.beforeEach(async ({ agent }) => {
   await agent.openTab();
 });
 
-test('computers and tabs', async ({ phone, page, stack, account, tour }) => {
+test('computers and tabs', async ({ phone, page, stack, account, driver }) => {
   const otherAgent = await stack.startAgent(account, { name: LONG_NAME });
   await otherAgent.stop();
   await phone.launchSignedIn(account);
   await expect(phone.getButton('Yes')).toBeEnabled();
-  await tour.capture('computers');
+  await driver.saveScreenshot('computers');
 
-  await tour.tapCard(DEFAULT_COMPUTER_NAME);
-  await tour.capture('tabs');
-  await tour.tap('tabs:new.title');
-  await tour.capture('new-tab');
-  await tour.closeSheet();
-  await tour.tap('computers:options');
-  await tour.capture('computer-options');
-  await tour.tap('computers:remove.action');
-  await tour.capture('remove-computer');
-  await tour.closeSheet();
-  await tour.tap('tabs:options', { title: DEMO_TITLE });
-  await tour.capture('tab-options');
-  await tour.tap('tabs:mute');
-  await tour.waitFor('tabs:mutedToast');
-  await tour.capture('toast');
+  await driver.tapCard(DEFAULT_COMPUTER_NAME);
+  await driver.saveScreenshot('tabs');
+  await driver.tapButton('tabs:new.title');
+  await driver.saveScreenshot('new-tab');
+  await driver.closeSheet();
+  await driver.tapButton('computers:options');
+  await driver.saveScreenshot('computer-options');
+  await driver.tapButton('computers:remove.action');
+  await driver.saveScreenshot('remove-computer');
+  await driver.closeSheet();
+  await driver.tapButton('tabs:options', { title: DEMO_TITLE });
+  await driver.saveScreenshot('tab-options');
+  await driver.tapButton('tabs:mute');
+  await driver.waitForText('tabs:mutedToast');
+  await driver.saveScreenshot('toast');
 
   const card = phone.getButton(/^sleep.*~/).first();
   await card.hover();
   const { x, y, height } = (await card.boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(x, y + height / 2, { steps: 10 });
-  await expect(phone.getButton(tour.translate('tabs:close.swipe'))).toBeVisible();
+  await expect(phone.getButton(driver.translateKey('tabs:close.swipe'))).toBeVisible();
   await page.mouse.up();
-  await tour.capture('tab-swiped');
-  await tour.tap('tabs:close.swipe');
-  await tour.capture('close-tab');
+  await driver.saveScreenshot('tab-swiped');
+  await driver.tapButton('tabs:close.swipe');
+  await driver.saveScreenshot('close-tab');
 });
 
-test('an offline computer', async ({ phone, account, agent, tour }) => {
+test('an offline computer', async ({ phone, account, agent, driver }) => {
   await phone.launchSignedIn(account);
-  await tour.tapCard(DEFAULT_COMPUTER_NAME);
+  await driver.tapCard(DEFAULT_COMPUTER_NAME);
   await agent.stop('SIGKILL');
-  await tour.waitFor('tabs:offline');
-  await tour.capture('tabs-offline');
+  await driver.waitForText('tabs:offline');
+  await driver.saveScreenshot('tabs-offline');
 });
 
-test('the terminal', async ({ phone, stack, account, tour }) => {
+test('the terminal', async ({ phone, stack, account, driver }) => {
   for (const body of [
     { label: 'Recipes', path: '~/code/recipes', command: 'claude --resume' },
     { label: 'Storefront', path: '~/code/storefront', command: 'codex' },
@@ -72,21 +72,21 @@ test('the terminal', async ({ phone, stack, account, tour }) => {
   }
   await phone.launchSignedIn(account);
   await expect(phone.getButton('Yes')).toBeVisible();
-  await tour.tapCard(DEMO_TITLE);
+  await driver.tapCard(DEMO_TITLE);
   await expect(phone.getTerminalRow(/proceed/)).toBeAttached();
   await expect(phone.getButton('Yes')).toBeEnabled();
-  await tour.capture('terminal');
-  await tour.tap('terminal:keys.more');
-  await tour.capture('terminal-keys');
-  await tour.closeSheet();
-  await tour.tap('terminal:header.switchTab');
-  await tour.capture('terminal-switcher');
-  await tour.closeSheet();
-  await tour.tap('terminal:header.options');
-  await tour.tap('terminal:header.search');
-  await tour.fill('grid:search.label', 'recipes');
-  await tour.capture('terminal-search');
-  await tour.tap('grid:search.close');
+  await driver.saveScreenshot('terminal');
+  await driver.tapButton('terminal:keys.more');
+  await driver.saveScreenshot('terminal-keys');
+  await driver.closeSheet();
+  await driver.tapButton('terminal:header.switchTab');
+  await driver.saveScreenshot('terminal-switcher');
+  await driver.closeSheet();
+  await driver.tapButton('terminal:header.options');
+  await driver.tapButton('terminal:header.search');
+  await driver.fillField('grid:search.label', 'recipes');
+  await driver.saveScreenshot('terminal-search');
+  await driver.tapButton('grid:search.close');
   await phone.setAirplaneMode(true);
-  await tour.capture('terminal-reconnecting');
+  await driver.saveScreenshot('terminal-reconnecting');
 });

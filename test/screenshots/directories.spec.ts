@@ -2,7 +2,7 @@ import type { Computer } from '@roamtab/protocol';
 import { DEFAULT_COMPUTER_NAME } from '../support/TestStack';
 import { createProjectDirectory, expect, test } from './fixtures';
 
-test('folders', async ({ phone, page, stack, account, agent, tour }) => {
+test('folders', async ({ phone, page, stack, account, agent, driver }) => {
   const { accessToken } = account;
   const [{ id: computerId }] = await stack.relay.request<Computer[]>('GET', '/computers', {
     accessToken,
@@ -24,22 +24,22 @@ test('folders', async ({ phone, page, stack, account, agent, tour }) => {
     await stack.relay.request('POST', '/saved-directories', { accessToken, body });
   }
   await phone.launchSignedIn(account);
-  await tour.openSection('directories');
-  await tour.waitFor('directories:anyComputer');
-  await tour.capture('folders');
-  await tour.tapCard('Dotfiles');
-  await tour.capture('folder-chooser');
-  await tour.tapCard(DEFAULT_COMPUTER_NAME);
+  await driver.openSection('directories');
+  await driver.waitForText('directories:anyComputer');
+  await driver.saveScreenshot('folders');
+  await driver.tapCard('Dotfiles');
+  await driver.saveScreenshot('folder-chooser');
+  await driver.tapCard(DEFAULT_COMPUTER_NAME);
   await expect(page.getByRole('alert')).toBeVisible();
-  await tour.capture('folder-not-found');
+  await driver.saveScreenshot('folder-not-found');
 
-  await tour.tap('directories:reorder');
-  await tour.capture('folders-reorder');
-  await tour.tap('common:done');
-  await tour.tap('directories:edit', { label: 'Projects' });
-  await tour.capture('folder-form');
-  await tour.tap('directories:form.browse', { name: DEFAULT_COMPUTER_NAME });
+  await driver.tapButton('directories:reorder');
+  await driver.saveScreenshot('folders-reorder');
+  await driver.tapButton('common:done');
+  await driver.tapButton('directories:edit', { label: 'Projects' });
+  await driver.saveScreenshot('folder-form');
+  await driver.tapButton('directories:form.browse', { name: DEFAULT_COMPUTER_NAME });
   await expect(phone.getButton('api')).toBeVisible();
-  await tour.capture('folder-browser');
+  await driver.saveScreenshot('folder-browser');
   await otherAgent.stop();
 });

@@ -12,51 +12,52 @@ import { scaleText } from './scaleText';
 type Values = Record<string, string | number>;
 
 /** Operates the app by translation key, so that one script serves both languages and layouts. */
-interface Tour {
-  translate(key: string, values?: Values): string;
-  tap(key: string, values?: Values): Promise<void>;
+interface ScreenshotDriver {
+  translateKey(key: string, values?: Values): string;
+  tapButton(key: string, values?: Values): Promise<void>;
   /** Taps the card or row whose name starts with `title`. */
   tapCard(title: string): Promise<void>;
-  fill(key: string, text: string, values?: Values): Promise<void>;
-  waitFor(key: string, values?: Values): Promise<void>;
+  fillField(key: string, text: string, values?: Values): Promise<void>;
+  waitForText(key: string, values?: Values): Promise<void>;
   closeSheet(): Promise<void>;
   openSection(namespace: 'directories' | 'settings'): Promise<void>;
   /** Writes `screenshots/<project>/<name>.png`. */
-  capture(name: string): Promise<void>;
+  saveScreenshot(name: string): Promise<void>;
 }
 
-export const test = base.extend<{ tour: Tour; textScale: number }>({
+export const test = base.extend<{ driver: ScreenshotDriver; textScale: number }>({
   textScale: [1, { option: true }],
-  tour: async ({ page, phone, locale, viewport, textScale }, use, { project }) => {
+  driver: async ({ page, phone, locale, viewport, textScale }, use, { project }) => {
     const i18n = createInstance();
     await i18n.init({ resources: { en, zh }, lng: locale, interpolation: { escapeValue: false } });
-    const translate = (key: string, values?: Values) =>
+    const translateKey = (key: string, values?: Values) =>
       i18n.t(key as never, values as never) as unknown as string;
-    const tap = (key: string, values?: Values) =>
-      phone.getButton(translate(key, values)).last().click();
+    const tapButton = (key: string, values?: Values) =>
+      phone.getButton(translateKey(key, values)).last().click();
     await use({
-      translate,
-      tap,
+      translateKey,
+      tapButton,
       tapCard: title =>
         phone
           .getButton(new RegExp(`^${title}`))
           .first()
           .click(),
-      fill: (key, text, values) => phone.getField(translate(key, values)).fill(text),
-      waitFor: (key, values) => expect(phone.getText(translate(key, values)).first()).toBeVisible(),
+      fillField: (key, text, values) => phone.getField(translateKey(key, values)).fill(text),
+      waitForText: (key, values) =>
+        expect(phone.getText(translateKey(key, values)).first()).toBeVisible(),
       closeSheet: () =>
         page
           .getByRole('dialog')
-          .getByRole('button', { name: translate('common:close'), exact: true })
+          .getByRole('button', { name: translateKey('common:close'), exact: true })
           .click(),
       async openSection(namespace) {
         if (viewport!.width < sizes.wideLayoutMinWidth) {
-          await page.getByRole('tab', { name: translate(`${namespace}:title`) }).click();
+          await page.getByRole('tab', { name: translateKey(`${namespace}:title`) }).click();
         } else if (namespace === 'settings') {
-          await tap('settings:title');
+          await tapButton('settings:title');
         }
       },
-      async capture(name) {
+      async saveScreenshot(name) {
         if (textScale !== 1) {
           await page.evaluate(scaleText, textScale);
         }

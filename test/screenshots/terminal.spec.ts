@@ -25,22 +25,22 @@ let tabId: string;
 
 test.use({ hasTouch: true });
 
-test.beforeEach(async ({ phone, page, account, agent, tour }) => {
+test.beforeEach(async ({ phone, page, account, agent, driver }) => {
   const directory = await createProjectDirectory(agent, 'recipes');
   await writeFile(join(directory, 'build.log'), BUILD_LOG);
   tabId = await agent.openTab(['cat', 'build.log'], directory);
   await page.clock.install();
   await phone.launchSignedIn(account);
-  await tour.tapCard(DEFAULT_COMPUTER_NAME);
-  await tour.tapCard('bash');
+  await driver.tapCard(DEFAULT_COMPUTER_NAME);
+  await driver.tapCard('bash');
   await expect(phone.getTerminalRow(/^Local/)).toBeAttached();
 });
 
-test('the browser and a crash', async ({ page, tour }) => {
+test('the browser and a crash', async ({ page, driver }) => {
   await page.getByRole('link', { name: LOCAL_URL }).click();
-  await tour.waitFor('terminal:browser.localTitle', { computerName: DEFAULT_COMPUTER_NAME });
-  await tour.capture('browser-localhost');
-  await tour.closeSheet();
+  await driver.waitForText('terminal:browser.localTitle', { computerName: DEFAULT_COMPUTER_NAME });
+  await driver.saveScreenshot('browser-localhost');
+  await driver.closeSheet();
 
   const body =
     '<body style="font-family: sans-serif"><h1>Recipes</h1><p>Apple pie<p>Zucchini bread';
@@ -48,16 +48,16 @@ test('the browser and a crash', async ({ page, tour }) => {
   const previewLink = page.getByRole('link', { name: PREVIEW_URL });
   await previewLink.click();
   await expect(page.frameLocator('iframe').getByRole('heading')).toBeVisible();
-  await tour.capture('browser');
-  await tour.closeSheet();
+  await driver.saveScreenshot('browser');
+  await driver.closeSheet();
 
   await page.evaluate(() => {
     window.device.BrowserView = ({ onError }) => void setTimeout(onError);
   });
   await previewLink.click();
-  await tour.waitFor('terminal:browser.failedTitle');
-  await tour.capture('browser-error');
-  await tour.closeSheet();
+  await driver.waitForText('terminal:browser.failedTitle');
+  await driver.saveScreenshot('browser-error');
+  await driver.closeSheet();
 
   await page.evaluate(() => {
     window.device.BrowserView = () => {
@@ -65,22 +65,22 @@ test('the browser and a crash', async ({ page, tour }) => {
     };
   });
   await previewLink.click();
-  await tour.waitFor('common:crash.title');
-  await tour.capture('crash');
+  await driver.waitForText('common:crash.title');
+  await driver.saveScreenshot('crash');
 });
 
-test('paste, uploads and a lost connection', async ({ phone, page, phoneProxy, tour }) => {
+test('paste, uploads and a lost connection', async ({ phone, page, phoneProxy, driver }) => {
   await phone.setClipboardText('x'.repeat(250_000));
-  await tour.tap('terminal:keys.paste');
-  await tour.waitFor('terminal:confirmation.large.message');
-  await tour.capture('paste-confirmation');
-  await tour.closeSheet();
+  await driver.tapButton('terminal:keys.paste');
+  await driver.waitForText('terminal:confirmation.large.message');
+  await driver.saveScreenshot('paste-confirmation');
+  await driver.closeSheet();
 
   await page.evaluate(() => void (window.device.imagePicker.isDenied = true));
-  await tour.tap('terminal:composer.attach');
-  await tour.waitFor('terminal:photoAccess.title');
-  await tour.capture('photos-denied');
-  await tour.closeSheet();
+  await driver.tapButton('terminal:composer.attach');
+  await driver.waitForText('terminal:photoAccess.title');
+  await driver.saveScreenshot('photos-denied');
+  await driver.closeSheet();
 
   await page.evaluate(() => void (window.device.imagePicker.isDenied = false));
   phoneProxy.stall();
@@ -90,55 +90,57 @@ test('paste, uploads and a lost connection', async ({ phone, page, phoneProxy, t
       'IMG_0412.jpg': createJpeg(1000),
       'IMG_0413.jpg': createJpeg(1000),
     },
-    tour.translate('terminal:composer.attach'),
+    driver.translateKey('terminal:composer.attach'),
   );
-  await tour.waitFor('terminal:errors.upload_unsupported_type');
-  await tour.capture('uploads');
+  await driver.waitForText('terminal:errors.upload_unsupported_type');
+  await driver.saveScreenshot('uploads');
 
   phoneProxy.cut();
   await expect(async () => {
     await page.clock.fastForward('01:00');
-    expect(await phone.getText(tour.translate('common:connection.offline')).count()).toBe(1);
+    expect(await phone.getText(driver.translateKey('common:connection.offline')).count()).toBe(1);
   }).toPass({ intervals: [200] });
-  await tour.capture('terminal-offline');
+  await driver.saveScreenshot('terminal-offline');
 });
 
-test('a desktop-sized grid', async ({ phone, page, agent, tour }) => {
+test('a desktop-sized grid', async ({ phone, page, agent, driver }) => {
   const desktopWindow = new DesktopWindow(agent, tabId, 120);
   await desktopWindow.waitForOutput(SHELL_PROMPT);
   desktopWindow.typeText('cat build.log\r');
-  await tour.waitFor('terminal:size.fit');
+  await driver.waitForText('terminal:size.fit');
   await expect(phone.getTerminalRow(/^Local/)).toHaveCount(2);
-  await tour.capture('terminal-desktop-size');
+  await driver.saveScreenshot('terminal-desktop-size');
   await page.getByRole('switch').click();
-  await tour.capture('terminal-wrapped');
+  await driver.saveScreenshot('terminal-wrapped');
 });
 
-test('a long menu, then a closed tab', async ({ phone, page, agent, tour }) => {
+test('a long menu, then a closed tab', async ({ phone, page, agent, driver }) => {
   await writeFile(join(agent.workingDirectory, 'menu.sh'), MENU_SCRIPT);
-  await tour.fill('terminal:composer.label', 'clear; bash ~/menu.sh');
-  await tour.tap('terminal:composer.send');
+  await driver.fillField('terminal:composer.label', 'clear; bash ~/menu.sh');
+  await driver.tapButton('terminal:composer.send');
   await expect(phone.getTerminalRow(/menu\.sh/)).toBeAttached();
-  await tour.tap('terminal:keys.enter');
-  await tour.waitFor('terminal:answers.showAll', { count: 4 });
+  await driver.tapButton('terminal:keys.enter');
+  await driver.waitForText('terminal:answers.showAll', { count: 4 });
   await expect(phone.getButton('Allow once')).toBeEnabled();
-  await tour.capture('terminal-long-menu');
-  await tour.tap('terminal:answers.showAll', { count: 4 });
+  await driver.saveScreenshot('terminal-long-menu');
+  await driver.tapButton('terminal:answers.showAll', { count: 4 });
   await expect(page.getByRole('dialog')).toBeVisible();
-  await tour.capture('terminal-all-options');
+  await driver.saveScreenshot('terminal-all-options');
 
   await agent.runCommand(['close', tabId]);
-  await tour.waitFor('terminal:closed.title');
-  await tour.capture('terminal-closed');
+  await driver.waitForText('terminal:closed.title');
+  await driver.saveScreenshot('terminal-closed');
 });
 
-test('a selection, then a computer that goes offline', async ({ phone, page, agent, tour }) => {
+test('a selection, then a computer that goes offline', async ({ phone, page, agent, driver }) => {
   const touchscreen = await Touchscreen.attach(page);
-  const copyButton = phone.getButton(tour.translate('grid:copy'));
+  const copyButton = phone.getButton(driver.translateKey('grid:copy'));
   await touchscreen.pressUntilVisible(phone.getTerminalRow(/^Preview/), copyButton);
-  await tour.capture('terminal-selection');
+  await driver.saveScreenshot('terminal-selection');
 
   await agent.stop('SIGKILL');
-  await tour.waitFor('terminal:computerOffline.title', { computerName: DEFAULT_COMPUTER_NAME });
-  await tour.capture('terminal-computer-offline');
+  await driver.waitForText('terminal:computerOffline.title', {
+    computerName: DEFAULT_COMPUTER_NAME,
+  });
+  await driver.saveScreenshot('terminal-computer-offline');
 });
