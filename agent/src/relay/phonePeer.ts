@@ -129,7 +129,8 @@ export class PhonePeer {
         return this.streams.closeStream(request.streamId);
       case 'resize': {
         const { tabId, cols, rows, shouldTakeSize = false } = request;
-        return tabs.getTab(tabId).setPhoneSize(peerId, { cols, rows }, shouldTakeSize);
+        tabs.getTab(tabId).setPhoneSize(peerId, { cols, rows }, shouldTakeSize);
+        return 'done';
       }
       case 'input':
         return tabs

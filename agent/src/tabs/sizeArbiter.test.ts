@@ -30,11 +30,21 @@ describe('without a window', () => {
 });
 
 describe('with an active window', () => {
-  it('a phone cannot take the size', async () => {
+  it('"Fit to phone" is refused with desktop_active', () => {
+    const { tab, shell, attachWindow } = openFakeTab();
+    attachWindow(DESKTOP);
+
+    expect(() => tab.setPhoneSize(1, PHONE, true)).toThrow(
+      expect.objectContaining({ code: 'desktop_active' }),
+    );
+    expect(shell.size).toEqual(DESKTOP);
+  });
+
+  it('typing on the phone does not take the size', async () => {
     const { tab, shell, sendInput, attachWindow } = openFakeTab();
     attachWindow(DESKTOP);
 
-    tab.setPhoneSize(1, PHONE, true);
+    tab.setPhoneSize(1, PHONE);
     await sendInput('a');
 
     expect(shell.size).toEqual(DESKTOP);

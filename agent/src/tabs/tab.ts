@@ -4,6 +4,7 @@ import type { AnswerMessage, InputMessage, TabReport } from '@roamtab/protocol';
 
 import { clampSize, Emulator } from '../emulator';
 import type { GridSize, ShellProcess } from '../platform/shell/shellProcess';
+import { RequestError } from '../requestError';
 import type { Observation } from '../state/stateDetector';
 import { TabMonitor } from '../state/tabMonitor';
 import { ScreenPublisher } from '../streams';
@@ -133,9 +134,13 @@ export class Tab extends EventEmitter<TabEvents> {
     return this.input.answerPrompt(message);
   }
 
+  /** Throws `desktop_active` if `shouldTakeSize` is set while the desktop is active. */
   setPhoneSize(peerId: number, size: GridSize, shouldTakeSize = false): void {
     this.sizes.setPhoneSize(peerId, size);
     if (shouldTakeSize) {
+      if (this.sizes.getDesktopActiveMs() > 0) {
+        throw new RequestError('desktop_active', 'An active desktop window keeps its size.');
+      }
       this.sizes.takeSizeForPhone(peerId);
     }
     this.applySize();

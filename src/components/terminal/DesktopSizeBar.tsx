@@ -1,16 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import Monitor from 'lucide-react-native/icons/monitor';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { showToast } from '../../store/toastStore';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { maxFontScale, sizes, spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Chip } from '../shared/Chip';
 import { Icon } from '../shared/Icon';
 import { Touchable } from '../shared/Touchable';
-
-/** The agent does not reply to a resize: on success the screen narrows, which unmounts this bar. */
-const FIT_TIMEOUT_MS = 2000;
 
 interface DesktopSizeBarProps {
   isWrapToFit: boolean;
@@ -18,7 +16,7 @@ interface DesktopSizeBarProps {
   canWrap: boolean;
   canFit: boolean;
   onWrapToggle(): void;
-  onFit(): void;
+  onFit(): Promise<void>;
 }
 
 /** Offers the two ways to read a grid that the desktop keeps wider than this phone. */
@@ -30,22 +28,7 @@ export function DesktopSizeBar({
   onFit,
 }: DesktopSizeBarProps): ReactElement {
   const { t } = useTranslation('terminal');
-  const [isFitPending, setIsFitPending] = useState(false);
-  useEffect(() => {
-    if (isFitPending) {
-      const timer = setTimeout(() => {
-        setIsFitPending(false);
-        showToast(t('size.held'));
-      }, FIT_TIMEOUT_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isFitPending, t]);
-
-  function requestFit(): void {
-    setIsFitPending(true);
-    onFit();
-  }
-
+  const fitRequest = useMutation({ mutationFn: onFit, onError: error => showErrorToast(error) });
   return (
     <View style={styles.bar}>
       <Icon glyph={Monitor} tone="textMuted" size={sizes.iconSmall} />
@@ -72,7 +55,11 @@ export function DesktopSizeBar({
           />
         </Touchable>
       )}
-      <Touchable disabled={!canFit || isFitPending} onPress={requestFit} style={styles.action}>
+      <Touchable
+        disabled={!canFit || fitRequest.isPending}
+        onPress={() => fitRequest.mutate()}
+        style={styles.action}
+      >
         <Chip label={t('size.fit')} tone="text" marker="none" />
       </Touchable>
     </View>

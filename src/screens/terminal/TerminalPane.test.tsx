@@ -126,6 +126,16 @@ test('"Fit to phone" takes the size of a desktop-sized tab', async () => {
   expect(relay.getLastMessage('resize').shouldTakeSize).toBe(true);
 });
 
+test('a refused "Fit to phone" names the cause', async () => {
+  const { relay, press, send } = await renderTerminal({ screenFields: { cols: 160 } });
+  await press('Fit to phone');
+
+  const { requestId } = relay.getLastMessage('resize');
+  await send({ type: 'error', code: 'desktop_active', message: 'Refused.', requestId });
+
+  expect(await screen.findByText(/^The desktop keeps its size/)).toBeOnTheScreen();
+});
+
 test('an option that does not fit above the keypad is answered from the sheet', async () => {
   const tab = createWaitingTab();
   tab.prompt!.options = ['Allow once', 'Allow always', 'Modify', 'No'];

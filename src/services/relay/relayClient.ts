@@ -36,6 +36,7 @@ interface ReplyTypes {
   open_tab: 'tab_opened';
   close_tab: 'done';
   list_directory: 'directory_listing';
+  resize: 'done';
   input: 'done';
   answer: 'done';
   upload_begin: 'done';

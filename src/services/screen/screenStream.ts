@@ -83,10 +83,15 @@ export class ScreenStream implements ScreenSource {
     }
   }
 
-  /** Takes the tab's size from an idle desktop window. */
-  takeSize(): void {
+  /** Takes the tab's size from an idle desktop window, or rejects with `desktop_active`. */
+  async takeSize(): Promise<void> {
     if (this.size) {
-      this.relay.send({ type: 'resize', tabId: this.tabId, ...this.size, shouldTakeSize: true });
+      await this.relay.request({
+        type: 'resize',
+        tabId: this.tabId,
+        ...this.size,
+        shouldTakeSize: true,
+      });
     }
   }
 

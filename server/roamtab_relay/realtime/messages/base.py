@@ -40,6 +40,7 @@ class SocketErrorCode(StrEnum):
     INPUT_GAP = "input_gap"
     INPUT_OVERFLOW = "input_overflow"
     PROMPT_CHANGED = "prompt_changed"
+    DESKTOP_ACTIVE = "desktop_active"
     LIMIT_EXCEEDED = "limit_exceeded"
     RATE_LIMITED = "rate_limited"
     UPLOAD_TOO_LARGE = "upload_too_large"
