@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { mkdir, mkdtemp, realpath, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -89,6 +89,14 @@ export class TestStack {
       { body },
     );
     return { ...body, ...tokens };
+  }
+
+  /** Returns `accessToken` as the relay would have signed it with an expiry in the past. */
+  createExpiredToken(accessToken: string): string {
+    const [header, payload] = accessToken.split('.');
+    const claims = { ...JSON.parse(Buffer.from(payload!, 'base64url').toString()), exp: 1 };
+    const content = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
+    return `${content}.${createHmac('sha256', this.jwtSecret).update(content).digest('base64url')}`;
   }
 
   /** Resolves once the agent is online. Its tabs run bash in an empty home, `workingDirectory`. */

@@ -21,6 +21,11 @@ export function parseRelayUrl(text: string, { isHttpAllowed = false } = {}): str
   return `${scheme}://${host}`.toLowerCase() + port + path.replace(/\/+$/, '');
 }
 
-export function buildSocketUrl(relayUrl: string, accessToken: string): string {
-  return `${relayUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(accessToken)}`;
+export function buildSocketUrl(
+  relayUrl: string,
+  accessToken: string,
+  { isRefreshing = false } = {},
+): string {
+  const url = `${relayUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(accessToken)}`;
+  return isRefreshing ? `${url}&isRefreshing=true` : url;
 }

@@ -139,12 +139,58 @@ test('a rejected token is refreshed and used at once', async () => {
   expect(connections[1].url).toMatch(/token=second$/);
 });
 
-test('an expired token is refreshed before the first handshake', async () => {
-  const { connections } = startSocket(createToken(-1));
+describe('with an expired token', () => {
+  test('the refresh and the handshake start together', () => {
+    const { connections, session } = startSocket(createToken(-1));
 
-  await jest.advanceTimersByTimeAsync(0);
+    expect(session.refresh).toHaveBeenCalledTimes(1);
+    expect(connections[0].url).toMatch(/&isRefreshing=true$/);
+  });
 
-  expect(connections.map(({ url }) => url)).toEqual([expect.stringMatching(/token=second$/)]);
+  test('nothing is sent before the fresh token', async () => {
+    const { socket, connections } = startSocket(createToken(-1));
+
+    connections[0].onOpen();
+    socket.send('too early');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(connections[0].send.mock.calls).toEqual([
+      ['{"type":"authenticate","accessToken":"second"}'],
+    ]);
+    expect(socket.state.status).toBe('live');
+  });
+
+  test('a retry refreshes during its handshake too', () => {
+    const { connections } = startSocket(createToken(1));
+
+    connections[0].onClose(1006);
+    jest.advanceTimersByTime(1000);
+
+    expect(connections[1].url).toMatch(/&isRefreshing=true$/);
+  });
+
+  test('a failed refresh closes the socket and backs off', async () => {
+    const { socket, connections, session } = startSocket(createToken(1));
+    session.refresh.mockRejectedValue(new Error('unreachable'));
+    connections[0].onClose(1006);
+    jest.advanceTimersByTime(1000);
+
+    connections[1].onOpen();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(connections[1].close).toHaveBeenCalled();
+    expect(socket.state).toEqual({ status: 'reconnecting', attempt: 2 });
+  });
+
+  test('a socket that was stopped during the refresh gets no token', async () => {
+    const { socket, connections } = startSocket(createToken(-1));
+
+    connections[0].onOpen();
+    socket.stop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(connections[0].send).not.toHaveBeenCalled();
+  });
 });
 
 test('a token that has not expired is not refreshed', () => {

@@ -1,6 +1,7 @@
 import { isTokenExpired } from '../auth/accessToken';
 import { buildSocketUrl } from '../auth/relayUrl';
 import type { TokenSession } from '../auth/tokenSession';
+import type { AuthenticateMessage } from '../generated/types.gen';
 import { Timer } from '../timer';
 import {
   type ConnectionEvent,
@@ -52,6 +53,8 @@ export class ReconnectingSocket {
   private currentState = IDLE_CONNECTION;
   private socket: Socket | null = null;
   private isSocketOpen = false;
+  /** The last token that the relay was given, and whether it came straight from a refresh. */
+  private sentToken = { accessToken: '', isFresh: false };
   private readonly retryTimer = new Timer(() => this.connect());
   private readonly connectTimer = new Timer(() => this.drop());
   private readonly stableTimer = new Timer(() => this.dispatch('stabilized'));
@@ -80,13 +83,13 @@ export class ReconnectingSocket {
         this.heartbeat.probe(PROBE_TIMEOUT_MS);
         break;
       case 'reconnecting':
-        this.connectWithValidToken();
+        this.connect();
         break;
       case 'idle':
       case 'offline':
       case 'incompatible':
         this.dispatch('started');
-        this.connectWithValidToken();
+        this.connect();
         break;
     }
   }
@@ -123,16 +126,6 @@ export class ReconnectingSocket {
     return this.isSocketOpen;
   }
 
-  /** Saves the three round trips of a handshake that the relay would close with 4401. */
-  private connectWithValidToken(): void {
-    const { accessToken } = this.options.session;
-    if (accessToken !== null && isTokenExpired(accessToken)) {
-      void this.refreshAndConnect(accessToken);
-    } else {
-      this.connect();
-    }
-  }
-
   private connect({ isTokenFresh = false } = {}): void {
     this.disconnect();
     const { accessToken } = this.options.session;
@@ -140,16 +133,22 @@ export class ReconnectingSocket {
       this.stop();
       return;
     }
+    this.sentToken = { accessToken, isFresh: isTokenFresh };
+    // The refresh and the handshake take three round trips each, so they run at the same time.
+    const isRefreshing = !isTokenFresh && isTokenExpired(accessToken);
+    const refreshResult = isRefreshing ? this.refreshToken(accessToken) : null;
+    const url = buildSocketUrl(this.options.relayUrl, accessToken, { isRefreshing });
     this.connectTimer.start(CONNECT_TIMEOUT_MS);
     // A replaced socket can still fire events, so each handler checks that its socket is current.
-    const socket = this.options.openSocket(buildSocketUrl(this.options.relayUrl, accessToken), {
+    const socket = this.options.openSocket(url, {
       onOpen: () => {
-        if (this.socket === socket) {
-          this.isSocketOpen = true;
-          this.options.onOpen();
-        } else {
+        if (this.socket !== socket) {
           // Android ignores `close` during the handshake.
           socket.close();
+        } else if (refreshResult) {
+          void this.authenticateSocket(socket, refreshResult);
+        } else {
+          this.handleOpen();
         }
       },
       onMessage: data => {
@@ -160,39 +159,74 @@ export class ReconnectingSocket {
       },
       onClose: code => {
         if (this.socket === socket) {
-          this.handleClose(code, accessToken, isTokenFresh);
+          this.handleClose(code);
         }
       },
     });
     this.socket = socket;
   }
 
-  private handleClose(code: number | undefined, accessToken: string, isTokenFresh: boolean): void {
+  private async authenticateSocket(
+    socket: Socket,
+    refreshResult: Promise<string | null>,
+  ): Promise<void> {
+    const accessToken = await refreshResult;
+    if (this.socket !== socket) {
+      return;
+    }
+    if (accessToken === null) {
+      this.handleRefreshFailure();
+      return;
+    }
+    this.sentToken = { accessToken, isFresh: true };
+    const message: AuthenticateMessage = { type: 'authenticate', accessToken };
+    socket.send(JSON.stringify(message));
+    this.handleOpen();
+  }
+
+  private handleOpen(): void {
+    this.isSocketOpen = true;
+    this.options.onOpen();
+  }
+
+  private handleClose(code: number | undefined): void {
     const isTokenRejected = code === CloseCode.invalidToken || code === CloseCode.revoked;
     if (code === CloseCode.versionMismatch) {
       this.halt('version_rejected');
-    } else if (isTokenRejected && (!isTokenFresh || this.state.status === 'live')) {
-      void this.refreshAndConnect(accessToken);
+    } else if (isTokenRejected && (!this.sentToken.isFresh || this.state.status === 'live')) {
+      void this.refreshAndConnect();
     } else {
       this.scheduleRetry();
     }
   }
 
-  private async refreshAndConnect(rejectedAccessToken: string): Promise<void> {
+  private async refreshAndConnect(): Promise<void> {
     this.disconnect();
     this.dispatch('token_rejected');
     const stateDuringRefresh = this.state;
-    const isRefreshed = await this.options.session.refresh(rejectedAccessToken).then(
-      () => true,
-      () => false,
-    );
+    const accessToken = await this.refreshToken(this.sentToken.accessToken);
     if (this.state !== stateDuringRefresh) {
       return;
     }
-    if (isRefreshed) {
+    if (accessToken === null) {
+      this.handleRefreshFailure();
+    } else {
       this.dispatch('token_refreshed');
       this.connect({ isTokenFresh: true });
-    } else if (this.options.session.accessToken === null) {
+    }
+  }
+
+  /** Resolves with the successor of `accessToken`, or with null if the refresh failed. */
+  private refreshToken(accessToken: string): Promise<string | null> {
+    const { session } = this.options;
+    return session.refresh(accessToken).then(
+      () => session.accessToken,
+      () => null,
+    );
+  }
+
+  private handleRefreshFailure(): void {
+    if (this.options.session.accessToken === null) {
       this.stop();
     } else {
       this.scheduleRetry();

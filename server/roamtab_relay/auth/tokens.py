@@ -54,14 +54,16 @@ def create_access_token(settings: Settings, account_id: UUID, session_id: UUID) 
     return jwt.encode(claims, get_signing_key(settings))
 
 
-def verify_access_token(settings: Settings, access_token: str) -> AccessClaims:
+def verify_access_token(
+    settings: Settings, access_token: str, *, is_expired_allowed: bool = False
+) -> AccessClaims:
     """Raises `unauthorized` if it is invalid or expired. Its session may still have ended."""
     try:
         claims = jwt.decode(
             access_token,
             get_signing_key(settings),
             audience=AUDIENCE,
-            options={"require": ["exp", "sub", "sid"]},
+            options={"require": ["exp", "sub", "sid"], "verify_exp": not is_expired_allowed},
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED) from error

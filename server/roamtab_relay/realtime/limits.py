@@ -12,6 +12,8 @@ BYTES_PER_MESSAGE = 32 * 1024
 
 # While Redis is down, signed-in clients keep working within one process.
 SOCKETS = RateLimit("sockets-by-session", "120/minute", should_fail_open=True)
+# Counted apart, so that whoever holds an expired token cannot use up the session's `SOCKETS`.
+REFRESHING_SOCKETS = RateLimit("refreshing-sockets-by-session", "20/minute", should_fail_open=True)
 PHONE_MESSAGE_BATCHES = RateLimit(
     "phone-message-batches", "100 per 10 seconds", should_fail_open=True
 )

@@ -6,6 +6,7 @@ from typing import Any, get_args
 from pydantic.json_schema import models_json_schema
 
 from roamtab_relay.realtime.messages.agent import AgentMessage, RelayToAgentMessage
+from roamtab_relay.realtime.messages.common import AuthenticateMessage
 from roamtab_relay.realtime.messages.phone import PhoneMessage, RelayToPhoneMessage
 from roamtab_relay.realtime.messages.replies import AgentReply
 from roamtab_relay.realtime.messages.requests import PhoneRequest
@@ -42,7 +43,8 @@ def create_socket_schemas() -> dict[str, Any]:
     """Returns the entries to add to `components.schemas`."""
     models = dict.fromkeys(model for union in UNIONS.values() for model in get_args(union))
     _, document = models_json_schema(
-        [(model, "validation") for model in models], ref_template=REFERENCE_TEMPLATE
+        [(model, "validation") for model in (*models, AuthenticateMessage)],
+        ref_template=REFERENCE_TEMPLATE,
     )
     schemas: dict[str, Any] = document["$defs"]
     schemas["FromPhoneMessage"]["properties"]["message"] = create_reference("PhoneRequest")

@@ -3,16 +3,17 @@
 import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from typing import Annotated
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
 
-from roamtab_relay.auth.tokens import verify_access_token
-from roamtab_relay.context import RelayContext
+from roamtab_relay.auth.tokens import AccessClaims
 from roamtab_relay.dependencies import Context
 from roamtab_relay.errors import ApiError
 from roamtab_relay.failures import is_outage, log_failure
 from roamtab_relay.rate_limits import RateLimiter
 from roamtab_relay.realtime import limits, metrics
+from roamtab_relay.realtime.authentication import authenticate_socket
 from roamtab_relay.realtime.connection import Connection
 from roamtab_relay.realtime.decoding import check_protocol_version
 from roamtab_relay.realtime.dependencies import RealtimeHub
@@ -27,7 +28,11 @@ router = APIRouter()
 
 @router.websocket("/ws")
 async def serve_socket(
-    websocket: WebSocket, context: Context, hub: RealtimeHub, token: str = ""
+    websocket: WebSocket,
+    context: Context,
+    hub: RealtimeHub,
+    token: str = "",
+    is_refreshing: Annotated[bool, Query(alias="isRefreshing")] = False,
 ) -> None:
     # A phone sees a refused handshake only as code 1006, so every refusal follows an accept.
     await websocket.accept()
@@ -35,7 +40,10 @@ async def serve_socket(
     writer = asyncio.create_task(write_messages(websocket, outbox))
     try:
         with close_on_failure(outbox):
-            await run_connection(websocket, outbox, context, hub, token)
+            claims = await authenticate_socket(
+                websocket, context, token, is_refreshing=is_refreshing
+            )
+            await run_connection(websocket, outbox, context.rate_limiter, hub, claims)
     finally:
         outbox.close(CloseCode.NORMAL)
         metrics.CLOSED_SOCKETS.labels(outbox.close_code.result().name.lower()).inc()
@@ -45,15 +53,13 @@ async def serve_socket(
 
 
 async def run_connection(
-    websocket: WebSocket, outbox: Outbox, context: RelayContext, hub: Hub, token: str
+    websocket: WebSocket, outbox: Outbox, rate_limiter: RateLimiter, hub: Hub, claims: AccessClaims
 ) -> None:
-    claims = verify_access_token(context.settings, token)
-    await limits.enforce_limit(context.rate_limiter, limits.SOCKETS, claims.session_id)
     async with hub.connect(claims, outbox) as connection:
         gauge = metrics.OPEN_SOCKETS.labels(
             "agent" if connection.principal.computer_id else "phone"
         )
-        reader = asyncio.create_task(read_messages(websocket, connection, context.rate_limiter))
+        reader = asyncio.create_task(read_messages(websocket, connection, rate_limiter))
         try:
             with gauge.track_inprogress():
                 await asyncio.shield(outbox.close_code)

@@ -151,9 +151,9 @@ class SocketFactory:
         self._sockets = []
         self._keep_alive_tasks = []
 
-    async def open(self, relay, token, *, is_agent=False):
+    async def open(self, relay, token, *, is_agent=False, is_refreshing=False):
         connection = await connect(
-            f"{relay.ws_url}?token={token}",
+            f"{relay.ws_url}?token={token}" + ("&isRefreshing=true" if is_refreshing else ""),
             compression=None,
             max_size=None,
             max_queue=None,

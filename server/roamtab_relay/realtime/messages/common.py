@@ -7,6 +7,13 @@ from roamtab_relay.realtime.messages.base import Message
 from roamtab_relay.session_events import RevokeReason
 
 
+class AuthenticateMessage(Message):
+    """Precedes `hello` on a socket that was opened with `isRefreshing`, and is valid only there."""
+
+    type: Literal["authenticate"] = "authenticate"
+    access_token: str
+
+
 class PingMessage(Message):
     type: Literal["ping"] = "ping"
 
