@@ -7,15 +7,15 @@ export const FAKE_TOKENS_KEY = 'fake-keychain';
 export class FakeTokenStorage implements TokenStorage {
   constructor(private readonly storage: SettingsStorage = new FakeSettingsStorage()) {}
 
-  async load(): Promise<StoredTokens | null> {
+  async loadTokens(): Promise<StoredTokens | null> {
     return JSON.parse((await this.storage.getItem(FAKE_TOKENS_KEY)) ?? 'null');
   }
 
-  save(tokens: StoredTokens): Promise<void> {
+  saveTokens(tokens: StoredTokens): Promise<void> {
     return this.storage.setItem(FAKE_TOKENS_KEY, JSON.stringify(tokens));
   }
 
-  clear(): Promise<void> {
+  clearTokens(): Promise<void> {
     return this.storage.removeItem(FAKE_TOKENS_KEY);
   }
 }

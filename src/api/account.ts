@@ -14,7 +14,7 @@ export function useAccount(): UseQueryResult<Account> {
   const { session } = useServices();
   return useQuery({
     queryKey: queryKeys.account,
-    queryFn: () => session.send<Account>({ method: 'GET', path: '/account' }),
+    queryFn: () => session.sendRequest<Account>({ method: 'GET', path: '/account' }),
   });
 }
 
@@ -29,7 +29,7 @@ export function usePhoneSessions(): UseQueryResult<PhoneSession[]> {
   const { session } = useServices();
   return useQuery({
     queryKey: queryKeys.phoneSessions,
-    queryFn: () => session.send<PhoneSession[]>({ method: 'GET', path: '/sessions' }),
+    queryFn: () => session.sendRequest<PhoneSession[]>({ method: 'GET', path: '/sessions' }),
   });
 }
 
@@ -38,7 +38,7 @@ export function useSignOutPhone(): UseMutationResult<void, Error, string> {
   const { session } = useServices();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: id => session.send({ method: 'DELETE', path: `/sessions/${id}` }),
+    mutationFn: id => session.sendRequest({ method: 'DELETE', path: `/sessions/${id}` }),
     onSettled: () => client.invalidateQueries({ queryKey: queryKeys.phoneSessions }),
   });
 }

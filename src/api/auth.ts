@@ -13,12 +13,12 @@ function useSessionStart<Body>(path: string): UseMutationResult<void, Error, Bod
   const { http, session, relay } = useServices();
   return useMutation({
     async mutationFn(body: Body) {
-      const tokens = await http.send<TokenResponse>({
+      const tokens = await http.sendRequest<TokenResponse>({
         method: 'POST',
         path,
         body: { ...body, deviceName: relay.deviceName },
       });
-      await session.start(tokens);
+      await session.saveTokens(tokens);
       useSessionStore.setState({ status: 'signed_in', wasRevoked: false });
     },
   });
@@ -29,7 +29,7 @@ export async function endSession(
   { wasRevoked = false } = {},
 ): Promise<void> {
   try {
-    await session.end();
+    await session.clearTokens();
   } finally {
     useSessionStore.setState({ status: 'signed_out', wasRevoked });
   }
@@ -50,7 +50,7 @@ export function useAppleSignIn(): UseMutationResult<void, Error, AppleCredential
 export function useRequestPasswordReset(): UseMutationResult<void, Error, { email: string }> {
   const { http } = useServices();
   return useMutation({
-    mutationFn: body => http.send({ method: 'POST', path: '/auth/reset', body }),
+    mutationFn: body => http.sendRequest({ method: 'POST', path: '/auth/reset', body }),
   });
 }
 
@@ -64,11 +64,11 @@ export function useConfirmPasswordReset(): UseMutationResult<
 
 /** Ends this phone's session by `request`, without taking the relay's `revoked` for someone else's doing. */
 export async function requestSessionEnd(services: Services, request: HttpRequest): Promise<void> {
-  services.relay.disconnect();
+  services.relay.closeConnection();
   try {
-    await services.session.send(request);
+    await services.session.sendRequest(request);
   } catch (error) {
-    services.relay.connect();
+    services.relay.openConnection();
     throw error;
   }
   await endSession(services);

@@ -17,7 +17,7 @@ export function useComputers(): UseQueryResult<Computer[]> {
   const { session } = useServices();
   return useQuery({
     ...createLiveQueryOptions(queryKeys.computers, () =>
-      session.send<Computer[]>({ method: 'GET', path: '/computers' }),
+      session.sendRequest<Computer[]>({ method: 'GET', path: '/computers' }),
     ),
     select: sortOnlineFirst,
   });
@@ -36,7 +36,7 @@ export function useRenameComputer(): UseMutationResult<
   const client = useQueryClient();
   return useMutation({
     mutationFn: ({ id, name }) =>
-      session.send<Computer>({ method: 'PATCH', path: `/computers/${id}`, body: { name } }),
+      session.sendRequest<Computer>({ method: 'PATCH', path: `/computers/${id}`, body: { name } }),
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.computers }),
   });
 }
@@ -46,7 +46,7 @@ export function useRemoveComputer(): UseMutationResult<void, Error, string> {
   const { session } = useServices();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: id => session.send({ method: 'DELETE', path: `/computers/${id}` }),
+    mutationFn: id => session.sendRequest({ method: 'DELETE', path: `/computers/${id}` }),
     // Its tabs and saved directories go with it.
     onSuccess: () => client.invalidateQueries(),
   });
@@ -57,7 +57,7 @@ export function useLookUpDeviceCode(): UseMutationResult<PendingComputer, Error,
   const { session } = useServices();
   return useMutation({
     mutationFn: userCode =>
-      session.send<PendingComputer>({
+      session.sendRequest<PendingComputer>({
         method: 'POST',
         path: '/auth/device/lookup',
         body: { userCode },
@@ -69,7 +69,7 @@ export function useApproveDeviceCode(): UseMutationResult<void, Error, string> {
   const { session } = useServices();
   return useMutation({
     mutationFn: userCode =>
-      session.send({ method: 'POST', path: '/auth/device/approve', body: { userCode } }),
+      session.sendRequest({ method: 'POST', path: '/auth/device/approve', body: { userCode } }),
   });
 }
 
@@ -80,7 +80,7 @@ export function useDirectoryListing(
   const { relay } = useServices();
   return useQuery({
     queryKey: ['directoryListing', computerId, path],
-    queryFn: () => relay.request({ type: 'list_directory', computerId, path }),
+    queryFn: () => relay.sendRequest({ type: 'list_directory', computerId, path }),
     gcTime: 0,
   });
 }

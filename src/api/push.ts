@@ -7,9 +7,9 @@ export function sendPushToken(
   token: string,
   language: string,
 ): Promise<void> {
-  return session.send({ method: 'POST', path: PATH, body: { token, language } });
+  return session.sendRequest({ method: 'POST', path: PATH, body: { token, language } });
 }
 
 export function deletePushToken(session: TokenSession): Promise<void> {
-  return session.send({ method: 'DELETE', path: PATH });
+  return session.sendRequest({ method: 'DELETE', path: PATH });
 }

@@ -15,7 +15,7 @@ export function useSavedDirectories(): UseQueryResult<SavedDirectory[]> {
   const { session } = useServices();
   return useQuery({
     queryKey: queryKeys.savedDirectories,
-    queryFn: () => session.send<SavedDirectory[]>({ method: 'GET', path: PATH }),
+    queryFn: () => session.sendRequest<SavedDirectory[]>({ method: 'GET', path: PATH }),
   });
 }
 
@@ -26,7 +26,7 @@ function useListChange<Variables>(
   const { session } = useServices();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: variables => session.send<unknown>(createRequest(variables)),
+    mutationFn: variables => session.sendRequest<unknown>(createRequest(variables)),
     onSuccess: () => client.invalidateQueries({ queryKey: queryKeys.savedDirectories }),
   });
 }
@@ -56,7 +56,7 @@ export function useReorderSavedDirectories(): UseMutationResult<void, Error, Sav
     // Quick taps reach the relay in order.
     scope: { id: 'savedDirectoryOrder' },
     mutationFn: directories =>
-      session.send({
+      session.sendRequest({
         method: 'PUT',
         path: `${PATH}/order`,
         body: { ids: directories.map(({ id }) => id) },

@@ -18,7 +18,7 @@ export function useSelectedTabs<Selection>(
   const { session } = useServices();
   return useQuery({
     ...createLiveQueryOptions(queryKeys.tabs, () =>
-      session.send<Tab[]>({ method: 'GET', path: '/tabs' }),
+      session.sendRequest<Tab[]>({ method: 'GET', path: '/tabs' }),
     ),
     select,
   });
@@ -63,7 +63,11 @@ export function useOpenTab(): UseMutationResult<
   const { relay, screens } = useServices();
   return useMutation({
     async mutationFn(request) {
-      const reply = await relay.request({ type: 'open_tab', ...request, ...screens.lastGridSize });
+      const reply = await relay.sendRequest({
+        type: 'open_tab',
+        ...request,
+        ...screens.lastGridSize,
+      });
       return reply.tabId;
     },
   });
@@ -72,7 +76,7 @@ export function useOpenTab(): UseMutationResult<
 /** Takes the tab's id. */
 export function useCloseTab(): UseMutationResult<unknown, Error, string> {
   const { relay } = useServices();
-  return useMutation({ mutationFn: tabId => relay.request({ type: 'close_tab', tabId }) });
+  return useMutation({ mutationFn: tabId => relay.sendRequest({ type: 'close_tab', tabId }) });
 }
 
 export function useAnswerPrompt(): UseMutationResult<
@@ -81,7 +85,7 @@ export function useAnswerPrompt(): UseMutationResult<
   Pick<AnswerMessage, 'tabId' | 'expectedPromptId' | 'optionIndex'>
 > {
   const { relay } = useServices();
-  return useMutation({ mutationFn: answer => relay.request({ type: 'answer', ...answer }) });
+  return useMutation({ mutationFn: answer => relay.sendRequest({ type: 'answer', ...answer }) });
 }
 
 export function useMuteTab(): UseMutationResult<void, Error, Pick<Tab, 'id' | 'isMuted'>> {
@@ -89,7 +93,7 @@ export function useMuteTab(): UseMutationResult<void, Error, Pick<Tab, 'id' | 'i
   const client = useQueryClient();
   return useMutation({
     mutationFn: ({ id, isMuted }) =>
-      session.send({ method: 'PATCH', path: `/tabs/${id}`, body: { isMuted } }),
+      session.sendRequest({ method: 'PATCH', path: `/tabs/${id}`, body: { isMuted } }),
     onSuccess: (_response, { id, isMuted }) =>
       updateTabs(client, tabs => tabs.map(tab => (tab.id === id ? { ...tab, isMuted } : tab))),
   });

@@ -15,7 +15,7 @@ const MAX_DEVICE_NAME_LENGTH = 60;
 
 async function restoreSession({ device, session, relay }: Services): Promise<void> {
   const [restoration, deviceName] = await Promise.allSettled([
-    session.restore(),
+    session.restoreTokens(),
     device.deviceInfo.getDeviceName(),
     loadSettings(device.settingsStorage),
   ]);
@@ -27,7 +27,7 @@ async function restoreSession({ device, session, relay }: Services): Promise<voi
 }
 
 function clearAccountData(services: Services, queryClient: QueryClient): void {
-  services.relay.disconnect();
+  services.relay.closeConnection();
   services.screens.clear();
   services.uploads.clear();
   queryClient.clear();
@@ -53,7 +53,7 @@ export function startServices(services: Services, queryClient: QueryClient): Uns
 
   function connectIfSignedIn(): void {
     if (useSessionStore.getState().status === 'signed_in') {
-      relay.connect();
+      relay.openConnection();
     }
   }
 
@@ -92,6 +92,6 @@ export function startServices(services: Services, queryClient: QueryClient): Uns
 
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
-    relay.disconnect();
+    relay.closeConnection();
   };
 }

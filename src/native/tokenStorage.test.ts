@@ -19,12 +19,12 @@ beforeEach(() => {
 });
 
 test('loads the tokens that it saved', async () => {
-  await tokenStorage.save(TOKENS);
-  expect(await tokenStorage.load()).toEqual(TOKENS);
+  await tokenStorage.saveTokens(TOKENS);
+  expect(await tokenStorage.loadTokens()).toEqual(TOKENS);
 });
 
 test('stores tokens for this device only, without authentication', async () => {
-  await tokenStorage.save(TOKENS);
+  await tokenStorage.saveTokens(TOKENS);
   const options = Keychain.setGenericPassword.mock.calls[0][2];
   expect(options.accessible).toBe('this device only');
   expect(options.accessControl).toBeUndefined();
@@ -34,11 +34,11 @@ test.each([false, { password: 'not json' }, { password: '{}' }])(
   'loads null from the item %j',
   async item => {
     Keychain.getGenericPassword.mockResolvedValue(item);
-    expect(await tokenStorage.load()).toBeNull();
+    expect(await tokenStorage.loadTokens()).toBeNull();
   },
 );
 
 test('rejects when the keychain refuses the item', async () => {
   Keychain.setGenericPassword.mockResolvedValue(false);
-  await expect(tokenStorage.save(TOKENS)).rejects.toThrow('refused');
+  await expect(tokenStorage.saveTokens(TOKENS)).rejects.toThrow('refused');
 });

@@ -10,7 +10,7 @@ import {
 const service = 'app.roamtab.tokens';
 
 export const tokenStorage: TokenStorage = {
-  async load() {
+  async loadTokens() {
     const item = await getGenericPassword({ service });
     try {
       return item ? storedTokensSchema.parse(JSON.parse(item.password)) : null;
@@ -19,7 +19,7 @@ export const tokenStorage: TokenStorage = {
     }
   },
 
-  async save(tokens) {
+  async saveTokens(tokens) {
     // Tokens rotate while the screen is locked, so the item needs no authentication.
     const result = await setGenericPassword('tokens', JSON.stringify(tokens), {
       service,
@@ -31,7 +31,7 @@ export const tokenStorage: TokenStorage = {
     }
   },
 
-  async clear() {
+  async clearTokens() {
     await resetGenericPassword({ service });
   },
 };

@@ -6,10 +6,10 @@ export async function connectClient() {
   const fakeRelay = new FakeRelay();
   const client = new RelayClient({
     relayUrl: 'https://relay.example.com',
-    session: { accessToken: 'token', refresh: async () => {} },
+    session: { accessToken: 'token', refreshTokens: async () => {} },
     openSocket: fakeRelay.openSocket,
   });
-  client.connect();
+  client.openConnection();
   await jest.advanceTimersByTimeAsync(0);
   return { fakeRelay, client };
 }

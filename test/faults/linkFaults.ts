@@ -28,7 +28,7 @@ export async function switchNetwork({ phone, phoneLink }: Pair, durationMs: numb
   const stall = stallOpenSocket(phoneLink, NETWORK_EVENT_DELAY_MS + durationMs);
   await delay(NETWORK_EVENT_DELAY_MS);
   phone.relay.handleNetworkLoss();
-  phone.relay.connect();
+  phone.relay.openConnection();
   return stall;
 }
 

@@ -15,7 +15,7 @@ function startTraffic({ program, user, phone }: Pair, outputDurationMs: number):
     setInterval(() => user.performStep(), STEP_INTERVAL_MS),
     // These requests may fail. They make refreshes that race with those of the socket.
     setInterval(
-      () => phone.session.send({ method: 'GET', path: '/computers' }).catch(() => {}),
+      () => phone.session.sendRequest({ method: 'GET', path: '/computers' }).catch(() => {}),
       HTTP_INTERVAL_MS,
     ),
   ];

@@ -45,11 +45,11 @@ export async function startPair(
   );
 
   const phone = new HeadlessPhone(phoneLink.url);
-  cleanups.addCleanup(async () => phone.relay.disconnect());
-  await phone.session.start(account);
-  phone.relay.connect();
+  cleanups.addCleanup(async () => phone.relay.closeConnection());
+  await phone.session.saveTokens(account);
+  phone.relay.openConnection();
   await waitUntil('the phone to see its computer', () => phone.isComputerOnline);
-  const { tabId } = await phone.relay.request({
+  const { tabId } = await phone.relay.sendRequest({
     type: 'open_tab',
     computerId: phone.computer!.id,
     command: program.command,

@@ -96,7 +96,7 @@ export async function renderApp({
   await loadSettings(device.settingsStorage);
   updateSettings({ lockEnabled: false, ...settings });
   if (isSignedIn) {
-    await device.tokenStorage.save(TOKENS);
+    await device.tokenStorage.saveTokens(TOKENS);
   }
 
   render(

@@ -12,20 +12,20 @@ export async function restoreSession(
   const session = new TokenSession({
     http: {
       // axios takes longer to load than the rest of the agent, and the first tab does not need it.
-      async send(request, accessToken) {
+      async sendRequest(request, accessToken) {
         const { HttpClient } = await import('@roamtab/protocol/src/auth/httpClient');
-        return new HttpClient(account.relayUrl).send(request, accessToken);
+        return new HttpClient(account.relayUrl).sendRequest(request, accessToken);
       },
     },
     storage: {
-      load: async () => account.tokens,
-      save: async tokens => saveTokens(tokens),
-      clear: async () => saveTokens(null),
+      loadTokens: async () => account.tokens,
+      saveTokens: async tokens => saveTokens(tokens),
+      clearTokens: async () => saveTokens(null),
     },
     createRotationId: randomUUID,
     onRefused() {},
   });
-  await session.restore();
+  await session.restoreTokens();
   return session;
 }
 
@@ -33,7 +33,7 @@ export async function restoreSession(
 export async function endRemoteSession(account: Account): Promise<boolean> {
   const session = await restoreSession(account, () => {});
   try {
-    await session.send({ method: 'POST', path: '/auth/logout' });
+    await session.sendRequest({ method: 'POST', path: '/auth/logout' });
     return true;
   } catch {
     // Without a token, the relay had ended the session already.

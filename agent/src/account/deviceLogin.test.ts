@@ -12,14 +12,14 @@ const tokens = { accessToken: 'access', refreshToken: 'refresh', accountId: 'acc
 /** Answers each poll with the next error code, and then with the tokens. */
 async function pollWithErrors(errorCodes) {
   const pollTimesMs = [];
-  const send = async () => {
+  const sendRequest = async () => {
     const errorCode = errorCodes[pollTimesMs.push(Date.now()) - 1];
     if (errorCode) {
       throw new RequestError(errorCode, errorCode);
     }
     return tokens;
   };
-  const result = waitForApproval({ send }, code).catch(error => error);
+  const result = waitForApproval({ sendRequest }, code).catch(error => error);
   await jest.runAllTimersAsync();
   return { result: await result, pollTimesMs };
 }

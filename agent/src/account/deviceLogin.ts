@@ -8,7 +8,7 @@ const RETRYABLE_CODES = ['authorization_pending', 'slow_down', 'network_error', 
 
 /** Polls until the user has entered the short code in the app. */
 export async function waitForApproval(
-  http: Pick<HttpClient, 'send'>,
+  http: Pick<HttpClient, 'sendRequest'>,
   { deviceCode, expiresInSeconds, intervalSeconds }: DeviceCodeResponse,
 ): Promise<TokenResponse> {
   const deadlineMs = Date.now() + expiresInSeconds * 1000;
@@ -16,7 +16,11 @@ export async function waitForApproval(
   while (Date.now() < deadlineMs) {
     await new Promise(resolve => setTimeout(resolve, delaySeconds * 1000));
     try {
-      return await http.send({ method: 'POST', path: '/auth/device/token', body: { deviceCode } });
+      return await http.sendRequest({
+        method: 'POST',
+        path: '/auth/device/token',
+        body: { deviceCode },
+      });
     } catch (error) {
       if (!(error instanceof RequestError)) {
         throw error;

@@ -84,7 +84,7 @@ beforeEach(async () => {
   onRevoked = jest.fn();
   link = new RelayLink({
     relayUrl: `http://127.0.0.1:${relay.server.address().port}`,
-    session: { accessToken: 'token', refresh: jest.fn() },
+    session: { accessToken: 'token', refreshTokens: jest.fn() },
     tabs,
     uploadDirectory: path.join(directory, 'uploads'),
     getComputerName: () => 'Studio',

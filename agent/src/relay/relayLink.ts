@@ -28,7 +28,7 @@ const MAX_HELLO_BYTE_COUNT = 2 * 1024 * 1024;
 
 export interface RelayLinkOptions {
   relayUrl: string;
-  session: Pick<TokenSession, 'accessToken' | 'refresh'>;
+  session: Pick<TokenSession, 'accessToken' | 'refreshTokens'>;
   tabs: TabRegistry;
   uploadDirectory: string;
   getComputerName(): string;
@@ -43,8 +43,8 @@ export class RelayLink {
 
   private readonly socket: ReconnectingSocket;
   private readonly peers = new Map<number, PhonePeer>();
-  private readonly versionRetryTimer = new Timer(() => this.socket.start());
-  private readonly stopWakeWatch = watchWake(() => this.socket.start());
+  private readonly versionRetryTimer = new Timer(() => this.socket.startConnecting());
+  private readonly stopWakeWatch = watchWake(() => this.socket.startConnecting());
 
   constructor(private readonly options: RelayLinkOptions) {
     this.socket = new ReconnectingSocket({
@@ -59,7 +59,7 @@ export class RelayLink {
     options.tabs.on('report', this.sendReport);
     options.tabs.on('closed', this.sendClosed);
     options.tabs.on('attention', this.sendAttention);
-    this.socket.start();
+    this.socket.startConnecting();
   }
 
   get state(): ConnectionState {
@@ -72,7 +72,7 @@ export class RelayLink {
     this.options.tabs.off('attention', this.sendAttention);
     this.stopWakeWatch();
     this.versionRetryTimer.cancel();
-    this.socket.stop();
+    this.socket.stopConnecting();
   }
 
   private readonly sendReport = (tab: TabReport): void => this.send({ type: 'tab_report', tab });
@@ -83,7 +83,7 @@ export class RelayLink {
     this.send({ type: 'attention', tabId, promptId });
 
   private send(message: AgentMessage): void {
-    this.socket.send(JSON.stringify(message));
+    this.socket.sendData(JSON.stringify(message));
   }
 
   private sendHello(): void {
@@ -143,7 +143,7 @@ export class RelayLink {
   private handleMessage(message: RelayToAgentMessage): void {
     switch (message.type) {
       case 'hello_ack':
-        this.socket.acknowledge();
+        this.socket.acknowledgeHello();
         this.options.onComputerName(message.computerName);
         break;
       case 'renamed':
@@ -177,7 +177,7 @@ export class RelayLink {
         uploadDirectory,
         getComputerName,
         sendReply: message => this.send({ type: 'to_phone', peerId, message }),
-        sendFrame: frameBytes => this.socket.send(encodePeerFrame(peerId, frameBytes)),
+        sendFrame: frameBytes => this.socket.sendData(encodePeerFrame(peerId, frameBytes)),
       });
     this.peers.set(peerId, peer);
     return peer;

@@ -4,7 +4,7 @@ import { RELAY_PATH } from '../relayPath';
 
 /** Acts as a tap on the notification of a waiting tab, or of the first tab if none waits. */
 export async function emitWaitingEvent(device: FakeDeviceServices): Promise<void> {
-  const tokens = await device.tokenStorage.load();
+  const tokens = await device.tokenStorage.loadTokens();
   const response = await fetch(`${RELAY_PATH}/tabs`, {
     headers: { Authorization: `Bearer ${tokens?.accessToken}` },
   });

@@ -20,7 +20,7 @@ afterEach(() => {
 test("a refusal carries the relay's code, message and status", async () => {
   const client = await createClient(401, '{"code":"invalid_token","message":"Sign in again."}');
 
-  await expect(client.send(request)).rejects.toMatchObject({
+  await expect(client.sendRequest(request)).rejects.toMatchObject({
     code: 'invalid_token',
     message: 'Sign in again.',
     status: 401,
@@ -30,14 +30,17 @@ test("a refusal carries the relay's code, message and status", async () => {
 test("a proxy's 401 is a network error, not a refusal", async () => {
   const client = await createClient(401, '<h1>Log in to the hotel network</h1>');
 
-  await expect(client.send(request)).rejects.toMatchObject({ code: 'network_error', status: null });
+  await expect(client.sendRequest(request)).rejects.toMatchObject({
+    code: 'network_error',
+    status: null,
+  });
 });
 
 test('a closed port is a network error', async () => {
   const client = await createClient(200, '');
   await once(server.close(), 'close');
 
-  await expect(client.send(request)).rejects.toMatchObject({ code: 'network_error' });
+  await expect(client.sendRequest(request)).rejects.toMatchObject({ code: 'network_error' });
 });
 
 test('a relay without TLS is reached directly, whatever HTTP_PROXY says', async () => {
@@ -48,7 +51,7 @@ test('a relay without TLS is reached directly, whatever HTTP_PROXY says', async 
     HTTP_PROXY: `http://127.0.0.1:${server.address().port}`,
   });
 
-  await client.send(request).finally(() => environment.restore());
+  await client.sendRequest(request).finally(() => environment.restore());
 
   // A request to a proxy would hold the absolute URL.
   expect(requestUrls).toEqual(['/account']);

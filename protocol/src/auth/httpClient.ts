@@ -47,7 +47,10 @@ export class HttpClient {
   }
 
   /** Rejects with `RequestError`. */
-  async send<Response = void>(request: HttpRequest, accessToken?: string): Promise<Response> {
+  async sendRequest<Response = void>(
+    request: HttpRequest,
+    accessToken?: string,
+  ): Promise<Response> {
     try {
       const response = await this.client.request<Response>({
         method: request.method,

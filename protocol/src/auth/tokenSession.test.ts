@@ -13,7 +13,7 @@ async function createSession() {
   const requestRefresh = jest.fn(async () => nextTokens);
   const options = {
     http: {
-      async send({ path, body }, accessToken) {
+      async sendRequest({ path, body }, accessToken) {
         if (path === '/auth/refresh') {
           return requestRefresh(body);
         }
@@ -24,29 +24,33 @@ async function createSession() {
       },
     },
     storage: {
-      load: async () => storedTokens,
-      save: async tokens => void (storedTokens = tokens),
-      clear: async () => void (storedTokens = null),
+      loadTokens: async () => storedTokens,
+      saveTokens: async tokens => void (storedTokens = tokens),
+      clearTokens: async () => void (storedTokens = null),
     },
     createRotationId: () => `rotation-${++rotationCount}`,
     onRefused: jest.fn(),
   };
   const session = new TokenSession(options);
-  await session.restore();
+  await session.restoreTokens();
   return { session, options, requestRefresh };
 }
 
 test('a 401 is followed by a refresh and the same request', async () => {
   const { session, options } = await createSession();
 
-  await expect(session.send(request)).resolves.toBe('response');
-  expect(await options.storage.load()).toEqual(nextTokens);
+  await expect(session.sendRequest(request)).resolves.toBe('response');
+  expect(await options.storage.loadTokens()).toEqual(nextTokens);
 });
 
 test('concurrent 401s share one refresh', async () => {
   const { session, requestRefresh } = await createSession();
 
-  await Promise.all([session.send(request), session.send(request), session.refresh('access-1')]);
+  await Promise.all([
+    session.sendRequest(request),
+    session.sendRequest(request),
+    session.refreshTokens('access-1'),
+  ]);
 
   expect(requestRefresh).toHaveBeenCalledTimes(1);
 });
@@ -55,9 +59,9 @@ test('a refused refresh ends the session', async () => {
   const { session, options, requestRefresh } = await createSession();
   requestRefresh.mockRejectedValue(refusal);
 
-  await expect(session.send(request)).rejects.toBe(refusal);
+  await expect(session.sendRequest(request)).rejects.toBe(refusal);
 
-  expect(await options.storage.load()).toBeNull();
+  expect(await options.storage.loadTokens()).toBeNull();
   expect(options.onRefused).toHaveBeenCalledTimes(1);
 });
 
@@ -65,7 +69,7 @@ test('a network failure during a refresh keeps the session', async () => {
   const { session, options, requestRefresh } = await createSession();
   requestRefresh.mockRejectedValue(networkError);
 
-  await expect(session.send(request)).rejects.toBe(networkError);
+  await expect(session.sendRequest(request)).rejects.toBe(networkError);
 
   expect(session.accessToken).toBe('access-1');
   expect(options.onRefused).not.toHaveBeenCalled();
@@ -74,11 +78,11 @@ test('a network failure during a refresh keeps the session', async () => {
 test('a refresh whose response was lost repeats its rotationId after a restart', async () => {
   const { session, options, requestRefresh } = await createSession();
   requestRefresh.mockRejectedValueOnce(networkError);
-  await session.send(request).catch(() => {});
+  await session.sendRequest(request).catch(() => {});
 
   const restartedSession = new TokenSession(options);
-  await restartedSession.restore();
-  await restartedSession.send(request);
+  await restartedSession.restoreTokens();
+  await restartedSession.sendRequest(request);
 
   expect(requestRefresh.mock.calls.map(([body]) => body.rotationId)).toEqual([
     'rotation-1',
@@ -89,9 +93,9 @@ test('a refresh whose response was lost repeats its rotationId after a restart',
 test('a refresh whose successor someone else has used is repeated with a new rotationId', async () => {
   const { session, requestRefresh } = await createSession();
   requestRefresh.mockRejectedValueOnce(new RequestError('refresh_superseded', 'Superseded.', 409));
-  await session.send(request).catch(() => {});
+  await session.sendRequest(request).catch(() => {});
 
-  await session.send(request);
+  await session.sendRequest(request);
 
   expect(requestRefresh).toHaveBeenLastCalledWith({
     refreshToken: 'refresh-1',
@@ -102,11 +106,11 @@ test('a refresh whose successor someone else has used is repeated with a new rot
 test('a refresh that completes after sign-out stores nothing', async () => {
   const { session, options, requestRefresh } = await createSession();
   requestRefresh.mockImplementation(async () => {
-    await session.end();
+    await session.clearTokens();
     return nextTokens;
   });
 
-  await session.refresh('access-1');
+  await session.refreshTokens('access-1');
 
-  expect(await options.storage.load()).toBeNull();
+  expect(await options.storage.loadTokens()).toBeNull();
 });

@@ -14,13 +14,13 @@ export const storedTokensSchema = tokensSchema.extend({ rotationId: z.string().o
 export type StoredTokens = z.infer<typeof storedTokensSchema>;
 
 export interface TokenStorage {
-  load(): Promise<StoredTokens | null>;
-  save(tokens: StoredTokens): Promise<void>;
-  clear(): Promise<void>;
+  loadTokens(): Promise<StoredTokens | null>;
+  saveTokens(tokens: StoredTokens): Promise<void>;
+  clearTokens(): Promise<void>;
 }
 
 export interface TokenSessionOptions {
-  http: Pick<HttpClient, 'send'>;
+  http: Pick<HttpClient, 'sendRequest'>;
   storage: TokenStorage;
   createRotationId(): string;
   /** The relay refused the refresh token. The tokens are already cleared. */
@@ -51,75 +51,75 @@ export class TokenSession {
   }
 
   /** Resolves true if the storage held a session. */
-  async restore(): Promise<boolean> {
-    this.tokens = await this.options.storage.load();
+  async restoreTokens(): Promise<boolean> {
+    this.tokens = await this.options.storage.loadTokens();
     return this.tokens !== null;
   }
 
-  async start(tokens: StoredTokens): Promise<void> {
-    await this.store(tokensSchema.parse(tokens));
+  async saveTokens(tokens: StoredTokens): Promise<void> {
+    await this.writeTokens(tokensSchema.parse(tokens));
   }
 
   /** Forgets the tokens without telling the relay. */
-  async end(): Promise<void> {
+  async clearTokens(): Promise<void> {
     this.tokens = null;
-    await this.options.storage.clear();
+    await this.options.storage.clearTokens();
   }
 
   /** Sends an authorized request, and repeats it once after a 401 and a refresh. */
-  async send<Response = void>(request: HttpRequest): Promise<Response> {
+  async sendRequest<Response = void>(request: HttpRequest): Promise<Response> {
     const { accessToken } = this.requireTokens();
     try {
-      return await this.options.http.send<Response>(request, accessToken);
+      return await this.options.http.sendRequest<Response>(request, accessToken);
     } catch (error) {
       if (!isUnauthorized(error)) {
         throw error;
       }
     }
-    await this.refresh(accessToken);
-    return this.options.http.send<Response>(request, this.requireTokens().accessToken);
+    await this.refreshTokens(accessToken);
+    return this.options.http.sendRequest<Response>(request, this.requireTokens().accessToken);
   }
 
   /** Replaces `rejectedAccessToken`. Concurrent callers share one request: a second would count as reuse. */
-  async refresh(rejectedAccessToken: string): Promise<void> {
+  async refreshTokens(rejectedAccessToken: string): Promise<void> {
     const tokens = this.requireTokens();
     if (tokens.accessToken === rejectedAccessToken) {
-      this.pendingRefresh ??= this.rotate(tokens).finally(() => {
+      this.pendingRefresh ??= this.rotateTokens(tokens).finally(() => {
         this.pendingRefresh = null;
       });
       await this.pendingRefresh;
     }
   }
 
-  private async rotate(tokens: StoredTokens): Promise<void> {
+  private async rotateTokens(tokens: StoredTokens): Promise<void> {
     const { refreshToken, rotationId = this.options.createRotationId() } = tokens;
     const isSameSession = (): boolean => this.tokens?.refreshToken === refreshToken;
     // Stored first, so that a lost response can be requested again, even after a restart.
-    await this.store({ ...tokens, rotationId });
+    await this.writeTokens({ ...tokens, rotationId });
     try {
-      const successor = await this.options.http.send<StoredTokens>({
+      const successor = await this.options.http.sendRequest<StoredTokens>({
         method: 'POST',
         path: '/auth/refresh',
         body: { refreshToken, rotationId },
       });
       if (isSameSession()) {
-        await this.start(successor);
+        await this.saveTokens(successor);
       }
     } catch (error) {
       if (isUnauthorized(error) && isSameSession()) {
-        await this.end();
+        await this.clearTokens();
         this.options.onRefused();
       } else if (isSuperseded(error) && isSameSession()) {
         // Someone else has used the successor. A new id counts as reuse, and ends their access too.
-        await this.store({ ...tokens, rotationId: undefined });
+        await this.writeTokens({ ...tokens, rotationId: undefined });
       }
       throw error;
     }
   }
 
-  private async store(tokens: StoredTokens): Promise<void> {
+  private async writeTokens(tokens: StoredTokens): Promise<void> {
     this.tokens = tokens;
-    await this.options.storage.save(tokens);
+    await this.options.storage.saveTokens(tokens);
   }
 
   private requireTokens(): StoredTokens {

@@ -5,7 +5,7 @@ const REPLY_TIMEOUT_MS = 10_000;
 
 /** Pings periodically and reports a peer that stops answering. A half-open socket fires no event of its own. */
 export class Heartbeat {
-  private readonly pingTimer = new Timer(() => this.ping());
+  private readonly pingTimer = new Timer(() => this.pingPeer());
   private readonly replyTimer: Timer;
 
   constructor(
@@ -24,9 +24,9 @@ export class Heartbeat {
   }
 
   /** Pings now. Any sign of life within `timeoutMs` counts as the reply. */
-  probe(timeoutMs: number): void {
+  probePeer(timeoutMs: number): void {
     this.replyTimer.start(timeoutMs);
-    this.ping();
+    this.pingPeer();
   }
 
   recordActivity(): void {
@@ -45,7 +45,7 @@ export class Heartbeat {
     this.replyTimer.cancel();
   }
 
-  private ping(): void {
+  private pingPeer(): void {
     if (!this.replyTimer.isRunning) {
       this.replyTimer.start(REPLY_TIMEOUT_MS);
     }

@@ -9,7 +9,7 @@ function startSocket(accessToken = 'first') {
   const connections = [];
   const session = {
     accessToken,
-    refresh: jest.fn(async () => void (session.accessToken = 'second')),
+    refreshTokens: jest.fn(async () => void (session.accessToken = 'second')),
   };
   const onMessage = jest.fn();
   const socket = new ReconnectingSocket({
@@ -21,11 +21,11 @@ function startSocket(accessToken = 'first') {
       connections.push(connection);
       return connection;
     },
-    onOpen: () => socket.acknowledge(),
+    onOpen: () => socket.acknowledgeHello(),
     onMessage,
     onStateChange() {},
   });
-  socket.start();
+  socket.startConnecting();
   return { socket, connections, session, onMessage };
 }
 
@@ -80,21 +80,21 @@ test('five minutes without success end in offline, with no further attempt', () 
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('start skips the remaining backoff', () => {
+test('startConnecting skips the remaining backoff', () => {
   const { socket, connections } = startSocket();
   connections[0].onClose(1006);
 
-  socket.start();
+  socket.startConnecting();
 
   expect(connections).toHaveLength(2);
 });
 
-test('an attempt from start is not ended by the time spent before it', () => {
+test('an attempt from startConnecting is not ended by the time spent before it', () => {
   const { socket, connections } = startSocket();
   connections[0].onClose(1006);
   jest.advanceTimersByTime(299_999);
 
-  socket.start();
+  socket.startConnecting();
   jest.advanceTimersByTime(1);
   connections.at(-1).onOpen();
 
@@ -103,7 +103,7 @@ test('an attempt from start is not ended by the time spent before it', () => {
 
 test('an abandoned socket whose handshake completes is closed again', () => {
   const { socket, connections } = startSocket();
-  socket.stop();
+  socket.stopConnecting();
 
   connections[0].onOpen();
 
@@ -113,7 +113,7 @@ test('an abandoned socket whose handshake completes is closed again', () => {
 test('nothing is queued while disconnected', () => {
   const { socket, connections } = startSocket();
 
-  expect(socket.send('rm -rf build')).toBe(false);
+  expect(socket.sendData('rm -rf build')).toBe(false);
   connections[0].onOpen();
   expect(connections[0].send).not.toHaveBeenCalled();
 });
@@ -143,7 +143,7 @@ describe('with an expired token', () => {
   test('the refresh and the handshake start together', () => {
     const { connections, session } = startSocket(createToken(-1));
 
-    expect(session.refresh).toHaveBeenCalledTimes(1);
+    expect(session.refreshTokens).toHaveBeenCalledTimes(1);
     expect(connections[0].url).toMatch(/&isRefreshing=true$/);
   });
 
@@ -151,7 +151,7 @@ describe('with an expired token', () => {
     const { socket, connections } = startSocket(createToken(-1));
 
     connections[0].onOpen();
-    socket.send('too early');
+    socket.sendData('too early');
     await jest.advanceTimersByTimeAsync(0);
 
     expect(connections[0].send.mock.calls).toEqual([
@@ -171,7 +171,7 @@ describe('with an expired token', () => {
 
   test('a failed refresh closes the socket and backs off', async () => {
     const { socket, connections, session } = startSocket(createToken(1));
-    session.refresh.mockRejectedValue(new Error('unreachable'));
+    session.refreshTokens.mockRejectedValue(new Error('unreachable'));
     connections[0].onClose(1006);
     jest.advanceTimersByTime(1000);
 
@@ -186,7 +186,7 @@ describe('with an expired token', () => {
     const { socket, connections } = startSocket(createToken(-1));
 
     connections[0].onOpen();
-    socket.stop();
+    socket.stopConnecting();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(connections[0].send).not.toHaveBeenCalled();
@@ -196,7 +196,7 @@ describe('with an expired token', () => {
 test('a token that has not expired is not refreshed', () => {
   const { session } = startSocket(createToken(60));
 
-  expect(session.refresh).not.toHaveBeenCalled();
+  expect(session.refreshTokens).not.toHaveBeenCalled();
 });
 
 test('a token rejected right after its refresh backs off instead of looping', async () => {
@@ -206,13 +206,13 @@ test('a token rejected right after its refresh backs off instead of looping', as
 
   connections[1].onClose(CloseCode.invalidToken);
 
-  expect(session.refresh).toHaveBeenCalledTimes(1);
+  expect(session.refreshTokens).toHaveBeenCalledTimes(1);
   expect(socket.state.status).toBe('reconnecting');
 });
 
 test('a refused refresh stops the socket', async () => {
   const { socket, connections, session } = startSocket();
-  session.refresh.mockImplementation(async () => {
+  session.refreshTokens.mockImplementation(async () => {
     session.accessToken = null;
     throw new Error('refused');
   });

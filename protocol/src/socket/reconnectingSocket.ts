@@ -38,30 +38,30 @@ export type SocketOpener = (url: string, handlers: SocketHandlers) => Socket;
 
 export interface ReconnectingSocketOptions {
   relayUrl: string;
-  session: Pick<TokenSession, 'accessToken' | 'refresh'>;
+  session: Pick<TokenSession, 'accessToken' | 'refreshTokens'>;
   openSocket: SocketOpener;
   /** How long to retry before the state becomes `offline`. Null retries for ever. */
   offlineTimeoutMs: number | null;
-  /** The owner sends `hello` here, and calls `acknowledge` when `hello_ack` arrives. */
+  /** The owner sends `hello` here, and calls `acknowledgeHello` when `hello_ack` arrives. */
   onOpen(): void;
   onMessage(data: SocketData): void;
   onStateChange(state: ConnectionState): void;
 }
 
-/** Keeps one socket to the relay. It queues nothing: `send` fails while there is no connection. */
+/** Keeps one socket to the relay. It queues nothing: `sendData` fails while there is no connection. */
 export class ReconnectingSocket {
   private currentState = IDLE_CONNECTION;
   private socket: Socket | null = null;
   private isSocketOpen = false;
   /** The last token that the relay was given, and whether it came straight from a refresh. */
   private sentToken = { accessToken: '', isFresh: false };
-  private readonly retryTimer = new Timer(() => this.connect());
-  private readonly connectTimer = new Timer(() => this.drop());
-  private readonly stableTimer = new Timer(() => this.dispatch('stabilized'));
-  private readonly offlineTimer = new Timer(() => this.halt('timed_out'));
+  private readonly retryTimer = new Timer(() => this.openConnection());
+  private readonly connectTimer = new Timer(() => this.dropConnection());
+  private readonly stableTimer = new Timer(() => this.dispatchEvent('stabilized'));
+  private readonly offlineTimer = new Timer(() => this.haltConnection('timed_out'));
   private readonly heartbeat = new Heartbeat(
-    () => this.send(PING_MESSAGE),
-    () => this.drop(),
+    () => this.sendData(PING_MESSAGE),
+    () => this.dropConnection(),
   );
 
   constructor(private readonly options: ReconnectingSocketOptions) {}
@@ -75,35 +75,35 @@ export class ReconnectingSocket {
   }
 
   /** Connects without waiting for the backoff. A live connection is probed instead. */
-  start(): void {
+  startConnecting(): void {
     // A suspended app's timers fire on its return, and would end this attempt as `offline` at once.
     this.offlineTimer.cancel();
     switch (this.state.status) {
       case 'live':
-        this.heartbeat.probe(PROBE_TIMEOUT_MS);
+        this.heartbeat.probePeer(PROBE_TIMEOUT_MS);
         break;
       case 'reconnecting':
-        this.connect();
+        this.openConnection();
         break;
       case 'idle':
       case 'offline':
       case 'incompatible':
-        this.dispatch('started');
-        this.connect();
+        this.dispatchEvent('started');
+        this.openConnection();
         break;
     }
   }
 
-  stop(): void {
-    this.halt('stopped');
+  stopConnecting(): void {
+    this.haltConnection('stopped');
   }
 
-  acknowledge(): void {
+  acknowledgeHello(): void {
     this.connectTimer.cancel();
     this.offlineTimer.cancel();
     this.stableTimer.start(STABLE_CONNECTION_MS);
     this.heartbeat.start();
-    this.dispatch('acknowledged');
+    this.dispatchEvent('acknowledged');
   }
 
   /** Only for a phone: the relay drops an agent that sends nothing, whatever it receives. */
@@ -112,31 +112,31 @@ export class ReconnectingSocket {
   }
 
   /** Abandons the current socket, if there is one, and reconnects after the backoff. */
-  drop(): void {
+  dropConnection(): void {
     if (this.socket) {
       this.scheduleRetry();
     }
   }
 
   /** Returns false if `data` was not sent. */
-  send(data: SocketData): boolean {
+  sendData(data: SocketData): boolean {
     if (this.isSocketOpen) {
       this.socket?.send(data);
     }
     return this.isSocketOpen;
   }
 
-  private connect({ isTokenFresh = false } = {}): void {
-    this.disconnect();
+  private openConnection({ isTokenFresh = false } = {}): void {
+    this.closeConnection();
     const { accessToken } = this.options.session;
     if (accessToken === null) {
-      this.stop();
+      this.stopConnecting();
       return;
     }
     this.sentToken = { accessToken, isFresh: isTokenFresh };
     // The refresh and the handshake take three round trips each, so they run at the same time.
     const isRefreshing = !isTokenFresh && isTokenExpired(accessToken);
-    const refreshResult = isRefreshing ? this.refreshToken(accessToken) : null;
+    const refreshResult = isRefreshing ? this.obtainFreshToken(accessToken) : null;
     const url = buildSocketUrl(this.options.relayUrl, accessToken, { isRefreshing });
     this.connectTimer.start(CONNECT_TIMEOUT_MS);
     // A replaced socket can still fire events, so each handler checks that its socket is current.
@@ -192,7 +192,7 @@ export class ReconnectingSocket {
   private handleClose(code: number | undefined): void {
     const isTokenRejected = code === CloseCode.invalidToken || code === CloseCode.revoked;
     if (code === CloseCode.versionMismatch) {
-      this.halt('version_rejected');
+      this.haltConnection('version_rejected');
     } else if (isTokenRejected && (!this.sentToken.isFresh || this.state.status === 'live')) {
       void this.refreshAndConnect();
     } else {
@@ -201,25 +201,25 @@ export class ReconnectingSocket {
   }
 
   private async refreshAndConnect(): Promise<void> {
-    this.disconnect();
-    this.dispatch('token_rejected');
+    this.closeConnection();
+    this.dispatchEvent('token_rejected');
     const stateDuringRefresh = this.state;
-    const accessToken = await this.refreshToken(this.sentToken.accessToken);
+    const accessToken = await this.obtainFreshToken(this.sentToken.accessToken);
     if (this.state !== stateDuringRefresh) {
       return;
     }
     if (accessToken === null) {
       this.handleRefreshFailure();
     } else {
-      this.dispatch('token_refreshed');
-      this.connect({ isTokenFresh: true });
+      this.dispatchEvent('token_refreshed');
+      this.openConnection({ isTokenFresh: true });
     }
   }
 
   /** Resolves with the successor of `accessToken`, or with null if the refresh failed. */
-  private refreshToken(accessToken: string): Promise<string | null> {
+  private obtainFreshToken(accessToken: string): Promise<string | null> {
     const { session } = this.options;
-    return session.refresh(accessToken).then(
+    return session.refreshTokens(accessToken).then(
       () => session.accessToken,
       () => null,
     );
@@ -227,29 +227,29 @@ export class ReconnectingSocket {
 
   private handleRefreshFailure(): void {
     if (this.options.session.accessToken === null) {
-      this.stop();
+      this.stopConnecting();
     } else {
       this.scheduleRetry();
     }
   }
 
   private scheduleRetry(): void {
-    this.disconnect();
+    this.closeConnection();
     const { offlineTimeoutMs } = this.options;
     if (offlineTimeoutMs !== null && !this.offlineTimer.isRunning) {
       this.offlineTimer.start(offlineTimeoutMs);
     }
     this.retryTimer.start(getBackoffDelayMs(this.state.attempt + 1));
-    this.dispatch('closed');
+    this.dispatchEvent('closed');
   }
 
-  private halt(event: ConnectionEvent): void {
-    this.disconnect();
+  private haltConnection(event: ConnectionEvent): void {
+    this.closeConnection();
     this.offlineTimer.cancel();
-    this.dispatch(event);
+    this.dispatchEvent(event);
   }
 
-  private disconnect(): void {
+  private closeConnection(): void {
     const { socket } = this;
     this.socket = null;
     this.isSocketOpen = false;
@@ -260,7 +260,7 @@ export class ReconnectingSocket {
     socket?.close();
   }
 
-  private dispatch(event: ConnectionEvent): void {
+  private dispatchEvent(event: ConnectionEvent): void {
     this.currentState = reduceConnection(this.currentState, event);
     this.options.onStateChange(this.currentState);
   }

@@ -14,7 +14,7 @@ export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }): R
   const { status, attempt, outdatedProgram } = useConnectionStore();
   const retryProps = {
     tone: 'error',
-    action: { label: t('retry'), onPress: () => relay.connect() },
+    action: { label: t('retry'), onPress: () => relay.openConnection() },
     style,
   } as const;
   switch (status) {

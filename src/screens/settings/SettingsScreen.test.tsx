@@ -80,7 +80,7 @@ test('signing out removes the tokens and stops the background connection', async
   await press('Sign out');
   await press('Sign out');
   await findSignInHeading();
-  expect(await device.tokenStorage.load()).toBeNull();
+  expect(await device.tokenStorage.loadTokens()).toBeNull();
   expect(device.pushGateway.isBackgroundConnectionStarted).toBe(false);
 });
 

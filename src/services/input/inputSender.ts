@@ -48,7 +48,7 @@ export class InputSender {
 
   /** For keystrokes, whose echo is their acknowledgement. Returns false if not connected. */
   send(tabId: string, input: Input): boolean {
-    return this.relay.isLive && this.relay.send(this.createMessage(tabId, input));
+    return this.relay.isLive && this.relay.sendMessage(this.createMessage(tabId, input));
   }
 
   /** Resolves once the agent has taken all `inputs`. Rejects with `RequestError`. */
@@ -61,7 +61,9 @@ export class InputSender {
       );
     }
     // Sent together, so that no keystroke comes between them.
-    await Promise.all(inputs.map(input => this.relay.request(this.createMessage(tabId, input))));
+    await Promise.all(
+      inputs.map(input => this.relay.sendRequest(this.createMessage(tabId, input))),
+    );
   }
 
   /** Starts the numbering afresh, for a tab that the user has just opened. */

@@ -13,10 +13,10 @@ export class PendingRequests {
   private readonly requests = new Map<number, PendingRequest>();
   private nextRequestId = 1;
 
-  add(): { requestId: number; reply: Promise<RelayToPhoneMessage> } {
+  addRequest(): { requestId: number; reply: Promise<RelayToPhoneMessage> } {
     const requestId = this.nextRequestId++;
     const timer = new Timer(() =>
-      this.take(requestId)?.reject(
+      this.takeRequest(requestId)?.reject(
         new RequestError('timeout', `No reply within ${REPLY_TIMEOUT_MS} ms.`),
       ),
     );
@@ -27,9 +27,11 @@ export class PendingRequests {
     return { requestId, reply };
   }
 
-  settle(message: RelayToPhoneMessage): void {
+  settleRequest(message: RelayToPhoneMessage): void {
     const request =
-      'requestId' in message && message.requestId != null ? this.take(message.requestId) : null;
+      'requestId' in message && message.requestId != null
+        ? this.takeRequest(message.requestId)
+        : null;
     if (message.type === 'error') {
       request?.reject(new RequestError(message.code, message.message));
     } else {
@@ -39,11 +41,11 @@ export class PendingRequests {
 
   rejectAll(error: RequestError): void {
     for (const requestId of [...this.requests.keys()]) {
-      this.take(requestId)?.reject(error);
+      this.takeRequest(requestId)?.reject(error);
     }
   }
 
-  private take(requestId: number): PendingRequest | undefined {
+  private takeRequest(requestId: number): PendingRequest | undefined {
     const request = this.requests.get(requestId);
     this.requests.delete(requestId);
     request?.timer.cancel();

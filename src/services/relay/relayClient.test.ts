@@ -38,7 +38,7 @@ test('malformed messages are ignored', async () => {
 test("a request rejects with its error's code", async () => {
   const { client, fakeRelay } = await connectClient();
 
-  const reply = client.request(closeTab);
+  const reply = client.sendRequest(closeTab);
   const { requestId } = fakeRelay.getLastMessage('close_tab');
   fakeRelay.send({ type: 'error', requestId, code: 'not_found', message: 'No such tab.' });
 
@@ -48,7 +48,7 @@ test("a request rejects with its error's code", async () => {
 test('a request without a reply times out after 15 s', async () => {
   const { client } = await connectClient();
 
-  const reply = client.request(closeTab);
+  const reply = client.sendRequest(closeTab);
   jest.advanceTimersByTime(15_000);
 
   await expect(reply).rejects.toMatchObject({ code: 'timeout' });
@@ -57,7 +57,7 @@ test('a request without a reply times out after 15 s', async () => {
 test('a request is not repeated after a reconnect', async () => {
   const { client, fakeRelay } = await connectClient();
 
-  const reply = client.request(closeTab);
+  const reply = client.sendRequest(closeTab);
   fakeRelay.dropSocket();
   await expect(reply).rejects.toMatchObject({ code: 'not_connected' });
   await jest.advanceTimersByTimeAsync(1000);
@@ -70,7 +70,7 @@ test('a socket that was silent during suspension is replaced at once', async () 
   const { client, fakeRelay } = await connectClient();
   jest.setSystemTime(Date.now() + 60_000);
 
-  client.connect();
+  client.openConnection();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(fakeRelay.getMessages('hello')).toHaveLength(2);

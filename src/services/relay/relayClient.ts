@@ -82,7 +82,7 @@ export class RelayClient {
           deviceName,
           shouldCompressMessages: true,
         };
-        this.send(hello);
+        this.sendMessage(hello);
         this.events.emit('open');
       },
       onMessage: data => this.handleData(data),
@@ -109,20 +109,20 @@ export class RelayClient {
   }
 
   /** Connects now, or checks a connection that looks live. */
-  connect(): void {
+  openConnection(): void {
     // Suspension kills a socket without a close event; replacing it is quicker than probing it.
     if (this.isLive && Date.now() - this.lastReceivedAtMs > SUSPENSION_SILENCE_MS) {
-      this.socket.stop();
+      this.socket.stopConnecting();
     }
-    this.socket.start();
+    this.socket.startConnecting();
   }
 
-  disconnect(): void {
-    this.socket.stop();
+  closeConnection(): void {
+    this.socket.stopConnecting();
   }
 
   handleNetworkLoss(): void {
-    this.socket.drop();
+    this.socket.dropConnection();
   }
 
   allocateStreamId(): number {
@@ -131,21 +131,21 @@ export class RelayClient {
   }
 
   /** Returns false if the socket is not open. Nothing is queued. */
-  send(message: PhoneMessage): boolean {
-    return this.socket.send(JSON.stringify(message));
+  sendMessage(message: PhoneMessage): boolean {
+    return this.socket.sendData(JSON.stringify(message));
   }
 
   sendFrame(frame: Frame): boolean {
-    return this.isLive && this.socket.send(encodeFrame(frame));
+    return this.isLive && this.socket.sendData(encodeFrame(frame));
   }
 
   /** Rejects with `RequestError`. */
-  async request<Request extends RequestWithReply>(request: Request): Promise<Reply<Request>> {
+  async sendRequest<Request extends RequestWithReply>(request: Request): Promise<Reply<Request>> {
     if (!this.isLive) {
       throw createNotConnectedError();
     }
-    const { requestId, reply } = this.pendingRequests.add();
-    this.send({ ...request, requestId });
+    const { requestId, reply } = this.pendingRequests.addRequest();
+    this.sendMessage({ ...request, requestId });
     return (await reply) as Reply<Request>;
   }
 
@@ -169,7 +169,7 @@ export class RelayClient {
   private handleCompressedMessage(body: Uint8Array): void {
     const json = this.messageInflater.inflateMessage(body);
     if (json === null) {
-      this.socket.drop();
+      this.socket.dropConnection();
     } else {
       this.handleMessage(parseMessage(json));
     }
@@ -180,11 +180,11 @@ export class RelayClient {
       return;
     }
     if (message.type === 'hello_ack') {
-      this.socket.acknowledge();
+      this.socket.acknowledgeHello();
     } else if (message.type === 'notification_offer') {
-      this.send({ type: 'notification_claim', notificationId: message.notificationId });
+      this.sendMessage({ type: 'notification_claim', notificationId: message.notificationId });
     }
-    this.pendingRequests.settle(message);
+    this.pendingRequests.settleRequest(message);
     this.events.emit('message', message);
   }
 }

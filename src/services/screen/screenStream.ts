@@ -79,14 +79,14 @@ export class ScreenStream implements ScreenSource {
     const isChanged = size.cols !== this.size?.cols || size.rows !== this.size.rows;
     this.size = size;
     if (isChanged && this.subscription) {
-      this.relay.send({ type: 'resize', tabId: this.tabId, ...size });
+      this.relay.sendMessage({ type: 'resize', tabId: this.tabId, ...size });
     }
   }
 
   /** Takes the tab's size from an idle desktop window, or rejects with `desktop_active`. */
   async takeSize(): Promise<void> {
     if (this.size) {
-      await this.relay.request({
+      await this.relay.sendRequest({
         type: 'resize',
         tabId: this.tabId,
         ...this.size,

@@ -48,7 +48,7 @@ export class StreamSubscription {
     this.streamId = streamId;
     this.decoder = new FrameDecoder(baseScreen);
     this.heartbeat = new Heartbeat(
-      () => relay.send({ type: 'stream_ping', streamId }),
+      () => relay.sendMessage({ type: 'stream_ping', streamId }),
       () => this.fail(false),
     );
     this.subscriptions = [
@@ -57,7 +57,7 @@ export class StreamSubscription {
     ];
     this.heartbeat.start();
     this.ackTimer.start(MAX_ACK_INTERVAL_MS);
-    relay.send({ type: 'resume', ...target, streamId, seq: baseScreen?.seq });
+    relay.sendMessage({ type: 'resume', ...target, streamId, seq: baseScreen?.seq });
   }
 
   /** One page is requested at a time, so that live screens never queue behind several. */
@@ -68,7 +68,7 @@ export class StreamSubscription {
   requestHistory(range: HistoryRange): void {
     this.isHistoryPending = true;
     this.historyTimer.start(HISTORY_TIMEOUT_MS);
-    this.options.relay.send({ type: 'history', streamId: this.streamId, ...range });
+    this.options.relay.sendMessage({ type: 'history', streamId: this.streamId, ...range });
   }
 
   /** Stops listening, without telling the agent: a new `resume` of the tab replaces this stream there. */
@@ -82,7 +82,7 @@ export class StreamSubscription {
 
   close(): void {
     this.abandon();
-    this.options.relay.send({ type: 'close_stream', streamId: this.streamId });
+    this.options.relay.sendMessage({ type: 'close_stream', streamId: this.streamId });
   }
 
   private async handleFrame(frame: Frame): Promise<void> {
@@ -105,7 +105,7 @@ export class StreamSubscription {
       this.unackedByteCount = 0;
       this.isAckDue = false;
       this.ackTimer.start(MAX_ACK_INTERVAL_MS);
-      this.options.relay.send({ type: 'ack', streamId: this.streamId, frameIndex });
+      this.options.relay.sendMessage({ type: 'ack', streamId: this.streamId, frameIndex });
     }
   }
 

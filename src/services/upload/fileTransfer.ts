@@ -47,7 +47,7 @@ export class FileTransfer {
     try {
       return await this.sendFile();
     } catch (error) {
-      relay.send({ type: 'close_stream', streamId: this.streamId });
+      relay.sendMessage({ type: 'close_stream', streamId: this.streamId });
       throw this.failure ?? error;
     } finally {
       this.ackTimer.cancel();
@@ -63,13 +63,13 @@ export class FileTransfer {
     const { relay, fileReader, tabId, file } = this.options;
     const { streamId } = this;
     const startedAtMs = Date.now();
-    await relay.request({ type: 'upload_begin', streamId, tabId, byteCount: file.byteCount });
+    await relay.sendRequest({ type: 'upload_begin', streamId, tabId, byteCount: file.byteCount });
     this.window = new SendWindow(Date.now() - startedAtMs);
     for (let offset = 0; offset < file.byteCount; offset += READ_BLOCK_BYTE_COUNT) {
       const endOffset = Math.min(offset + READ_BLOCK_BYTE_COUNT, file.byteCount);
       await this.sendBlock(await fileReader.readRange(file.uri, offset, endOffset));
     }
-    return (await relay.request({ type: 'upload_end', streamId })).path;
+    return (await relay.sendRequest({ type: 'upload_end', streamId })).path;
   }
 
   private async sendBlock(block: Uint8Array): Promise<void> {

@@ -44,7 +44,7 @@ function parseRelayOption(text: string): string {
 }
 
 async function logInWithCode(http: HttpClient, computer: ComputerIdentity): Promise<LoginResult> {
-  const code = await http.send<DeviceCodeResponse>({
+  const code = await http.sendRequest<DeviceCodeResponse>({
     method: 'POST',
     path: '/auth/device/code',
     body: { computer },
@@ -68,7 +68,7 @@ async function logInWithPassword(
     ? (await readText(process.stdin)).replace(/\r?\n$/, '')
     : await askPassword();
   const body = { email, password, computer };
-  return { response: await http.send({ method: 'POST', path: '/auth/login', body }), email };
+  return { response: await http.sendRequest({ method: 'POST', path: '/auth/login', body }), email };
 }
 
 export async function logIn(options: LoginOptions): Promise<void> {
