@@ -23,7 +23,7 @@ async function decodeLastScreen(frames: Uint8Array[]): Promise<Screen> {
   let screen: Screen | null = null;
   for (const bytes of frames) {
     const frame = decodeFrame(bytes);
-    const decodedFrame = frame && (await decoder.decode(frame));
+    const decodedFrame = frame && (await decoder.decodeFrame(frame));
     screen = decodedFrame?.type === 'screen' ? decodedFrame.screen : screen;
   }
   if (!screen) {

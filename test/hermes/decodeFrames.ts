@@ -22,7 +22,7 @@ export async function runProgram({ frames, repeatCount = 1 }: DecodeInput): Prom
   for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex++) {
     const decoder = new FrameDecoder(null);
     for (const message of messages) {
-      lastFrame = await decoder.decode(decodeFrame(message)!);
+      lastFrame = await decoder.decodeFrame(decodeFrame(message)!);
     }
   }
   return { lastFrame, elapsedMs: (Date.now() - startMs) / repeatCount };

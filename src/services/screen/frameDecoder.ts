@@ -25,17 +25,17 @@ export class FrameDecoder {
   }
 
   /** May be called without awaiting the previous frame: results arrive in order. */
-  decode(frame: Frame): Promise<DecodedFrame> {
+  decodeFrame(frame: Frame): Promise<DecodedFrame> {
     const { expectedFrameIndex } = this;
     this.expectedFrameIndex = incrementUint16(expectedFrameIndex);
     const result = this.previousFrame.then(async () => {
       // Raw deflate has no checksum: after a gap it would produce wrong text, not an error.
       if (frame.frameIndex !== expectedFrameIndex) {
         throw new ScreenDecodeError(
-          `Frame ${frame.frameIndex} arrived in place of frame ${expectedFrameIndex}.`,
+          `Frame ${frame.frameIndex} arrived instead of frame ${expectedFrameIndex}.`,
         );
       }
-      return this.bodyDecoder.decodeBody(frame.kind, await this.inflater.inflate(frame.body));
+      return this.bodyDecoder.decodeBody(frame.kind, await this.inflater.inflateBody(frame.body));
     });
     this.previousFrame = result;
     return result;

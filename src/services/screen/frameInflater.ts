@@ -2,9 +2,18 @@ import { DEFLATE_FLUSH_TRAILER, MAX_BODY_BYTE_COUNT, ScreenDecodeError } from '@
 import zlib from 'react-zlib-js';
 import Buffer from 'react-zlib-js/buffer';
 
-const TRAILER = Uint8Array.from(DEFLATE_FLUSH_TRAILER);
+/** The library's `Buffer.concat` copies byte by byte, which takes Hermes milliseconds for a page. */
+function concatBytes(chunks: readonly ArrayLike<number>[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
 
-/** One stream's raw inflate context. Call `inflate` for one body at a time; a rejection is final. */
+/** One stream's raw inflate context. Call `inflateBody` for one body at a time; a rejection is final. */
 export class FrameInflater {
   private readonly stream = zlib.createInflateRaw();
   private chunks: Uint8Array[] = [];
@@ -24,20 +33,18 @@ export class FrameInflater {
     });
   }
 
-  inflate(body: Uint8Array): Promise<Uint8Array> {
+  /** Waits for no timer: the library's patch in `patches/` makes it continue in a microtask. */
+  inflateBody(body: Uint8Array): Promise<Uint8Array> {
     return new Promise((resolve, reject) => {
       this.chunks = [];
       this.byteCount = 0;
       this.reject = reject;
-      const input = new Uint8Array(body.length + TRAILER.length);
-      input.set(body);
-      input.set(TRAILER, body.length);
+      const input = concatBytes([body, DEFLATE_FLUSH_TRAILER]);
       this.stream.write(Buffer.from(input.buffer, 0, input.length), () => {
         while (this.stream.read() !== null) {
           // Each read passes a chunk that the stream still held to the `data` listener.
         }
-        const [firstChunk] = this.chunks;
-        resolve(firstChunk && this.chunks.length === 1 ? firstChunk : Buffer.concat(this.chunks));
+        resolve(concatBytes(this.chunks));
       });
     });
   }

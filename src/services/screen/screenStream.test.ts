@@ -12,20 +12,13 @@ import { ScreenStream } from './screenStream';
 const firstScreen = createScreen(['$ make', ''], { historyEndIndex: 5000 });
 const secondScreen = createScreen(['$ make', 'done'], { historyEndIndex: 5000, seq: 2 });
 
-// react-zlib-js keeps a reference to the real `setTimeout`, so inflating needs real time.
-const realSetTimeout = setTimeout;
-
 async function openStream() {
   const { client, fakeRelay } = await connectClient();
   const stream = new ScreenStream(client, TAB_ID);
   stream.open();
   const answerResume = () => new FakeScreenStream(fakeRelay.getLastMessage('resume').streamId);
   async function deliver(frame) {
-    const previousState = stream.store.getState();
     fakeRelay.sendFrame(frame);
-    while (stream.store.getState() === previousState) {
-      await new Promise(resolve => realSetTimeout(resolve, 0));
-    }
     await jest.advanceTimersByTimeAsync(0);
   }
   const script = answerResume();

@@ -88,7 +88,7 @@ export class StreamSubscription {
   private async handleFrame(frame: Frame): Promise<void> {
     this.heartbeat.recordActivity();
     this.heartbeat.postponePing();
-    const decodedFrame = await this.decoder.decode(frame).catch(() => null);
+    const decodedFrame = await this.decoder.decodeFrame(frame).catch(() => null);
     if (!decodedFrame) {
       this.fail(true);
     } else if (!this.isClosed) {
