@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { ConfirmationSheet, type ConfirmationSheetProps } from './ConfirmationSheet';
 
@@ -15,34 +16,21 @@ export function DestructiveActionSheet({
   onClose,
   ...sheetProps
 }: DestructiveActionSheetProps): ReactElement {
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<string>();
+  const { mutate, reset, isPending, error } = useMutation({ mutationFn: async () => onConfirm() });
 
   function handleClose(): void {
-    setError(undefined);
+    // Detaches a pending request, whose result would otherwise reach the sheet's next subject.
+    reset();
     onClose();
-  }
-
-  async function handleConfirm(): Promise<void> {
-    setIsBusy(true);
-    setError(undefined);
-    try {
-      await onConfirm();
-      handleClose();
-    } catch (failure) {
-      setError(getErrorMessage(failure));
-    } finally {
-      setIsBusy(false);
-    }
   }
 
   return (
     <ConfirmationSheet
       {...sheetProps}
       isDestructive
-      isBusy={isBusy}
-      error={error}
-      onConfirm={handleConfirm}
+      isBusy={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onConfirm={() => mutate(undefined, { onSuccess: handleClose })}
       onClose={handleClose}
     />
   );

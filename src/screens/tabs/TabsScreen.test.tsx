@@ -5,6 +5,7 @@ import {
   createSavedDirectory,
   createTab,
   OTHER_COMPUTER_ID,
+  OTHER_TAB_ID,
   TAB_ID,
 } from '../../../test/fakeRelay/records';
 import { renderApp } from '../../../test/support/renderApp';
@@ -28,6 +29,22 @@ test('a tab is closed only after confirmation', async () => {
   expect(relay.getMessages('close_tab')).toEqual([]);
   await press('Close tab');
   expect(relay.getMessages('close_tab')).toMatchObject([{ tabId: TAB_ID }]);
+});
+
+test("a pending close does not block another tab's confirmation", async () => {
+  const { relay, press } = await renderTabs({
+    tabs: [createTab(), createTab({ id: OTHER_TAB_ID, title: 'vim' })],
+  });
+  for (const title of ['bash', 'vim']) {
+    await press(`Options for ${title}`);
+    await press('Close tab');
+    await press('Close tab');
+    await press('Cancel');
+  }
+  expect(relay.getMessages('close_tab')).toMatchObject([
+    { tabId: TAB_ID },
+    { tabId: OTHER_TAB_ID },
+  ]);
 });
 
 test("an offline computer's tabs are listed without controls", async () => {
