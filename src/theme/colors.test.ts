@@ -1,4 +1,5 @@
 import { darkColors, getTint, lightColors } from './colors';
+import { terminalPalette } from './terminalPalette';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -36,6 +37,7 @@ describe.each([
     'card',
     'waitingCard',
     'containerLow',
+    'container',
     'input',
     'topBar',
     'bottomBar',
@@ -61,7 +63,17 @@ describe.each([
     ['onPrimary', 'primary'],
     ['onPrimary', 'error'],
     ['onWaitingBadge', 'waitingBadge'],
+    ['page', 'text'],
   ])('keeps %s legible on a %s fill', (label, fill) => {
     expect(getContrast(colors[label], [colors[fill]])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+});
+
+test('text in a code block is legible in the terminal colours and the dark tones', () => {
+  const { background, foreground, ansi } = terminalPalette;
+  const [, red, green, , blue] = ansi;
+  const illegibleColors = [foreground, red, green, blue, darkColors.textMuted].filter(
+    color => getContrast(color, [background]) < MIN_TEXT_CONTRAST,
+  );
+  expect(illegibleColors).toEqual([]);
 });

@@ -31,6 +31,8 @@ export const sizes = {
   formMaxWidth: 480,
   messageMaxWidth: 320,
   contentMaxWidth: 720,
+  cardColumnMinWidth: 300,
+  brandColumn: 220,
   swipeAction: 88,
   choiceMaxWidth: 220,
   directoryListHeight: 320,
@@ -58,6 +60,8 @@ export const opacities = { pressed: 0.65, disabled: 0.45, tint: 0.1, tintBorder:
 export const motion = {
   sheetOpenMs: 300,
   sheetCloseMs: 240,
+  /** In dp per second. */
+  sheetDismissVelocity: 800,
   fadeMs: 160,
   spring: { damping: 22, stiffness: 260, mass: 0.7 },
   bounceSpring: { damping: 28, stiffness: 200, mass: 1 },

@@ -34,3 +34,17 @@ export type TextVariant = keyof typeof typography;
 
 /** Limits of the system's text scale. Bars and chips have a fixed height, so they grow less. */
 export const maxFontScale = { content: 2, compact: 1.3 } as const;
+
+/**
+ * Variants that grow less than `maxFontScale.content`: large sizes, as the systems' own text styles
+ * do, and monospace, so that a path or a command still fits a line.
+ */
+export const maxVariantFontScale: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  headline: 1.5,
+  titleLarge: 1.6,
+  title: 1.75,
+  bodyLarge: 1.75,
+  monospace: 1.5,
+  monospaceSmall: 1.5,
+};

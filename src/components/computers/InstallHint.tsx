@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getLoginCommand, INSTALL_COMMAND, OPEN_TAB_COMMAND } from '../../services/agentCommands';
 import { useServices } from '../../services/services';
 import { sizes } from '../../theme';
+import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { EmptyState } from '../shared/EmptyState';
 import { CommandStep } from './CommandStep';
@@ -13,15 +14,11 @@ export function InstallHint({ onEnterCode }: { onEnterCode(): void }): ReactElem
   const { t } = useTranslation('computers');
   const { relayUrl } = useServices();
   return (
-    <EmptyState
-      icon={Laptop}
-      title={t('install.title')}
-      message={t('install.message')}
-      action={{ label: t('add.enterCode'), onPress: onEnterCode }}
-    >
+    <EmptyState icon={Laptop} title={t('install.title')} message={t('install.message')}>
       <Card style={styles.steps}>
         <CommandStep description={t('install.build')} command={INSTALL_COMMAND} />
         <CommandStep description={t('install.login')} command={getLoginCommand(relayUrl)} />
+        <Button label={t('add.enterCode')} onPress={onEnterCode} />
         <CommandStep description={t('install.run')} command={OPEN_TAB_COMMAND} />
       </Card>
     </EmptyState>

@@ -12,8 +12,10 @@ import { Touchable } from '../shared/Touchable';
 
 interface DirectoryCardProps {
   directory: SavedDirectory;
-  onOpen(): void;
-  isDisabled: boolean;
+  /** Undefined while the list is reordered, so that a missed arrow cannot run a command. */
+  onOpen: (() => void) | undefined;
+  /** Greys the card, which can still be edited. */
+  isOffline: boolean;
   isOpening: boolean;
   /** Leaves out the icon, for a narrow column. */
   isCompact: boolean;
@@ -25,24 +27,25 @@ interface DirectoryCardProps {
 export function DirectoryCard({
   directory,
   onOpen,
-  isDisabled,
+  isOffline,
   isOpening,
   isCompact,
   error,
   accessory,
 }: DirectoryCardProps): ReactElement {
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} isGreyed={isOffline}>
       <View style={styles.row}>
         <Touchable
           aria-busy={isOpening}
-          disabled={isDisabled}
+          disabled={isOffline || !onOpen}
+          isDimmed={false}
           onPress={onOpen}
           style={styles.summary}
         >
-          {!isCompact && <IconBadge icon={Folder} />}
+          {!isCompact && <IconBadge icon={Folder} tone={isOffline ? 'textMuted' : 'accent'} />}
           <View style={styles.texts}>
-            <AppText variant="title" numberOfLines={2}>
+            <AppText variant="title" tone={isOffline ? 'textMuted' : 'text'} numberOfLines={2}>
               {directory.label}
             </AppText>
             <AppText
@@ -54,7 +57,11 @@ export function DirectoryCard({
               {directory.path}
             </AppText>
             {directory.command !== null && (
-              <AppText variant="monospaceSmall" tone="textSecondary" numberOfLines={1}>
+              <AppText
+                variant="monospaceSmall"
+                tone={isOffline ? 'textMuted' : 'textSecondary'}
+                numberOfLines={1}
+              >
                 {`$ ${directory.command}`}
               </AppText>
             )}

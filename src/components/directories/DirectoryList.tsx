@@ -108,12 +108,12 @@ export function DirectoryList({
           key={directory.id}
           directory={directory}
           isCompact={isCompact}
-          isDisabled={isOffline}
+          isOffline={isOffline}
           isOpening={pendingId === directory.id}
           // Editing an entry replaces its object, which clears the error.
           error={failure?.target === directory ? failure.message : undefined}
           accessory={renderAccessory(directory, index, siblings)}
-          onOpen={() => openDirectory(directory, onlineComputers)}
+          onOpen={isReordering ? undefined : () => openDirectory(directory, onlineComputers)}
         />
       )),
     ];

@@ -3,11 +3,19 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
+import { useIsShortWindow } from './useIsShortWindow';
+
+interface CenteredPageProps {
+  /** Shown above `children`, or beside them in a short window. */
+  header?: ReactNode;
+  children: ReactNode;
+}
 
 /** A page without bars: one centred column that scrolls when it or the keyboard needs the room. */
-export function CenteredPage({ children }: { children: ReactNode }): ReactElement {
+export function CenteredPage({ header, children }: CenteredPageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isRow = useIsShortWindow() && header !== undefined;
   return (
     <View
       style={[
@@ -22,7 +30,10 @@ export function CenteredPage({ children }: { children: ReactNode }): ReactElemen
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        <View style={styles.column}>{children}</View>
+        <View style={[styles.frame, isRow && styles.row]}>
+          {header !== undefined && <View style={isRow && styles.sideHeader}>{header}</View>}
+          <View style={[styles.column, isRow && styles.mainColumn]}>{children}</View>
+        </View>
       </KeyboardAwareScrollView>
     </View>
   );
@@ -31,5 +42,9 @@ export function CenteredPage({ children }: { children: ReactNode }): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
-  column: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.md },
+  frame: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.lg },
+  row: { flexDirection: 'row', maxWidth: sizes.contentMaxWidth },
+  sideHeader: { width: sizes.brandColumn, paddingTop: spacing.md },
+  column: { gap: spacing.md },
+  mainColumn: { flex: 1 },
 }));

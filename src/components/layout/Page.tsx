@@ -58,5 +58,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  banner: { width: '100%', maxWidth: sizes.formMaxWidth },
+  banner: {
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    backgroundColor: colors.sheet,
+    boxShadow: [
+      { offsetX: 0, offsetY: spacing.xxs, blurRadius: spacing.card, color: colors.shadow },
+    ],
+  },
 }));

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { maxFontScale, type TextVariant, type Tone, typography, useTheme } from '../../theme';
+import {
+  maxFontScale,
+  maxVariantFontScale,
+  type TextVariant,
+  type Tone,
+  typography,
+  useTheme,
+} from '../../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,7 +25,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale.content}
+      maxFontSizeMultiplier={maxVariantFontScale[variant] ?? maxFontScale.content}
       {...textProps}
       style={[
         typography[variant],

@@ -6,11 +6,14 @@ interface CardProps extends ViewProps {
   /** False for a card whose rows bring their own padding. */
   isPadded?: boolean;
   isSelected?: boolean;
+  /** Leaves out the fill, for something on an offline computer. */
+  isGreyed?: boolean;
 }
 
 export function Card({
   isPadded = true,
   isSelected = false,
+  isGreyed = false,
   style,
   ...viewProps
 }: CardProps): ReactElement {
@@ -18,7 +21,13 @@ export function Card({
   return (
     <View
       {...viewProps}
-      style={[styles.card, isPadded && styles.padded, style, isSelected && styles.selected]}
+      style={[
+        styles.card,
+        isPadded && styles.padded,
+        isGreyed && styles.greyed,
+        style,
+        isSelected && styles.selected,
+      ]}
     />
   );
 }
@@ -31,6 +40,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: sizes.border,
     overflow: 'hidden',
   },
+  greyed: { backgroundColor: colors.transparent },
   selected: { borderColor: colors.primary },
   padded: { padding: spacing.card, gap: spacing.card },
 }));

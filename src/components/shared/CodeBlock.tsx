@@ -13,7 +13,10 @@ export function CodeBlock({ text, accessory }: CodeBlockProps): ReactElement {
   return (
     <ThemeOverride value={darkTheme}>
       <View style={styles.block}>
-        <AppText variant="monospaceSmall" style={styles.text}>
+        <AppText
+          variant="monospaceSmall"
+          style={[styles.text, accessory !== undefined && styles.besideAccessory]}
+        >
           {text}
         </AppText>
         {accessory}
@@ -30,4 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   text: { flex: 1, padding: spacing.card, color: terminalPalette.foreground },
+  besideAccessory: { paddingRight: 0 },
 });

@@ -13,13 +13,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   }
   return (
     <View aria-hidden style={styles.badge}>
-      <AppText
-        variant="caption"
-
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={styles.count}
-      >
+      <AppText variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.count}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../theme';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconGlyph } from './Icon';
@@ -23,9 +24,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  // In a short window the badge would push the action out of view.
+  const hasBadge = !useIsShortWindow();
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={sizes.badgeHero} />
+      {hasBadge && <IconBadge icon={icon} tone={tone} size={sizes.badgeHero} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="titleLarge" isCentered>
           {title}
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.card,
   },
   texts: { gap: spacing.sm, maxWidth: sizes.messageMaxWidth, paddingHorizontal: spacing.sm },
 });

@@ -27,6 +27,6 @@ export function InlineError({ message }: { message: string | undefined }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flex: 1 },
 });

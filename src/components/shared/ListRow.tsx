@@ -33,7 +33,7 @@ export function ListRow({
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <AppText variant="label" tone={tone === 'error' ? 'error' : 'text'} numberOfLines={2}>
+        <AppText variant="label" tone={tone === 'error' ? 'error' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
         {description !== undefined && (

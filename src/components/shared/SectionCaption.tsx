@@ -16,7 +16,7 @@ export function SectionCaption({
 }: SectionCaptionProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="caption" tone={tone} numberOfLines={1} style={styles.title}>
+      <AppText role="heading" variant="caption" tone={tone} numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
       {accessory}

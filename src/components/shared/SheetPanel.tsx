@@ -53,9 +53,10 @@ export function SheetPanel({
       'worklet';
       dragOffset.set(Math.max(0, event.translationY));
     },
-    onDeactivate: () => {
+    onDeactivate: event => {
       'worklet';
-      if (dragOffset.get() > sizes.sheetDismissDistance) {
+      const isFlick = event.velocityY > motion.sheetDismissVelocity;
+      if (!event.canceled && (isFlick || dragOffset.get() > sizes.sheetDismissDistance)) {
         scheduleOnRN(onClose);
       }
       dragOffset.set(withSpring(0, motion.spring));
@@ -94,7 +95,7 @@ export function SheetPanel({
             <View collapsable={false}>
               <View style={[styles.handle, isCentered && styles.hidden]} />
               <View style={styles.header}>
-                <AppText role="heading" variant="titleLarge" numberOfLines={2} style={styles.fill}>
+                <AppText role="heading" variant="titleLarge" numberOfLines={3} style={styles.title}>
                   {title}
                 </AppText>
                 <IconButton icon={X} label={t('close')} variant="plain" onPress={onClose} />
@@ -142,5 +143,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 }));

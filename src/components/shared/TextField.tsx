@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import {
   createThemedStyles,
   fonts,
-  maxFontScale,
+  maxVariantFontScale,
   radii,
   sizes,
   spacing,
@@ -52,7 +52,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={maxFontScale.content}
+          maxFontSizeMultiplier={maxVariantFontScale.bodyLarge}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           {...inputProps}
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: sizes.input,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,

@@ -8,51 +8,26 @@ import { getPromptPreview, getPromptText } from '../../services/promptPreview';
 import { spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-
-import { AnswerButtons } from './AnswerButtons';
 import { PromptContext } from './PromptContext';
 
-interface PromptDetailsProps {
-  tabId: string;
-  prompt: Prompt;
-  onOpen(): void;
-}
-
-/** What a waiting tab asks, with its answers, or with Open if the agent could not read them. */
-export function PromptDetails({ tabId, prompt, onOpen }: PromptDetailsProps): ReactElement {
+/** What a waiting tab asks, and the command or change to approve. */
+export function PromptDetails({ prompt }: { prompt: Prompt }): ReactElement {
   const { t } = useTranslation('tabs');
   const [isExpanded, setIsExpanded] = useState(false);
   const preview = getPromptPreview(prompt);
   const { question, context } = isExpanded ? getPromptText(prompt) : preview;
-  const hasOptions = prompt.options.length > 0;
-  const expandButton = preview.isTruncated && (
-    <Button
-      variant="plain"
-      label={t(isExpanded ? 'prompt.collapse' : 'prompt.expand')}
-      icon={isExpanded ? ChevronUp : ChevronDown}
-      onPress={() => setIsExpanded(!isExpanded)}
-      style={hasOptions && styles.expandButton}
-    />
-  );
   return (
     <View style={styles.details}>
       {question !== '' && <AppText variant="label">{question}</AppText>}
       {context !== '' && <PromptContext text={context} />}
-      {hasOptions ? (
-        <>
-          {expandButton}
-          <AnswerButtons tabId={tabId} prompt={prompt} />
-        </>
-      ) : (
-        <View style={styles.actions}>
-          {expandButton}
-          <Button
-            variant="outlined"
-            label={t('prompt.open')}
-            onPress={onOpen}
-            style={styles.openButton}
-          />
-        </View>
+      {preview.isTruncated && (
+        <Button
+          variant="plain"
+          label={t(isExpanded ? 'prompt.collapse' : 'prompt.expand')}
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.expandButton}
+        />
       )}
     </View>
   );
@@ -60,7 +35,5 @@ export function PromptDetails({ tabId, prompt, onOpen }: PromptDetailsProps): Re
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
-  expandButton: { marginVertical: -spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  openButton: { flex: 1 },
+  expandButton: { marginTop: -spacing.sm, marginBottom: -spacing.card },
 });

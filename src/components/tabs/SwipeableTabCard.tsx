@@ -1,7 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createThemedStyles, radii } from '../../theme';
 import { IconButton } from '../shared/IconButton';

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { Touchable } from '../shared/Touchable';
+import { AnswerButtons } from './AnswerButtons';
 import { PromptDetails } from './PromptDetails';
 import { TabSummary, type TabSummaryProps } from './TabSummary';
 
@@ -22,35 +25,57 @@ export function TabCard({
   accessory,
   ...summaryProps
 }: TabCardProps): ReactElement {
+  const { t } = useTranslation('tabs');
   const styles = useStyles();
   const { tab, computer } = summaryProps;
   if (!computer.online) {
     return (
-      <Card accessible isPadded={false} style={styles.offline}>
+      <Card accessible isPadded={false} isGreyed>
         <TabSummary {...summaryProps} />
       </Card>
     );
   }
+  const prompt = isPromptHidden ? null : tab.prompt;
   return (
     <Card
       isPadded={false}
       isSelected={isSelected}
-      style={tab.state === 'waiting' && styles.waiting}
+      style={[styles.columns, tab.state === 'waiting' && styles.waiting]}
     >
-      <Touchable aria-selected={isSelected} onPress={onOpen}>
-        <TabSummary {...summaryProps} />
-      </Touchable>
-      <View style={styles.accessory}>{accessory}</View>
-      {tab.prompt && !isPromptHidden && (
-        <PromptDetails key={tab.prompt.id} tabId={tab.id} prompt={tab.prompt} onOpen={onOpen} />
+      <View style={[styles.column, styles.summaryColumn]}>
+        <Touchable aria-selected={isSelected} onPress={onOpen}>
+          <TabSummary {...summaryProps} />
+        </Touchable>
+        <View style={styles.accessory}>{accessory}</View>
+        {prompt && <PromptDetails key={prompt.id} prompt={prompt} />}
+      </View>
+      {prompt && (
+        <View style={styles.column}>
+          <View style={styles.answers}>
+            {prompt.options.length > 0 ? (
+              <AnswerButtons key={prompt.id} tabId={tab.id} prompt={prompt} />
+            ) : (
+              <Button variant="outlined" label={t('prompt.open')} onPress={onOpen} />
+            )}
+          </View>
+        </View>
       )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // The answers sit beside the question where both fit, as on a phone in landscape.
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingTop: spacing.card,
+  },
+  column: { flexBasis: sizes.cardColumnMinWidth, flexGrow: 1, flexShrink: 1 },
+  // The summary has its own padding, so that all of it takes a press.
+  summaryColumn: { alignSelf: 'flex-start', marginTop: -spacing.card },
+  answers: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
   accessory: { position: 'absolute', top: spacing.xs, right: 0 },
   waiting: { backgroundColor: colors.waitingCard, borderColor: colors.waitingBorder },
-
-  offline: { backgroundColor: colors.transparent },
 }));

@@ -25,15 +25,18 @@ export function SignInScreen(): ReactElement {
   const [email, setEmail] = useState('');
   useBackGesture(mode === 'signIn' ? undefined : () => setMode('signIn'));
 
-  return (
-    <CenteredPage>
-      <View style={styles.brand}>
-        <Logo />
-        <View style={styles.brandTexts}>
-          <AppText variant="display">{t('common:appName')}</AppText>
-          <AppText tone="textMuted">{t('tagline')}</AppText>
-        </View>
+  const brand = (
+    <View style={styles.brand}>
+      <Logo />
+      <View style={styles.brandTexts}>
+        <AppText variant="display">{t('common:appName')}</AppText>
+        <AppText tone="textMuted">{t('tagline')}</AppText>
       </View>
+    </View>
+  );
+  // The key starts each form with its own state, and scrolled to its top.
+  return (
+    <CenteredPage key={mode} header={brand}>
       {wasRevoked && <Banner icon={LogOut} message={t('revoked')} />}
       <Card style={styles.card}>
         <AppText role="heading" variant="titleLarge">
@@ -42,7 +45,7 @@ export function SignInScreen(): ReactElement {
         {mode === 'reset' ? (
           <PasswordResetForm initialEmail={email} />
         ) : (
-          <CredentialsForm key={mode} mode={mode} initialEmail={email} onEmailChange={setEmail} />
+          <CredentialsForm mode={mode} initialEmail={email} onEmailChange={setEmail} />
         )}
         {mode === 'signIn' && (
           <Button
@@ -55,7 +58,9 @@ export function SignInScreen(): ReactElement {
         {mode !== 'reset' && appleSignIn && <AppleSignInSection appleSignIn={appleSignIn} />}
       </Card>
       <View style={styles.footer}>
-        <AppText tone="textMuted">{t(`${mode}.switchPrompt`)}</AppText>
+        <AppText tone="textMuted" isCentered>
+          {t(`${mode}.switchPrompt`)}
+        </AppText>
         <Button
           variant="plain"
           label={t(`${mode}.switch`)}
@@ -71,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.card,
-    marginBottom: spacing.sm,
   },
   brandTexts: { flex: 1 },
   card: { padding: spacing.md, gap: spacing.md },

@@ -25,7 +25,7 @@ export function ComputersScreen({
   onOpenComputer,
   onOpenTab,
 }: ComputersScreenProps): ReactElement {
-  const { t } = useTranslation(['computers', 'common']);
+  const { t } = useTranslation('computers');
   const computersQuery = useComputers();
   // Selected down to a count, so that a tab's activity does not render the list again.
   const tabsQuery = useSelectedTabs(tabs => tabs.length);
@@ -71,9 +71,11 @@ export function ComputersScreen({
       caption={
         computers.length > 0
           ? t('onlineCount', { online: onlineCount, total: computers.length })
-          : t('common:appName')
+          : t('caption')
       }
-      actions={<IconButton icon={Plus} label={t('add.title')} onPress={addComputer} />}
+      actions={
+        <IconButton icon={Plus} variant="filled" label={t('add.title')} onPress={addComputer} />
+      }
     >
       <QueryList
         queries={[computersQuery, tabsQuery]}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { createNetworkError } from '../../../test/fakeRelay/FakeHttpApi';
 import {
   COMPUTER_ID,
@@ -95,6 +96,17 @@ describe('the form', () => {
     expect(await screen.findByRole('alert', { name: expectedError })).toBeVisible();
   });
 
+  test('focuses its first invalid field', async () => {
+    const { fill, press } = await renderDirectories();
+    await press('Add folder');
+    await fill('Label', 'Docs');
+    await fill('Command', 'ls\nrm');
+    const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+    await press('Save');
+    await screen.findByText('This is required.');
+    expect(focus.mock.contexts).toMatchObject([{ props: { 'aria-label': 'Path' } }]);
+  });
+
   test('keeps its text after a failed save', async () => {
     const { fill, press } = await renderDirectories({
       routes: { [`PUT /saved-directories/${shop.id}`]: rejectRequest },
@@ -138,7 +150,7 @@ describe('the form', () => {
       routes: { [`DELETE /saved-directories/${shop.id}`]: () => null },
     });
     await press('Edit Shop');
-    await press('Delete folder');
+    await press('Delete from Folders');
     api.routes['GET /saved-directories'] = () => [];
     await press('Delete');
     expect(await screen.findByText('No folders yet')).toBeVisible();
@@ -162,6 +174,11 @@ describe('reordering', () => {
     const { api } = await moveDocsUp(() => null);
     await screen.findByRole('button', { name: 'Move Docs up', disabled: true });
     expect(api.getBodies(route)).toEqual([{ ids: [docs.id, shop.id] }]);
+  });
+
+  test('keeps the entries from opening', async () => {
+    await moveDocsUp(() => null);
+    expect(screen.getByRole('button', { name: /^Shop/ })).toBeDisabled();
   });
 
   test('is undone if it fails', async () => {

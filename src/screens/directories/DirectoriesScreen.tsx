@@ -37,7 +37,7 @@ export function DirectoriesScreen({
   return (
     <Page
       title={t('title')}
-      caption={count > 0 ? t('savedCount', { count }) : t('common:appName')}
+      caption={count > 0 ? t('savedCount', { count }) : t('caption')}
       actions={actions}
       hasConnectionBanner={!isSideColumn}
     >

@@ -25,6 +25,7 @@ export function LockScreen({
     <CenteredPage>
       <EmptyState
         icon={METHOD_ICONS[method ?? 'passcode']}
+        tone={hasFailed ? 'error' : 'accent'}
         title={t('lock.title')}
         message={t(hasFailed ? 'lock.failed' : 'lock.message')}
       >

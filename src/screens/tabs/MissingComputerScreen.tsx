@@ -17,7 +17,7 @@ export function MissingComputerScreen({
 }: MissingComputerScreenProps): ReactElement {
   const { t } = useTranslation('tabs');
   return (
-    <Page title={t('title')} {...pageProps}>
+    <Page title={t('title')} caption={t('caption')} {...pageProps}>
       <QueryList
         queries={[useComputers()]}
         rows={[]}
