@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './fixtures';
 
 test('sign-in, sign-up and password reset', async ({ phone, page, driver }) => {
   await phone.launch();
   await driver.waitForText('auth:signIn.forgot');
   await driver.saveScreenshot('sign-in');
+  await driver.tapButton('auth:signIn.submit');
+  await driver.waitForText('common:validation.required');
+  await driver.saveScreenshot('sign-in-invalid');
   await driver.fillField('auth:email', 'dev@example.com');
   await driver.fillField('auth:password', 'not the password');
   await driver.tapButton('auth:signIn.submit');
@@ -19,12 +23,30 @@ test('sign-in, sign-up and password reset', async ({ phone, page, driver }) => {
   await driver.saveScreenshot('reset-code');
 });
 
-test('a new account, and the lock', async ({ phone, page, account, driver }) => {
+test('a new account, and the lock', async ({ phone, page, stack, account, driver }) => {
+  const { userCode } = await stack.relay.request<{ userCode: string }>(
+    'POST',
+    '/auth/device/code',
+    {
+      body: {
+        computer: {
+          installationId: randomUUID(),
+          name: 'MacBook Pro',
+          os: 'macos',
+          agentVersion: '0.1.0',
+        },
+      },
+    },
+  );
   await phone.launchSignedIn(account);
   await driver.waitForText('computers:install.message');
   await driver.saveScreenshot('computers-empty');
   await driver.tapButton('computers:add.title');
   await driver.saveScreenshot('add-computer');
+  await driver.fillField('computers:add.code', userCode);
+  await driver.tapButton('computers:add.continue');
+  await driver.waitForText('computers:add.warning');
+  await driver.saveScreenshot('approve-computer');
   await driver.closeSheet();
   await driver.openSection('directories');
   await driver.waitForText('directories:empty.title');
@@ -38,7 +60,7 @@ test('a new account, and the lock', async ({ phone, page, account, driver }) => 
   await driver.saveScreenshot('lock');
 });
 
-test('settings', async ({ phone, stack, account, driver }) => {
+test('settings', async ({ phone, page, stack, account, driver }) => {
   const { email, password } = account;
   await stack.relay.request('POST', '/auth/login', {
     body: { email, password, deviceName: 'iPad Air' },
@@ -47,8 +69,15 @@ test('settings', async ({ phone, stack, account, driver }) => {
   await driver.openSection('settings');
   await expect(phone.getText('iPad Air')).toBeVisible();
   await driver.saveScreenshot('settings');
+  await driver.tapButton('settings:phones.signOut', { name: 'iPad Air' });
+  await driver.saveScreenshot('sign-out-other-phone');
+  await driver.closeSheet();
   await driver.tapButton('settings:signOut.action');
   await driver.saveScreenshot('sign-out');
+  await page.route('**/relay/auth/logout', route => route.abort());
+  await driver.tapButton('settings:signOut.action');
+  await driver.waitForText('settings:signOut.anyway');
+  await driver.saveScreenshot('sign-out-failed');
   await driver.closeSheet();
   await driver.tapButton('settings:deleteAccount.action');
   await driver.saveScreenshot('delete-account');
@@ -66,4 +95,12 @@ test('loading and failure', async ({ phone, page, account, driver }) => {
   await Promise.all(pendingRoutes.map(route => route.abort()));
   await driver.waitForText('computers:loadFailed');
   await driver.saveScreenshot('computers-error');
+
+  await page.route('**/relay/{account,sessions}', route => route.abort());
+  await page.evaluate(() => void (window.device.pushGateway.permission = 'denied'));
+  await phone.moveToBackground();
+  await phone.returnToForeground();
+  await driver.openSection('settings');
+  await driver.waitForText('settings:phones.loadFailed');
+  await driver.saveScreenshot('settings-error');
 });

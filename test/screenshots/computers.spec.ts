@@ -23,6 +23,12 @@ test('computers and tabs', async ({ phone, page, stack, account, driver }) => {
   await phone.launchSignedIn(account);
   await expect(phone.getButton('Yes')).toBeEnabled();
   await driver.saveScreenshot('computers');
+  // Only the wide layout has the switcher.
+  if (await phone.getButton(driver.translateKey('computers:switch')).isVisible()) {
+    await driver.tapButton('computers:switch');
+    await driver.saveScreenshot('computer-switcher');
+    await driver.closeSheet();
+  }
 
   await driver.tapCard(DEFAULT_COMPUTER_NAME);
   await driver.saveScreenshot('tabs');
@@ -36,9 +42,7 @@ test('computers and tabs', async ({ phone, page, stack, account, driver }) => {
   await driver.closeSheet();
   await driver.tapButton('tabs:options', { title: DEMO_TITLE });
   await driver.saveScreenshot('tab-options');
-  await driver.tapButton('tabs:mute');
-  await driver.waitForText('tabs:mutedToast');
-  await driver.saveScreenshot('toast');
+  await driver.closeSheet();
 
   const card = phone.getButton(/^sleep.*~/).first();
   await card.hover();
@@ -50,10 +54,17 @@ test('computers and tabs', async ({ phone, page, stack, account, driver }) => {
   await driver.saveScreenshot('tab-swiped');
   await driver.tapButton('tabs:close.swipe');
   await driver.saveScreenshot('close-tab');
+  await driver.closeSheet();
+
+  await driver.tapButton('tabs:options', { title: DEMO_TITLE });
+  await driver.tapButton('tabs:mute');
+  await driver.waitForText('tabs:mutedToast');
+  await driver.saveScreenshot('toast');
 });
 
 test('an offline computer', async ({ phone, account, agent, driver }) => {
   await phone.launchSignedIn(account);
+  await expect(phone.getButton('Yes')).toBeVisible();
   await driver.tapCard(DEFAULT_COMPUTER_NAME);
   await agent.stop('SIGKILL');
   await driver.waitForText('tabs:offline');

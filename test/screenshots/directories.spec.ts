@@ -41,5 +41,22 @@ test('folders', async ({ phone, page, stack, account, agent, driver }) => {
   await driver.tapButton('directories:form.browse', { name: DEFAULT_COMPUTER_NAME });
   await expect(phone.getButton('api')).toBeVisible();
   await driver.saveScreenshot('folder-browser');
-  await otherAgent.stop();
+  await driver.tapCard('api');
+  await driver.waitForText('directories:browser.empty');
+  await driver.saveScreenshot('folder-browser-empty');
+  await driver.tapButton('directories:browser.choose');
+  await driver.fillField('directories:form.label', '');
+  await driver.tapButton('common:save');
+  await driver.waitForText('common:validation.required');
+  await driver.saveScreenshot('folder-form-invalid');
+  await driver.tapButton('directories:delete.action');
+  await driver.saveScreenshot('delete-folder');
+  await driver.closeSheet();
+  await driver.closeSheet();
+  await driver.saveScreenshot('discard-changes');
+  await driver.tapButton('directories:discard.confirm');
+
+  await Promise.all([agent.stop(), otherAgent.stop()]);
+  await driver.waitForText('directories:noneOnline');
+  await driver.saveScreenshot('folders-offline');
 });

@@ -1,0 +1,58 @@
+import type { Computer } from '@roamtab/protocol';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createProjectDirectory, expect, test } from './fixtures';
+
+const LONG_NAME = 'Build server in the basement of the old office';
+const LONG_PROMPT_SCRIPT = `printf '\\e]0;Move the checkout form to the new payments API\\a'
+printf '%s\\n' 'Edit src/checkout/submit.ts' \\
+  '21 - const charge = await createCharge(cart);' \\
+  '21 + const intent = await createIntent(cart);' \\
+  '22 - return charge.id;' \\
+  '22 + await intent.confirm();' \\
+  '23 + return intent.id;'
+read -p 'Apply this change? [y/N] '`;
+
+test('long text, then a removed computer', async ({ phone, stack, account, driver }) => {
+  const agent = await stack.startAgent(account, { name: LONG_NAME });
+  await phone.launchSignedIn(account);
+  await driver.tapCard(LONG_NAME);
+  await driver.waitForText('tabs:empty.title');
+  await driver.saveScreenshot('tabs-empty');
+
+  const directory = await createProjectDirectory(agent, 'storefront/packages/checkout');
+  await writeFile(join(directory, 'edit.sh'), LONG_PROMPT_SCRIPT);
+  await agent.openTab(['bash', 'edit.sh'], directory);
+  await expect(phone.getButton('Yes')).toBeEnabled();
+  await driver.saveScreenshot('tabs-long-text');
+  await driver.tapButton('computers:options');
+  await driver.tapButton('computers:remove.action');
+  await driver.saveScreenshot('remove-computer-long-name');
+  await driver.closeSheet();
+
+  const { accessToken } = account;
+  const [{ id }] = await stack.relay.request<Computer[]>('GET', '/computers', { accessToken });
+  await stack.relay.request('DELETE', `/computers/${id}`, { accessToken });
+  await expect(phone.getText(LONG_NAME)).toHaveCount(0);
+  await driver.saveScreenshot('computer-removed');
+  await agent.stop();
+});
+
+test('a lost connection, then a revoked session', async ({
+  phone,
+  stack,
+  account,
+  agent,
+  driver,
+}) => {
+  await phone.launchSignedIn(account);
+  await expect(phone.getComputerCard(agent.name)).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await expect(phone.page.getByRole('status')).toBeVisible();
+  await driver.saveScreenshot('computers-reconnecting');
+
+  await stack.relay.request('DELETE', '/account', { accessToken: account.accessToken });
+  await phone.setAirplaneMode(false);
+  await driver.waitForText('auth:revoked');
+  await driver.saveScreenshot('sign-in-revoked');
+});
