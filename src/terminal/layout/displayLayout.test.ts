@@ -72,6 +72,8 @@ test('every character fits the width and maps back to its cell', () => {
     ' '.repeat(9),
     '中文',
     '😀',
+    '𝐀',
+    'e\u0301',
     '- ',
     '\n',
   );

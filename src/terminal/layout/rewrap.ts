@@ -1,14 +1,20 @@
-import { appendSpan, BLANK_ROW, DEFAULT_STYLE, type Row, type Span } from '@roamtab/protocol';
+import { appendSpan, type Row, type Span } from '@roamtab/protocol';
 
 import type { LineBuffer } from '../text/lineBuffer';
-import { getWrapPaddingCount } from '../text/logicalLine';
-import { getRowCells, readRowText, type Cell } from '../text/rowText';
 import type { Segment } from './displayWindow';
+import {
+  createBlankSpan,
+  getColumnText,
+  readRuns,
+  sliceRuns,
+  WIDE_CELL_END,
+  WIDE_CELL_START,
+  type Run,
+} from './runs';
 
-/** Characters whose long runs are rules or padding, which can shrink without losing text. */
-const FILLER_CHARACTERS = ' ─━═╌┄▀▄▁▔-=_';
-const MIN_FILLER_RUN_LENGTH = 6;
-const SHRUNK_RUN_LENGTH = 2;
+/** Six or more of one character of a rule or of padding, which can shrink without losing text. */
+const FILLER = /([ ─━═╌┄▀▄▁▔=_-])\1{5,}/g;
+const MIN_FILLER_LENGTH = 2;
 /** Indentation and a list marker. Continuation lines align with the text after them. */
 const HANGING_PREFIX = /^ *(?:(?:[-*+•●⏺✦■⎿└>›❯│]|\d+[.)]) +)?/;
 
@@ -17,99 +23,48 @@ export interface WrappedLine {
   readonly segments: readonly Segment[];
 }
 
-interface BlockCell extends Cell {
-  readonly rowOffset: number;
-}
-
-function readBlockCells(buffer: LineBuffer, startIndex: number, endIndex: number): BlockCell[] {
-  const cells: BlockCell[] = [];
-  for (let lineIndex = startIndex; lineIndex < endIndex; lineIndex++) {
-    const row = buffer.getRow(lineIndex) ?? BLANK_ROW;
-    const rowOffset = lineIndex - startIndex;
-    // Object spread would make this loop several times slower in Hermes.
-    for (const { text, col, width, isCluster, style } of getRowCells(row)) {
-      cells.push({ text, col, width, isCluster, style, rowOffset });
-    }
-    const { colCount } = readRowText(row);
-    const paddedColCount = colCount + getWrapPaddingCount(buffer, lineIndex);
-    for (let col = colCount; col < paddedColCount; col++) {
-      cells.push({ text: ' ', col, width: 1, isCluster: false, style: DEFAULT_STYLE, rowOffset });
-    }
+/** Shortens rules and padding, longest first, until `runs` fit `cols` or none is left. */
+function shrinkFillers(runs: Run[], cols: number): Run[] {
+  const text = getColumnText(runs);
+  const isIndentation = (match: RegExpExecArray): boolean =>
+    match.index === 0 && match[1] === ' ' && match[0].length < cols / 2;
+  const fillers = [...text.matchAll(FILLER)]
+    .filter(match => !isIndentation(match))
+    .map(match => ({ startCol: match.index, length: match[0].length, keptLength: 0 }));
+  let excessColCount = Math.max(0, text.length - cols);
+  for (const filler of [...fillers].sort((first, second) => second.length - first.length)) {
+    filler.keptLength = Math.max(MIN_FILLER_LENGTH, filler.length - excessColCount);
+    excessColCount -= filler.length - filler.keptLength;
   }
-  return cells;
-}
-
-/** Shortens rules and padding, longest first, until `cells` fit `cols` or none is left. */
-function shrinkFillerRuns(cells: BlockCell[], cols: number): BlockCell[] {
-  const runs: { endIndex: number; length: number }[] = [];
-  let length = 0;
-  cells.forEach(({ text }, index) => {
-    length = text === cells[index - 1]?.text ? length + 1 : 1;
-    const isIndentation = text === ' ' && length === index + 1 && length < cols / 2;
-    const isLongRun = text !== cells[index + 1]?.text && length >= MIN_FILLER_RUN_LENGTH;
-    if (isLongRun && FILLER_CHARACTERS.includes(text) && !isIndentation) {
-      runs.push({ endIndex: index + 1, length });
-    }
-  });
-  if (runs.length === 0) {
-    return cells;
+  const keptRuns: Run[] = [];
+  let col = 0;
+  for (const { startCol, length, keptLength } of fillers) {
+    keptRuns.push(...sliceRuns(runs, col, startCol + keptLength));
+    col = startCol + length;
   }
-  let excessColCount = cells.reduce((colCount, cell) => colCount + cell.width, 0) - cols;
-  const isRemoved = new Uint8Array(cells.length);
-  for (const run of runs.sort((first, second) => second.length - first.length)) {
-    const removedCount = Math.max(0, Math.min(excessColCount, run.length - SHRUNK_RUN_LENGTH));
-    isRemoved.fill(1, run.endIndex - removedCount, run.endIndex);
-    excessColCount -= removedCount;
-  }
-  return cells.filter((_, index) => !isRemoved[index]);
+  return keptRuns.concat(sliceRuns(runs, col, text.length));
 }
 
 /** Ends the line after its last whole word, or at the edge if that would leave it half empty. */
-function findLineEnd(cells: BlockCell[], startIndex: number, cols: number): number {
-  let colCount = 0;
-  let breakIndex = startIndex;
-  for (let index = startIndex; index < cells.length; index++) {
-    const cell = cells[index]!;
-    const isBreak = cell.text === ' ' || cell.width === 2 || cells[index - 1]?.text === ' ';
-    if (isBreak && colCount >= cols / 2) {
-      breakIndex = index;
-    }
-    colCount += cell.width;
-    if (colCount > cols && index > startIndex) {
-      return breakIndex > startIndex ? breakIndex : index;
+function findLineEnd(text: string, startCol: number, cols: number): number {
+  const edgeCol = startCol + cols;
+  if (edgeCol >= text.length) {
+    return text.length;
+  }
+  for (let col = edgeCol; col >= startCol + cols / 2; col--) {
+    if (text[col] === ' ' || text[col] === WIDE_CELL_START || text[col - 1] === ' ') {
+      return col;
     }
   }
-  return cells.length;
+  return text[edgeCol] === WIDE_CELL_END ? edgeCol - 1 : edgeCol;
 }
 
-function continuesRun(previous: BlockCell, cell: BlockCell | undefined): boolean {
-  return (
-    cell?.style === previous.style &&
-    cell.width === previous.width &&
-    !cell.isCluster &&
-    !previous.isCluster &&
-    cell.rowOffset === previous.rowOffset &&
-    cell.col === previous.col + previous.width
-  );
-}
-
-/** Each run of like, adjacent cells becomes one span and one segment. */
-function createLine(cells: BlockCell[], indent: number): WrappedLine {
-  const spans: Span[] = [];
+function createLine(runs: Run[], indent: number): WrappedLine {
+  const spans: Span[] = indent > 0 ? [createBlankSpan(indent)] : [];
   const segments: Segment[] = [];
-  if (indent > 0) {
-    spans.push({ text: ' '.repeat(indent), cellWidth: 1, isCluster: false, style: DEFAULT_STYLE });
-  }
   let col = indent;
-  for (let index = 0; index < cells.length; index++) {
-    const { width, isCluster, style, rowOffset, col: sourceCol } = cells[index]!;
-    let { text } = cells[index]!;
-    let colCount = width;
-    while (continuesRun(cells[index]!, cells[index + 1])) {
-      text += cells[++index]!.text;
-      colCount += width;
-    }
-    appendSpan(spans, { text, cellWidth: width, isCluster, style });
+  for (const { span, rowOffset, sourceCol, colCount } of runs) {
+    appendSpan(spans, span);
     segments.push({ rowOffset, sourceCol, col, colCount });
     col += colCount;
   }
@@ -123,20 +78,17 @@ export function rewrapRows(
   endIndex: number,
   cols: number,
 ): WrappedLine[] {
-  const cells = shrinkFillerRuns(readBlockCells(buffer, startIndex, endIndex), cols);
-  const leadingText = cells
-    .slice(0, Math.floor(cols / 3))
-    .map(cell => cell.text)
-    .join('');
-  const hangingIndent = HANGING_PREFIX.exec(leadingText)![0].length;
+  const runs = shrinkFillers(readRuns(buffer, startIndex, endIndex), cols);
+  const text = getColumnText(runs);
+  const hangingIndent = HANGING_PREFIX.exec(text.slice(0, Math.floor(cols / 3)))![0].length;
   const lines: WrappedLine[] = [];
-  for (let index = 0; index < cells.length;) {
+  for (let col = 0; col < text.length;) {
     const indent = lines.length > 0 ? hangingIndent : 0;
-    const lineEndIndex = findLineEnd(cells, index, cols - indent);
-    lines.push(createLine(cells.slice(index, lineEndIndex), indent));
-    index = lineEndIndex;
-    while (cells[index]?.text === ' ') {
-      index++;
+    const endCol = findLineEnd(text, col, cols - indent);
+    lines.push(createLine(sliceRuns(runs, col, endCol), indent));
+    col = endCol;
+    while (text[col] === ' ') {
+      col++;
     }
   }
   return lines;
