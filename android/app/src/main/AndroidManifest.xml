@@ -50,14 +50,14 @@
         </activity>
 
         <!--
-          The dataSync type would end after 6 hours a day. Removing the task unmounts the app and
-          closes its socket, so the service stops with it.
+          The dataSync type would end after 6 hours a day. Removing the task unmounts the app, which
+          stops the service. stopWithTask stays unset: asked to stop a service that Android has
+          destroyed, the library starts it from the background, and that crashes.
         -->
         <service
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
-            android:foregroundServiceType="specialUse"
-            android:stopWithTask="true">
+            android:foregroundServiceType="specialUse">
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
                 android:value="Keeps the connection to the user's computers open, to notify them when a terminal program waits for an answer." />
