@@ -22,10 +22,11 @@ const IOS_ONLY_LIBRARIES = [
   '@react-native-community/push-notification-ios',
   'react-native-heic-converter',
 ];
-/** iOS terminates an app that lacks one. The in-app browser needs three, for file fields and images. */
+/** iOS terminates an app that uses a resource without one, and the App Store checks linked APIs. */
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
