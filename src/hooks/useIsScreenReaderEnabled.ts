@@ -6,8 +6,7 @@ export function useIsScreenReaderEnabled(): boolean {
   useEffect(() => {
     void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
-    // react-native-web returns no subscription for this event.
-    return () => subscription?.remove();
+    return () => subscription.remove();
   }, []);
   return isEnabled;
 }
