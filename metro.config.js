@@ -26,7 +26,7 @@ subscribe('http.server.request.start', ({ request, socket }) => {
 });
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // The relay's address is inlined into cached modules.
-  cacheVersion: process.env.ROAMTAB_RELAY_URL ?? 'default',
+  // These variables are inlined into cached modules.
+  cacheVersion: `${process.env.ROAMTAB_RELAY_URL} ${process.env.ROAMTAB_PRIVACY_POLICY_URL}`,
   resolver: { blockList: EXCLUDED_DIRECTORIES.map(buildDirectoryPattern) },
 });

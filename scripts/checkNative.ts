@@ -16,7 +16,10 @@ type LinkedLibraries = Record<
 >;
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
-const RELAY_URL = 'https://relay.example.com';
+const BUILD_VARIABLES = {
+  ROAMTAB_RELAY_URL: 'https://relay.example.com',
+  ROAMTAB_PRIVACY_POLICY_URL: 'https://example.com/roamtab-privacy',
+};
 const IOS_ONLY_LIBRARIES = [
   '@invertase/react-native-apple-authentication',
   '@react-native-community/push-notification-ios',
@@ -117,7 +120,7 @@ async function checkReleaseBundle(platform: Platform, outputDirectory: string): 
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
-    { environment: { ROAMTAB_RELAY_URL: RELAY_URL } },
+    { environment: BUILD_VARIABLES },
   );
 
   const { sources }: { sources: string[] } = JSON.parse(
@@ -128,7 +131,9 @@ async function checkReleaseBundle(platform: Platform, outputDirectory: string): 
     .filter(path => TOOLING_PATH.test(path));
   assert.deepEqual(toolingPaths, [], `The ${platform} bundle holds ${toolingPaths.join(', ')}`);
   const bundle = await readFile(bundlePath, 'utf8');
-  assert.ok(bundle.includes(RELAY_URL), `The ${platform} bundle lacks ROAMTAB_RELAY_URL`);
+  for (const [name, value] of Object.entries(BUILD_VARIABLES)) {
+    assert.ok(bundle.includes(value), `The ${platform} bundle lacks ${name}`);
+  }
 
   const hermesc = resolveRepositoryPath(
     `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,

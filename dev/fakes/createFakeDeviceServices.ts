@@ -43,6 +43,7 @@ export function createFakeDeviceServices(
     lifecycle: new FakeLifecycle(),
     deviceInfo: {
       appVersion: version,
+      privacyPolicyUrl: 'https://example.com/privacy',
       isTablet: false,
       languageTag: 'en-US',
       getDeviceName: async () => 'Preview phone',

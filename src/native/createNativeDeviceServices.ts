@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking, Platform } from 'react-native';
 import { getDeviceName, getModel, getVersion, isTablet } from 'react-native-device-info';
+import { getPrivacyPolicyUrl } from '../config/privacyPolicy';
 import type { DeviceServices } from '../services/deviceServices';
 import { createAppleSignIn } from './appleSignIn';
 import { biometrics } from './biometrics';
@@ -32,6 +33,7 @@ export function createNativeDeviceServices(): DeviceServices {
     lifecycle,
     deviceInfo: {
       appVersion: getVersion(),
+      privacyPolicyUrl: getPrivacyPolicyUrl(),
       isTablet: isTablet(),
       languageTag: new Intl.DateTimeFormat().resolvedOptions().locale,
       // iOS names every phone "iPhone" to an app without a special entitlement.

@@ -99,6 +99,8 @@ export interface Lifecycle {
 
 export interface DeviceInfo {
   appVersion: string;
+  /** Null in a build that names no policy. */
+  privacyPolicyUrl: string | null;
   isTablet: boolean;
   /** A BCP 47 tag. */
   languageTag: string;
