@@ -21,7 +21,7 @@ export class FakeBiometrics implements Biometrics {
     return this.method;
   }
 
-  async authenticate({ title }: { title: string }): Promise<boolean> {
+  async authenticateWithBiometric({ title }: { title: string }): Promise<boolean> {
     const isEnrolled = this.method === 'face' || this.method === 'fingerprint';
     return isEnrolled && this.showPrompt({ kind: 'biometric', title });
   }

@@ -21,14 +21,14 @@ export function createQueryClient(): QueryClient {
 /** Query options for a list that the socket keeps current, and that HTTP loads at first and on a pull. */
 export function createLiveQueryOptions<Data>(
   queryKey: readonly string[],
-  load: () => Promise<Data>,
+  loadList: () => Promise<Data>,
 ): { queryKey: readonly string[]; queryFn: QueryFunction<Data>; staleTime: number } {
   return {
     queryKey,
     staleTime: Infinity,
     async queryFn({ client }) {
       const dataBefore = client.getQueryData<Data>(queryKey);
-      const response = await load();
+      const response = await loadList();
       // A socket event that arrived meanwhile is newer than the response.
       const dataAfter = client.getQueryData<Data>(queryKey);
       return dataAfter === undefined || dataAfter === dataBefore ? response : dataAfter;

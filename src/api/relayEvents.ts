@@ -2,8 +2,8 @@ import type { RelayToPhoneMessage, Tab, TabsMessage } from '@roamtab/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from './queryClient';
 
-export function updateTabs(client: QueryClient, update: (tabs: Tab[]) => Tab[]): void {
-  client.setQueryData<Tab[]>(queryKeys.tabs, tabs => update(tabs ?? []));
+export function updateTabs(client: QueryClient, updateList: (tabs: Tab[]) => Tab[]): void {
+  client.setQueryData<Tab[]>(queryKeys.tabs, tabs => updateList(tabs ?? []));
 }
 
 /** Keeps the indexes where it can: the cache compares by index, and copies each tab that has moved. */

@@ -4,10 +4,13 @@ import { useServices } from '../services/services';
 import { useAppPhase } from './useAppPhase';
 
 /** A system setting. It is read again in the foreground, as the user may have left to change it. */
-function useDeviceQuery<Value>(name: string, read: () => Promise<Value>): UseQueryResult<Value> {
+function useDeviceQuery<Value>(
+  name: string,
+  readValue: () => Promise<Value>,
+): UseQueryResult<Value> {
   return useQuery({
     queryKey: ['device', name],
-    queryFn: read,
+    queryFn: readValue,
     enabled: useAppPhase() === 'active',
   });
 }

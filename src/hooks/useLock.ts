@@ -29,6 +29,6 @@ export function useLock(): LockState {
   const isHidden = lock.isLocked || lock.isCovered;
   useEffect(() => uploads.setPaused(isHidden), [uploads, isHidden]);
 
-  useEffect(() => store.getState().start(), [store]);
+  useEffect(() => store.getState().watchLifecycle(), [store]);
   return lock;
 }

@@ -7,7 +7,7 @@ interface PromptAnswer {
   /** The option that is being sent. */
   pendingIndex: number | null;
   isDisabled: boolean;
-  answer(optionIndex: number): void;
+  sendAnswer(optionIndex: number): void;
 }
 
 export function usePromptAnswer(tabId: Tab['id'], promptId: string): PromptAnswer {
@@ -17,7 +17,7 @@ export function usePromptAnswer(tabId: Tab['id'], promptId: string): PromptAnswe
   return {
     pendingIndex: isThisPrompt && mutation.isPending ? mutation.variables.optionIndex : null,
     isDisabled: isCoolingDown || mutation.isPending || (isThisPrompt && mutation.isSuccess),
-    answer(optionIndex) {
+    sendAnswer(optionIndex) {
       startAnswerCooldown();
       // Unlike the callbacks of `mutate`, this promise settles after the card has unmounted too.
       mutation

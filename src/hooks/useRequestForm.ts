@@ -9,15 +9,15 @@ interface RequestFormOptions<Values, Request> {
   schema: z.ZodType<Request>;
   initialValues: Values;
   /** Cleans typed values, before validation and before sending. */
-  normalize(values: Values): unknown;
-  send(request: Request): Promise<unknown>;
+  normalizeValues(values: Values): unknown;
+  sendRequest(request: Request): Promise<unknown>;
 }
 
 export interface RequestForm<Values> {
   formik: FormikContextType<Values>;
   /** Why the last submission failed. */
   error: string | undefined;
-  submit(): void;
+  submitForm(): void;
 }
 
 function describeIssue(issue: z.core.$ZodIssue, t: TFunction): string {
@@ -37,27 +37,30 @@ function describeIssue(issue: z.core.$ZodIssue, t: TFunction): string {
 export function useRequestForm<Values extends FormikValues, Request>({
   schema,
   initialValues,
-  normalize,
-  send,
+  normalizeValues,
+  sendRequest,
 }: RequestFormOptions<Values, Request>): RequestForm<Values> {
   const { t } = useTranslation();
   const formik = useFormik<Values>({
     initialValues,
     validate(values) {
-      const issues = schema.safeParse(normalize(values), { reportInput: true }).error?.issues ?? [];
+      const issues =
+        schema.safeParse(normalizeValues(values), { reportInput: true }).error?.issues ?? [];
       return Object.fromEntries(
         issues.map(issue => [issue.path[0], describeIssue(issue, t)]),
       ) as FormikErrors<Values>;
     },
     async onSubmit(values, { setStatus }) {
       setStatus(undefined);
-      await send(schema.parse(normalize(values))).catch(error => setStatus(getErrorMessage(error)));
+      await sendRequest(schema.parse(normalizeValues(values))).catch(error =>
+        setStatus(getErrorMessage(error)),
+      );
     },
   });
   return {
     formik,
     error: formik.status,
-    submit() {
+    submitForm() {
       // The keyboard's return key stays usable while the button is busy.
       if (!formik.isSubmitting) {
         void formik.submitForm();

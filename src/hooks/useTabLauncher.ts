@@ -16,7 +16,7 @@ interface LaunchTarget {
 interface TabLauncher {
   pendingId: string | null;
   failure: { target: LaunchTarget; message: string } | null;
-  launch(computer: Computer, target: LaunchTarget): void;
+  launchTab(computer: Computer, target: LaunchTarget): void;
 }
 
 export function useTabLauncher(onOpened: (tabId: string, computerId: string) => void): TabLauncher {
@@ -25,7 +25,7 @@ export function useTabLauncher(onOpened: (tabId: string, computerId: string) => 
   const [failure, setFailure] = useState<TabLauncher['failure']>(null);
   const isInDoubleTapInterval = useRef(false);
 
-  function launch(computer: Computer, target: LaunchTarget): void {
+  function launchTab(computer: Computer, target: LaunchTarget): void {
     if (pendingId !== null || isInDoubleTapInterval.current) {
       return;
     }
@@ -46,5 +46,5 @@ export function useTabLauncher(onOpened: (tabId: string, computerId: string) => 
     );
   }
 
-  return { pendingId, failure, launch };
+  return { pendingId, failure, launchTab };
 }

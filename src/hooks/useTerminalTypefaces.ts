@@ -11,14 +11,15 @@ const loadedTypefaces = new WeakMap<TerminalFontUris, TerminalTypefaces>();
 interface TypefacesResult {
   typefaces: TerminalTypefaces | undefined;
   hasFailed: boolean;
-  retry(): void;
+  /** Tries again after a failure. */
+  loadFonts(): void;
 }
 
 export function useTerminalTypefaces(): TypefacesResult {
   const uris = useServices().device.terminalFontUris;
   const [typefaces, setTypefaces] = useState(loadedTypefaces.get(uris));
   const [hasFailed, setHasFailed] = useState(false);
-  const load = useCallback(() => {
+  const loadFonts = useCallback(() => {
     if (loadedTypefaces.has(uris)) {
       setTypefaces(loadedTypefaces.get(uris));
       return;
@@ -32,6 +33,6 @@ export function useTerminalTypefaces(): TypefacesResult {
       () => setHasFailed(true),
     );
   }, [uris]);
-  useEffect(load, [load]);
-  return { typefaces, hasFailed, retry: load };
+  useEffect(loadFonts, [loadFonts]);
+  return { typefaces, hasFailed, loadFonts };
 }

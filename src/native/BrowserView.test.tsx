@@ -4,11 +4,11 @@ import { BrowserView } from './BrowserView';
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 function renderWebViewProps() {
-  render(<BrowserView url="https://example.com" shouldLoad={url => url.startsWith('https:')} />);
+  render(<BrowserView url="https://example.com" shouldLoadUrl={url => url.startsWith('https:')} />);
   return screen.root.props;
 }
 
-test('refuses a top-level navigation that shouldLoad refuses', () => {
+test('refuses a top-level navigation that shouldLoadUrl refuses', () => {
   const { onShouldStartLoadWithRequest } = renderWebViewProps();
   expect(onShouldStartLoadWithRequest({ url: 'tel:123', isTopFrame: true })).toBe(false);
 });

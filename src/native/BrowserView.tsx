@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { BrowserViewProps } from '../services/deviceServices';
 
-// The library hands any address outside this list to another app without asking `shouldLoad`.
+// The library hands any address outside this list to another app without asking `shouldLoadUrl`.
 const ALL_ORIGINS = ['*'];
 
 export function BrowserView({
   url,
   style,
-  shouldLoad,
+  shouldLoadUrl,
   onUrlChange,
   onProgress,
   onError,
@@ -26,7 +26,7 @@ export function BrowserView({
       // A link with target="_blank" then loads in place, where its address is checked and shown.
       setSupportMultipleWindows={false}
       onShouldStartLoadWithRequest={request =>
-        request.isTopFrame === false || shouldLoad(request.url)
+        request.isTopFrame === false || shouldLoadUrl(request.url)
       }
       onNavigationStateChange={navigation => onUrlChange(navigation.url)}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}

@@ -42,18 +42,18 @@ test.each([
 
 test.each([true, false])('a prompt that resolves success=%s gives that result', async success => {
   sensor.simplePrompt.mockResolvedValue({ success });
-  expect(await biometrics.authenticate(REQUEST)).toBe(success);
+  expect(await biometrics.authenticateWithBiometric(REQUEST)).toBe(success);
 });
 
 test('a lockout does not authenticate', async () => {
   sensor.simplePrompt.mockRejectedValue(new Error('Too many attempts'));
-  expect(await biometrics.authenticate(REQUEST)).toBe(false);
+  expect(await biometrics.authenticateWithBiometric(REQUEST)).toBe(false);
 });
 
 test('closes the keyboard before the prompt', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   sensor.simplePrompt.mockImplementation(async () => ({ success: dismiss.mock.calls.length > 0 }));
-  expect(await biometrics.authenticate(REQUEST)).toBe(true);
+  expect(await biometrics.authenticateWithBiometric(REQUEST)).toBe(true);
 });
 
 test('reading the passcode-protected item authenticates', async () => {

@@ -44,7 +44,7 @@ export const biometrics: Biometrics = {
     return (await isPasscodeAuthAvailable()) ? 'passcode' : null;
   },
 
-  authenticate({ title, cancelLabel }) {
+  authenticateWithBiometric({ title, cancelLabel }) {
     // An open keyboard cancels Android's prompt.
     Keyboard.dismiss();
     // Cancellation resolves with `success: false`; a mismatch or a lockout rejects.

@@ -12,13 +12,18 @@ export interface SettingsStorage {
 
 export type AuthenticationMethod = 'face' | 'fingerprint' | 'passcode';
 
+export interface AuthenticationPrompt {
+  title: string;
+  cancelLabel: string;
+}
+
 export interface Biometrics {
   /** Null if the device has neither an enrolled biometric nor a passcode. */
   getMethod(): Promise<AuthenticationMethod | null>;
   /** Resolves false on cancellation or failure. */
-  authenticate(request: { title: string; cancelLabel: string }): Promise<boolean>;
+  authenticateWithBiometric(prompt: AuthenticationPrompt): Promise<boolean>;
   /** Resolves false on cancellation or failure, and if no passcode is set. */
-  authenticateWithPasscode(request: { title: string; cancelLabel: string }): Promise<boolean>;
+  authenticateWithPasscode(prompt: AuthenticationPrompt): Promise<boolean>;
 }
 
 export interface Clipboard {
@@ -128,7 +133,7 @@ export interface BrowserViewProps {
   url: string;
   style?: StyleProp<ViewStyle>;
   /** Asked before each top-level navigation. */
-  shouldLoad(url: string): boolean;
+  shouldLoadUrl(url: string): boolean;
   onUrlChange(url: string): void;
   /** `progress` runs from 0 to 1. */
   onProgress(progress: number): void;

@@ -1,12 +1,10 @@
-import type { Biometrics } from './deviceServices';
-
-export type AuthenticationPrompt = Parameters<Biometrics['authenticate']>[0];
+import type { AuthenticationPrompt, Biometrics } from './deviceServices';
 
 /** Asks for the biometric, then for the device passcode. An error counts as a failure. */
 export async function authenticateOwner(
   biometrics: Biometrics,
   prompt: AuthenticationPrompt,
 ): Promise<boolean> {
-  const isRecognized = await biometrics.authenticate(prompt).catch(() => false);
+  const isRecognized = await biometrics.authenticateWithBiometric(prompt).catch(() => false);
   return isRecognized || biometrics.authenticateWithPasscode(prompt).catch(() => false);
 }

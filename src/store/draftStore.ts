@@ -30,10 +30,10 @@ export function setDraftText(tabId: string, text: string): void {
   storeDraft(tabId, { text, sentInputs });
 }
 
-/** Once `send` resolves, removes the sent text and keeps what the user has typed since. */
+/** Once `sendInputs` resolves, removes the sent text and keeps what the user has typed since. */
 export async function submitDraft(
   tabId: string,
-  send: (...inputs: Input[]) => Promise<void>,
+  sendInputs: (...inputs: Input[]) => Promise<void>,
 ): Promise<void> {
   const draft = useDraftStore.getState()[tabId];
   if (!draft) {
@@ -44,7 +44,7 @@ export async function submitDraft(
     ? [...draft.sentInputs, { kind: 'text', data, inputId: uuid.v4() }]
     : draft.sentInputs;
   storeDraft(tabId, { text: draft.text, sentInputs });
-  await send(...sentInputs);
+  await sendInputs(...sentInputs);
   const text = useDraftStore.getState()[tabId]?.text ?? '';
   storeDraft(tabId, {
     text: text.startsWith(draft.text) ? text.slice(draft.text.length) : text,

@@ -14,7 +14,7 @@ async function startLock({ isLockEnabled = true, phase = 'active', ...biometricF
     isLockEnabled: () => isLockEnabled,
     getPrompt: () => ({ title: 'Unlock', cancelLabel: 'Cancel' }),
   });
-  store.getState().start();
+  store.getState().watchLifecycle();
   await flushPromises();
 
   async function setPhase(nextPhase) {
@@ -22,13 +22,13 @@ async function startLock({ isLockEnabled = true, phase = 'active', ...biometricF
     await flushPromises();
   }
 
-  async function leaveFor(durationMs, awayPhase = 'background') {
-    await setPhase(awayPhase);
+  async function leaveForeground(durationMs, phaseWhileAway = 'background') {
+    await setPhase(phaseWhileAway);
     lifecycle.advanceClock(durationMs);
     await setPhase('active');
   }
 
-  return { biometrics, lifecycle, getState: store.getState, setPhase, leaveFor };
+  return { biometrics, lifecycle, getState: store.getState, setPhase, leaveForeground };
 }
 
 describe('at launch', () => {
@@ -98,23 +98,23 @@ describe('on return', () => {
     [30_001, true],
     [-1, true],
   ])('after %d ms in the background, isLocked is %s', async (durationMs, expected) => {
-    const { biometrics, getState, leaveFor } = await startLock();
+    const { biometrics, getState, leaveForeground } = await startLock();
     biometrics.result = 'pending';
-    await leaveFor(durationMs);
+    await leaveForeground(durationMs);
     expect(getState().isLocked).toBe(expected);
   });
 
   test('time under a system dialog does not count', async () => {
-    const { biometrics, leaveFor } = await startLock();
-    await leaveFor(60_000, 'inactive');
+    const { biometrics, leaveForeground } = await startLock();
+    await leaveForeground(60_000, 'inactive');
     expect(biometrics.prompts).toHaveLength(1);
   });
 
   test('an unreadable clock locks', async () => {
-    const { biometrics, lifecycle, getState, leaveFor } = await startLock();
+    const { biometrics, lifecycle, getState, leaveForeground } = await startLock();
     biometrics.result = 'pending';
     lifecycle.getElapsedMs = () => Promise.reject(new Error('No clock'));
-    await leaveFor(0);
+    await leaveForeground(0);
     expect(getState().isLocked).toBe(true);
   });
 
@@ -127,8 +127,8 @@ describe('on return', () => {
   });
 
   test('a disabled lock never prompts', async () => {
-    const { biometrics, leaveFor } = await startLock({ isLockEnabled: false });
-    await leaveFor(60_000);
+    const { biometrics, leaveForeground } = await startLock({ isLockEnabled: false });
+    await leaveForeground(60_000);
     expect(biometrics.prompts).toEqual([]);
   });
 });

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 import type {
   AppPhase,
   AuthenticationMethod,
+  AuthenticationPrompt,
   Biometrics,
   Lifecycle,
 } from '../services/deviceServices';
-import type { AuthenticationPrompt } from '../services/ownerAuthentication';
 
 const LOCK_TIMEOUT_MS = 30_000;
 
@@ -24,8 +24,8 @@ export interface LockState {
   hasFailed: boolean;
   method: AuthenticationMethod | null;
   /** Prompts if the app is locked, and follows the app's phase. Returns the unsubscribe function. */
-  start(): () => void;
-  unlock(options?: { shouldUsePasscode: boolean }): Promise<void>;
+  watchLifecycle(): () => void;
+  requestUnlock(options?: { shouldUsePasscode: boolean }): Promise<void>;
 }
 
 export function createLockStore({
@@ -50,10 +50,12 @@ export function createLockStore({
     }
     return shouldUsePasscode || method === 'passcode'
       ? biometrics.authenticateWithPasscode(getPrompt())
-      : biometrics.authenticate(getPrompt());
+      : biometrics.authenticateWithBiometric(getPrompt());
   }
 
-  async function unlock({ shouldUsePasscode } = { shouldUsePasscode: false }): Promise<void> {
+  async function requestUnlock(
+    { shouldUsePasscode } = { shouldUsePasscode: false },
+  ): Promise<void> {
     if (store.getState().isAuthenticating) {
       return;
     }
@@ -87,7 +89,7 @@ export function createLockStore({
     store.setState({ isCovered: false });
     if (isPromptDue) {
       isPromptDue = false;
-      await unlock();
+      await requestUnlock();
     }
   }
 
@@ -108,8 +110,8 @@ export function createLockStore({
     isAuthenticating: false,
     hasFailed: false,
     method: null,
-    unlock,
-    start: () => {
+    requestUnlock,
+    watchLifecycle: () => {
       handlePhase(lifecycle.getPhase());
       return lifecycle.onChange(handlePhase);
     },

@@ -23,11 +23,11 @@ export function CredentialsForm({
   const { t } = useTranslation('auth');
   const mutations = { signIn: useSignIn(), signUp: useSignUp() };
   const passwordInput = useRef<TextInput>(null);
-  const { formik, error, submit } = useRequestForm<Credentials, Credentials>({
+  const { formik, error, submitForm } = useRequestForm<Credentials, Credentials>({
     schema: mode === 'signUp' ? zSignupRequest : zLoginRequest,
     initialValues: { email: initialEmail, password: '' },
-    normalize: ({ email, password }) => ({ email: normalizeEmail(email), password }),
-    send: credentials => mutations[mode].mutateAsync(credentials),
+    normalizeValues: ({ email, password }) => ({ email: normalizeEmail(email), password }),
+    sendRequest: credentials => mutations[mode].mutateAsync(credentials),
   });
   const { email } = formik.values;
   useEffect(() => onEmailChange(email), [email, onEmailChange]);
@@ -38,10 +38,10 @@ export function CredentialsForm({
         ref={passwordInput}
         label={t('password')}
         isNew={mode === 'signUp'}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <InlineError message={error} />
-      <Button label={t(`${mode}.submit`)} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t(`${mode}.submit`)} isBusy={formik.isSubmitting} onPress={submitForm} />
     </FormikProvider>
   );
 }

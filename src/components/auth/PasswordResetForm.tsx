@@ -19,18 +19,18 @@ function EmailStep({
 }): ReactElement {
   const { t } = useTranslation('auth');
   const { mutateAsync: requestReset } = useRequestPasswordReset();
-  const { formik, error, submit } = useRequestForm({
+  const { formik, error, submitForm } = useRequestForm({
     schema: zResetRequest,
     initialValues: { email: initialEmail },
-    normalize: ({ email }) => ({ email: normalizeEmail(email) }),
-    send: request => requestReset(request).then(() => onSent(request.email)),
+    normalizeValues: ({ email }) => ({ email: normalizeEmail(email) }),
+    sendRequest: request => requestReset(request).then(() => onSent(request.email)),
   });
   return (
     <FormikProvider value={formik}>
       <AppText tone="textMuted">{t('reset.message')}</AppText>
-      <EmailField returnKeyType="send" onSubmitEditing={submit} />
+      <EmailField returnKeyType="send" onSubmitEditing={submitForm} />
       <InlineError message={error} />
-      <Button label={t('reset.send')} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t('reset.send')} isBusy={formik.isSubmitting} onPress={submitForm} />
     </FormikProvider>
   );
 }
@@ -38,15 +38,15 @@ function EmailStep({
 function CodeStep({ email, onRestart }: { email: string; onRestart(): void }): ReactElement {
   const { t } = useTranslation('auth');
   const { mutateAsync: confirmReset } = useConfirmPasswordReset();
-  const { formik, error, submit } = useRequestForm({
+  const { formik, error, submitForm } = useRequestForm({
     schema: zResetConfirmRequest,
     initialValues: { code: '', password: '' },
-    normalize: ({ code, password }) => ({
+    normalizeValues: ({ code, password }) => ({
       email,
       code: code.normalize('NFKC').replace(/[\s-]/g, ''),
       password,
     }),
-    send: request => confirmReset(request),
+    sendRequest: request => confirmReset(request),
   });
   return (
     <FormikProvider value={formik}>
@@ -58,9 +58,9 @@ function CodeStep({ email, onRestart }: { email: string; onRestart(): void }): R
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <PasswordField label={t('newPassword')} isNew onSubmitEditing={submit} />
+      <PasswordField label={t('newPassword')} isNew onSubmitEditing={submitForm} />
       <InlineError message={error} />
-      <Button label={t('reset.submit')} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t('reset.submit')} isBusy={formik.isSubmitting} onPress={submitForm} />
       <Button variant="outlined" label={t('reset.resend')} onPress={onRestart} />
     </FormikProvider>
   );

@@ -23,11 +23,11 @@ function CodeStep({ onFound }: { onFound(candidate: Candidate): void }): ReactEl
   const { t } = useTranslation('computers');
   const { relayUrl } = useServices();
   const { mutateAsync: lookUpCode } = useLookUpDeviceCode();
-  const { formik, error, submit } = useRequestForm({
+  const { formik, error, submitForm } = useRequestForm({
     schema: zUserCodeRequest,
     initialValues: { userCode: '' },
-    normalize: ({ userCode }) => ({ userCode: userCode.trim() }),
-    send: async ({ userCode }) => onFound({ ...(await lookUpCode(userCode)), userCode }),
+    normalizeValues: ({ userCode }) => ({ userCode: userCode.trim() }),
+    sendRequest: async ({ userCode }) => onFound({ ...(await lookUpCode(userCode)), userCode }),
   });
   useRetainedValues(formik);
   return (
@@ -41,10 +41,10 @@ function CodeStep({ onFound }: { onFound(candidate: Candidate): void }): ReactEl
         autoCapitalize="characters"
         autoComplete="off"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <InlineError message={error} />
-      <Button label={t('add.continue')} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t('add.continue')} isBusy={formik.isSubmitting} onPress={submitForm} />
     </FormikProvider>
   );
 }

@@ -21,11 +21,11 @@ function RenameForm({
 }): ReactElement {
   const { t } = useTranslation('computers');
   const { mutateAsync: renameComputer } = useRenameComputer();
-  const { formik, error, submit } = useRequestForm({
+  const { formik, error, submitForm } = useRequestForm({
     schema: zRenameComputerRequest,
     initialValues: { name: computer.name },
-    normalize: ({ name }) => ({ name: name.trim() }),
-    send: ({ name }) => renameComputer({ id: computer.id, name }).then(onRenamed),
+    normalizeValues: ({ name }) => ({ name: name.trim() }),
+    sendRequest: ({ name }) => renameComputer({ id: computer.id, name }).then(onRenamed),
   });
   useRetainedValues(formik);
   return (
@@ -35,10 +35,10 @@ function RenameForm({
         label={t('rename.name')}
         hint={t('agentVersion', { os: t(`os.${computer.os}`), version: computer.agentVersion })}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <InlineError message={error} />
-      <Button label={t('rename.submit')} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t('rename.submit')} isBusy={formik.isSubmitting} onPress={submitForm} />
     </FormikProvider>
   );
 }

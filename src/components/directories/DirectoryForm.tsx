@@ -34,7 +34,7 @@ export function DirectoryForm({
   const [isBrowsing, setIsBrowsing] = useState(false);
   const pathInput = useRef<TextInput>(null);
   const commandInput = useRef<TextInput>(null);
-  const { formik, error, submit } = useRequestForm({
+  const { formik, error, submitForm } = useRequestForm({
     schema: zSavedDirectoryRequest,
     initialValues: {
       computerId: directory?.computerId ?? null,
@@ -42,13 +42,13 @@ export function DirectoryForm({
       path: directory?.path ?? '',
       command: directory?.command ?? '',
     },
-    normalize: ({ computerId, label, path, command }) => ({
+    normalizeValues: ({ computerId, label, path, command }) => ({
       computerId,
       label: label.trim(),
       path: path.trim(),
       command: command.trim() || null,
     }),
-    send: request => saveDirectory({ ...request, id: directory?.id }).then(onSaved),
+    sendRequest: request => saveDirectory({ ...request, id: directory?.id }).then(onSaved),
   });
   useRetainedValues(formik);
   const { values, dirty } = formik;
@@ -94,7 +94,7 @@ export function DirectoryForm({
         hint={t('form.commandHint')}
         isMonospace
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ChoiceGroup
         label={t('form.computer')}
@@ -106,7 +106,7 @@ export function DirectoryForm({
         onChange={computerId => void formik.setFieldValue('computerId', computerId)}
       />
       <InlineError message={error} />
-      <Button label={t('common:save')} isBusy={formik.isSubmitting} onPress={submit} />
+      <Button label={t('common:save')} isBusy={formik.isSubmitting} onPress={submitForm} />
       {browsableComputer && (
         <DirectoryBrowserSheet
           isOpen={isBrowsing}

@@ -40,7 +40,7 @@ export function DirectoryList({
   const directoriesQuery = useSavedDirectories();
   const computersQuery = useComputers();
   const { mutateAsync: reorderDirectories } = useReorderSavedDirectories();
-  const { pendingId, failure, launch } = useTabLauncher(onOpenTab);
+  const { pendingId, failure, launchTab } = useTabLauncher(onOpenTab);
   const [directoryToOpen, setDirectoryToOpen] = useState<SavedDirectory | null>(null);
   const directories = directoriesQuery.data ?? [];
   const computers = computersQuery.data ?? [];
@@ -52,7 +52,7 @@ export function DirectoryList({
     if (otherComputers.length > 0) {
       setDirectoryToOpen(directory);
     } else if (computer) {
-      launch(computer, directory);
+      launchTab(computer, directory);
     }
   }
 
@@ -138,7 +138,7 @@ export function DirectoryList({
         isOpen={directoryToOpen !== null}
         title={t('chooseComputer', { label: directoryToOpen?.label })}
         computers={computers.filter(computer => computer.online)}
-        onChoose={computer => directoryToOpen && launch(computer, directoryToOpen)}
+        onChoose={computer => directoryToOpen && launchTab(computer, directoryToOpen)}
         onClose={() => setDirectoryToOpen(null)}
       />
     </>

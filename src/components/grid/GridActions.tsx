@@ -61,7 +61,7 @@ export function GridActions({
       return;
     }
     clipboard.setText(text);
-    selection.clear();
+    selection.clearSelection();
     showToast(t('copied'));
   };
 

@@ -57,7 +57,7 @@ export const GridCanvas = memo(function GridCanvas({
         scheduleOnRN(disposeOldestPicture);
       }
     };
-    const stopPresenter = presenter.start(scene => {
+    const stopPresenter = presenter.startScenes(scene => {
       scheduleOnUI(showScene, scene, sentPictures.push(scene.picture) > 1);
     });
     return () => {

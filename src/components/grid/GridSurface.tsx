@@ -57,7 +57,7 @@ export function GridSurface({
   const gesture = useCompetingGestures(useSimultaneousGestures(scroll, zoom), longPress, tap);
 
   const jumpToLive = (): void => {
-    selection.clear();
+    selection.clearSelection();
     scheduleOnUI(scrollToLive, state);
   };
   useImperativeHandle(ref, () => ({ jumpToLive }));

@@ -35,7 +35,7 @@ export function SearchBar({ presenter, onClose }: SearchBarProps): ReactElement 
   const styles = useStyles();
   const { colors } = useTheme();
   const session = useMemo(() => new SearchSession(presenter), [presenter]);
-  useEffect(() => session.start(), [session]);
+  useEffect(() => session.startSearch(), [session]);
   const { matchCount, currentIndex, isComplete } = useStore(session.status);
   const [hasQuery, setHasQuery] = useState(false);
 
@@ -84,14 +84,14 @@ export function SearchBar({ presenter, onClose }: SearchBarProps): ReactElement 
           label={t('search.previous')}
           variant="plain"
           isDisabled={matchCount === 0}
-          onPress={() => session.moveBy(-1)}
+          onPress={() => session.moveCurrentMatch(-1)}
         />
         <IconButton
           icon={ChevronDown}
           label={t('search.next')}
           variant="plain"
           isDisabled={matchCount === 0}
-          onPress={() => session.moveBy(1)}
+          onPress={() => session.moveCurrentMatch(1)}
         />
         <IconButton icon={X} label={t('search.close')} variant="plain" onPress={onClose} />
       </View>

@@ -40,7 +40,7 @@ export function SelectionHandle({
     return cell && getCellPoint(readViewport(state), cell);
   };
 
-  const grabEdge = (): void => selection.grabEdge(edge);
+  const startEdgeDrag = (): void => selection.startEdgeDrag(edge);
   const pan = usePanGesture({
     minDistance: 0,
     onBegin: ({ absoluteX, absoluteY }) => {
@@ -51,7 +51,7 @@ export function SelectionHandle({
         x: x + (isStart ? cellWidth : -cellWidth) / 2 - absoluteX,
         y: y + cellHeight / 2 - absoluteY,
       });
-      scheduleOnRN(grabEdge);
+      scheduleOnRN(startEdgeDrag);
     },
     onUpdate: ({ absoluteX, absoluteY }) => {
       'worklet';

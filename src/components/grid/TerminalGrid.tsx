@@ -15,7 +15,7 @@ import type { TerminalGridProps } from './terminalGridProps';
 export function TerminalGrid(props: TerminalGridProps): ReactElement {
   const { source, fontSize, isWrapToFit, isSearchOpen, onSearchClose, onGridSizeChange } = props;
   const { t } = useTranslation('grid');
-  const { typefaces, hasFailed, retry } = useTerminalTypefaces();
+  const { typefaces, hasFailed, loadFonts } = useTerminalTypefaces();
   const presenter = useMemo(
     () => typefaces && new GridPresenter(Skia, typefaces, source),
     [typefaces, source],
@@ -56,7 +56,7 @@ export function TerminalGrid(props: TerminalGridProps): ReactElement {
             <ErrorState
               title={t('fontError.title')}
               message={t('fontError.message')}
-              onRetry={retry}
+              onRetry={loadFonts}
             />
           )}
         </View>

@@ -35,7 +35,7 @@ export function usePressGestures(
     const { content } = presenter;
     const link = content && findTappedLink(content.window, content.links, viewport, { x, y });
     if (selection.selection) {
-      selection.clear();
+      selection.clearSelection();
     } else if (link) {
       onLinkPress(link.url);
     } else {

@@ -42,7 +42,7 @@ export function useSelectionDrag(state: ScrollState, selection: SelectionControl
       edgeScroll.setActive(cell !== null);
     }
     if (cell) {
-      selection.extendTo(cell);
+      selection.extendSelection(cell);
     }
   };
   useAnimatedReaction(

@@ -10,7 +10,7 @@ const MAX_ROW_LENGTH = 24;
 
 /** Every option of `prompt`, with its whole label. */
 export function AnswerButtons({ tabId, prompt }: { tabId: string; prompt: Prompt }): ReactElement {
-  const { pendingIndex, isDisabled, answer } = usePromptAnswer(tabId, prompt.id);
+  const { pendingIndex, isDisabled, sendAnswer } = usePromptAnswer(tabId, prompt.id);
   const isRow = prompt.options.join('').length <= MAX_ROW_LENGTH;
   return (
     <View style={[styles.stack, isRow && styles.row]}>
@@ -22,7 +22,7 @@ export function AnswerButtons({ tabId, prompt }: { tabId: string; prompt: Prompt
           variant={index === 0 ? 'filled' : 'outlined'}
           isBusy={pendingIndex === index}
           isDisabled={isDisabled}
-          onPress={() => answer(index)}
+          onPress={() => sendAnswer(index)}
           style={styles.button}
         />
       ))}

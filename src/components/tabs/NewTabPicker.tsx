@@ -26,7 +26,7 @@ interface NewTabPickerProps {
 export function NewTabPicker({ computer, onOpened }: NewTabPickerProps): ReactElement {
   const { t } = useTranslation('tabs');
   const savedDirectories = useSavedDirectories();
-  const { pendingId, failure, launch } = useTabLauncher(onOpened);
+  const { pendingId, failure, launchTab } = useTabLauncher(onOpened);
   const [isBrowsing, setIsBrowsing] = useState(false);
   const targets = [
     { id: HOME_ID, label: t('new.home'), path: '~', command: null },
@@ -47,7 +47,7 @@ export function NewTabPicker({ computer, onOpened }: NewTabPickerProps): ReactEl
             description={item.command ? `${item.path} · ${item.command}` : item.path}
             isPath
             accessory={pendingId === item.id && <Spinner />}
-            onPress={() => launch(computer, item)}
+            onPress={() => launchTab(computer, item)}
           />
         )}
         ListFooterComponent={
@@ -63,7 +63,7 @@ export function NewTabPicker({ computer, onOpened }: NewTabPickerProps): ReactEl
         isOpen={isBrowsing}
         computer={computer}
         chooseLabel={t('new.openHere')}
-        onChoose={path => launch(computer, { id: BROWSED_ID, path })}
+        onChoose={path => launchTab(computer, { id: BROWSED_ID, path })}
         onClose={() => setIsBrowsing(false)}
       />
     </>

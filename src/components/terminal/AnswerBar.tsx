@@ -17,7 +17,7 @@ interface AnswerRowProps {
 
 function AnswerRow({ tabId, prompt, onShowAll }: AnswerRowProps): ReactElement {
   const { t } = useTranslation('terminal');
-  const { pendingIndex, isDisabled, answer } = usePromptAnswer(tabId, prompt.id);
+  const { pendingIndex, isDisabled, sendAnswer } = usePromptAnswer(tabId, prompt.id);
   const { options } = prompt;
   const indexes = selectCompactOptions(options);
   return (
@@ -32,7 +32,7 @@ function AnswerRow({ tabId, prompt, onShowAll }: AnswerRowProps): ReactElement {
             variant={index === 0 ? 'filled' : 'outlined'}
             isBusy={pendingIndex === index}
             isDisabled={isDisabled}
-            onPress={() => answer(index)}
+            onPress={() => sendAnswer(index)}
             style={label.length > MAX_SHORT_LABEL_LENGTH ? styles.longOption : styles.shortOption}
           />
         );

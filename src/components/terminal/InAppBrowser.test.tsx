@@ -29,7 +29,7 @@ test('the header follows a redirect to its real host', () => {
 test.each(['javascript:alert(1)', 'file:///etc/passwd', 'tel:123'])('%s is not loaded', url => {
   const { BrowserView } = renderBrowser();
 
-  expect(screen.UNSAFE_getByType(BrowserView).props.shouldLoad(url)).toBe(false);
+  expect(screen.UNSAFE_getByType(BrowserView).props.shouldLoadUrl(url)).toBe(false);
 });
 
 test('a localhost address explains that it belongs to the computer', () => {

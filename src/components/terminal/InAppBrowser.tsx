@@ -39,7 +39,7 @@ function BrowserPage({ url: initialUrl, computerName, onClose }: InAppBrowserPro
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  function shouldLoad(nextUrl: string): boolean {
+  function shouldLoadUrl(nextUrl: string): boolean {
     // A sign-in page that redirects to localhost gets the explanation, not a failed load.
     if (isLocalUrl(nextUrl)) {
       setUrl(nextUrl);
@@ -78,7 +78,7 @@ function BrowserPage({ url: initialUrl, computerName, onClose }: InAppBrowserPro
         <BrowserView
           url={sourceUrl}
           style={styles.page}
-          shouldLoad={shouldLoad}
+          shouldLoadUrl={shouldLoadUrl}
           onUrlChange={nextUrl => isWebUrl(nextUrl) && setUrl(nextUrl)}
           onProgress={progress => setPercentage(Math.round(progress * 100))}
           onError={() => setHasFailed(true)}

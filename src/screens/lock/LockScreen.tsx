@@ -12,13 +12,16 @@ import { sizes, spacing } from '../../theme';
 
 const METHOD_ICONS = { face: ScanFace, fingerprint: FingerprintPattern, passcode: Lock };
 
-type LockScreenProps = Pick<LockState, 'method' | 'isAuthenticating' | 'hasFailed' | 'unlock'>;
+type LockScreenProps = Pick<
+  LockState,
+  'method' | 'isAuthenticating' | 'hasFailed' | 'requestUnlock'
+>;
 
 export function LockScreen({
   method,
   isAuthenticating,
   hasFailed,
-  unlock,
+  requestUnlock,
 }: LockScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -30,13 +33,17 @@ export function LockScreen({
         message={t(hasFailed ? 'lock.failed' : 'lock.message')}
       >
         <View style={styles.actions}>
-          <Button label={t('lock.unlock')} isBusy={isAuthenticating} onPress={() => unlock()} />
+          <Button
+            label={t('lock.unlock')}
+            isBusy={isAuthenticating}
+            onPress={() => requestUnlock()}
+          />
           {(method === 'face' || method === 'fingerprint') && (
             <Button
               variant="plain"
               label={t('lock.usePasscode')}
               isDisabled={isAuthenticating}
-              onPress={() => unlock({ shouldUsePasscode: true })}
+              onPress={() => requestUnlock({ shouldUsePasscode: true })}
             />
           )}
         </View>

@@ -29,22 +29,22 @@ export async function loadTypefaces(
   skia: SkiaApi,
   uris: TerminalFontUris,
 ): Promise<TerminalTypefaces> {
-  const loadAll = (fontUris: string[]): Promise<SkTypeface[]> =>
+  const loadFiles = (fontUris: string[]): Promise<SkTypeface[]> =>
     Promise.all(fontUris.map(uri => loadTypeface(skia, uri)));
   const [styles, symbols, fallbacks] = await Promise.all([
-    loadAll([uris.regular, uris.bold, uris.italic, uris.boldItalic]),
-    loadAll(uris.symbols),
-    loadAll(uris.fallbacks),
+    loadFiles([uris.regular, uris.bold, uris.italic, uris.boldItalic]),
+    loadFiles(uris.symbols),
+    loadFiles(uris.fallbacks),
   ]);
   const provider = skia.TypefaceFontProvider.Make();
-  const registerAll = (typefaces: SkTypeface[], prefix: string): string[] =>
+  const registerFamilies = (typefaces: SkTypeface[], prefix: string): string[] =>
     typefaces.map((typeface, index) => {
       provider.registerFont(typeface, `${prefix}-${index}`);
       return `${prefix}-${index}`;
     });
   // Wide cells skip the text and symbol fonts, which hold monochrome versions of some emoji.
-  const wideFamilies = registerAll(fallbacks, 'fallback');
-  const narrowFamilies = [...registerAll([styles[0]!, ...symbols], 'text'), ...wideFamilies];
+  const wideFamilies = registerFamilies(fallbacks, 'fallback');
+  const narrowFamilies = [...registerFamilies([styles[0]!, ...symbols], 'text'), ...wideFamilies];
   const paragraphBuilder = skia.ParagraphBuilder.Make({}, provider);
   return { styles, symbols, paragraphBuilder, narrowFamilies, wideFamilies };
 }

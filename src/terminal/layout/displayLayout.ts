@@ -35,12 +35,12 @@ export class DisplayLayout {
 
   /** The anchor of the block that holds `lineIndex`. */
   seekLine(anchor: Anchor, lineIndex: number): Anchor {
-    return this.seek(anchor, 'lineIndex', lineIndex);
+    return this.seekAnchor(anchor, 'lineIndex', lineIndex);
   }
 
   /** The anchor of the block that holds `displayIndex`, or of the nearest block. */
   seekDisplayLine(anchor: Anchor, displayIndex: number): Anchor {
-    return this.seek(anchor, 'displayIndex', displayIndex);
+    return this.seekAnchor(anchor, 'displayIndex', displayIndex);
   }
 
   /** Whole blocks that cover the display lines from `startIndex` up to `endIndex`. Never empty. */
@@ -56,7 +56,7 @@ export class DisplayLayout {
     return { cols: this.cols, startIndex: first.displayIndex, lines };
   }
 
-  private seek(anchor: Anchor, key: keyof Anchor, target: number): Anchor {
+  private seekAnchor(anchor: Anchor, key: keyof Anchor, target: number): Anchor {
     const distance = target - anchor[key];
     let current = this.alignToBlock(anchor, Math.abs(distance) > MAX_WALK_ROW_COUNT ? distance : 0);
     while (current[key] > target && current.lineIndex > this.buffer.startIndex) {

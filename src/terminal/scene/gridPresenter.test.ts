@@ -23,7 +23,7 @@ function startPresenter(output, { cols = 40, ...viewFields } = {}) {
   const source = new FakeScreenSource(cols, 20, output);
   const presenter = new GridPresenter(Skia, typefaces, source);
   const scenes = [];
-  presenter.start(scene => scenes.push(scene));
+  presenter.startScenes(scene => scenes.push(scene));
   presenter.setView({ ...VIEW, ...viewFields });
   const getLayout = () => scenes.at(-1).layout;
   const scrollUp = lineCount => {
@@ -158,15 +158,15 @@ describe('selection', () => {
 
   test('extends with its end handle', () => {
     const { selection, displayIndex } = selectSecondWord();
-    selection.grabEdge('end');
-    selection.extendTo({ displayIndex: displayIndex + 1, col: 2 });
+    selection.startEdgeDrag('end');
+    selection.extendSelection({ displayIndex: displayIndex + 1, col: 2 });
     expect(selection.getText()).toBe('beta gamma\ndel');
   });
 
   test('reverses when a handle passes the other', () => {
     const { selection, displayIndex } = selectSecondWord();
-    selection.grabEdge('end');
-    selection.extendTo({ displayIndex, col: 0 });
+    selection.startEdgeDrag('end');
+    selection.extendSelection({ displayIndex, col: 0 });
     expect(selection.getText()).toBe('alpha b');
   });
 
@@ -192,7 +192,7 @@ describe('search', () => {
   function startSearch(query) {
     const started = startPresenter(createNumberedLines(5000));
     const session = new SearchSession(started.presenter);
-    stopSearch = session.start();
+    stopSearch = session.startSearch();
     session.setQuery(query);
     started.source.deliverHistory();
     return { ...started, session };
@@ -209,7 +209,7 @@ describe('search', () => {
 
   test('wraps around and scrolls to the oldest match', () => {
     const { session, scenes, getLineText } = startSearch('line 12');
-    session.moveBy(1);
+    session.moveCurrentMatch(1);
     expect(getLineText(scenes.at(-1).scrollTarget.displayIndex)).toBe('line 12');
   });
 });

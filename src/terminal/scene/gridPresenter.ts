@@ -57,11 +57,11 @@ export class GridPresenter {
   ) {}
 
   /** Returns the function that stops the scenes and frees the cached pictures. */
-  start(onScene: (scene: Scene) => void): () => void {
+  startScenes(onScene: (scene: Scene) => void): () => void {
     this.onScene = onScene;
-    const unsubscribeSource = this.source.subscribe(() => this.present());
-    const unsubscribeMarks = this.marks.subscribe(() => this.present());
-    this.present();
+    const unsubscribeSource = this.source.subscribe(() => this.presentScene());
+    const unsubscribeMarks = this.marks.subscribe(() => this.presentScene());
+    this.presentScene();
     return () => {
       unsubscribeSource();
       unsubscribeMarks();
@@ -78,12 +78,12 @@ export class GridPresenter {
       view.fontSize === this.view.fontSize;
     this.zoomFontSize = keepsZoom ? this.zoomFontSize : null;
     this.view = view;
-    this.present();
+    this.presentScene();
   }
 
   setZoom(fontSize: number): void {
     this.zoomFontSize = fontSize;
-    this.present();
+    this.presentScene();
   }
 
   /** Shows a new font size at once, and keeps it unscaled until the agent has resized the screen. */
@@ -96,17 +96,17 @@ export class GridPresenter {
   setScrollTop(top: number | null): void {
     this.scrollWindow.top = top;
     if (this.scrollWindow.isStale) {
-      this.present();
+      this.presentScene();
     }
   }
 
-  reveal(position: CellPosition): void {
-    this.present(position);
+  revealPosition(position: CellPosition): void {
+    this.presentScene(position);
   }
 
   setNeedsAllHistory(needsAllHistory: boolean): void {
     this.needsAllHistory = needsAllHistory;
-    this.present();
+    this.presentScene();
   }
 
   /** A live view fetches only what it shows. Call this when a swipe may begin. */
@@ -116,7 +116,7 @@ export class GridPresenter {
     }
   }
 
-  private present(revealedPosition?: CellPosition): void {
+  private presentScene(revealedPosition?: CellPosition): void {
     const { view, scrollWindow } = this;
     const screen = this.source.getScreen();
     if (!screen || !view || !this.onScene) {

@@ -29,16 +29,16 @@ export class SearchSession {
   constructor(private readonly presenter: GridPresenter) {}
 
   /** Returns the function that ends the search and removes its highlights. */
-  start(): () => void {
-    const refresh = throttle(
-      () => this.refresh(this.presenter.marks.getState().currentMatch),
+  startSearch(): () => void {
+    const handleOutput = throttle(
+      () => this.refreshMatches(this.presenter.marks.getState().currentMatch),
       REFRESH_INTERVAL_MS,
     );
-    const unsubscribe = this.presenter.source.subscribe(refresh);
+    const unsubscribe = this.presenter.source.subscribe(handleOutput);
     this.presenter.setNeedsAllHistory(true);
     return () => {
       unsubscribe();
-      refresh.cancel();
+      handleOutput.cancel();
       this.presenter.setNeedsAllHistory(false);
       this.presenter.marks.setState({ matches: [], currentMatch: null });
     };
@@ -46,11 +46,11 @@ export class SearchSession {
 
   setQuery(query: string): void {
     this.query = query;
-    this.refresh(null);
+    this.refreshMatches(null);
   }
 
   /** A negative `offset` moves to older matches. It wraps around at both ends. */
-  moveBy(offset: number): void {
+  moveCurrentMatch(offset: number): void {
     const { matches } = this.presenter.marks.getState();
     const { currentIndex } = this.status.getState();
     if (matches.length > 0) {
@@ -58,7 +58,7 @@ export class SearchSession {
     }
   }
 
-  private refresh(previousMatch: CellRange | null): void {
+  private refreshMatches(previousMatch: CellRange | null): void {
     const buffer = this.presenter.content?.buffer;
     if (!buffer) {
       return;
@@ -80,7 +80,7 @@ export class SearchSession {
     this.presenter.marks.setState({ matches, currentMatch });
     this.status.setState({ matchCount: matches.length, currentIndex });
     if (currentMatch && shouldReveal) {
-      this.presenter.reveal(currentMatch.start);
+      this.presenter.revealPosition(currentMatch.start);
     }
   }
 }

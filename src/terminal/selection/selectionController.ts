@@ -23,8 +23,8 @@ export class SelectionController {
     this.presenter.marks.setState({ selection: this.fixedRange });
   }
 
-  /** Fixes the opposite edge, so that `extendTo` moves `edge`, past the other one too. */
-  grabEdge(edge: SelectionEdge): void {
+  /** Fixes the opposite edge, so that `extendSelection` moves `edge`, past the other one too. */
+  startEdgeDrag(edge: SelectionEdge): void {
     const { selection } = this;
     const { content } = this.presenter;
     if (selection && content) {
@@ -36,7 +36,7 @@ export class SelectionController {
     }
   }
 
-  extendTo(cell: DisplayCell): void {
+  extendSelection(cell: DisplayCell): void {
     const { content } = this.presenter;
     if (this.selection && this.fixedRange && content) {
       const range = getCharacterRange(content.buffer, getCellPosition(content.window, cell));
@@ -44,7 +44,7 @@ export class SelectionController {
     }
   }
 
-  clear(): void {
+  clearSelection(): void {
     if (this.selection) {
       this.presenter.marks.setState({ selection: null });
     }

@@ -41,12 +41,13 @@ function getBlockEighths(character: string): Eighths[] {
 }
 
 function scaleEighths([left, top, right, bottom]: Eighths, { width, height }: CellBox): SkRect {
-  const scale = (eighths: number, length: number): number => Math.round((eighths * length) / 8);
+  const convertToPixels = (eighths: number, length: number): number =>
+    Math.round((eighths * length) / 8);
   return createRect(
-    scale(left, width),
-    scale(top, height),
-    scale(right, width),
-    scale(bottom, height),
+    convertToPixels(left, width),
+    convertToPixels(top, height),
+    convertToPixels(right, width),
+    convertToPixels(bottom, height),
   );
 }
 
