@@ -3,6 +3,7 @@ import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceSer
 import { connectClient } from '../../../test/fakeRelay/connectClient';
 import { TAB_ID } from '../../../test/fakeRelay/records';
 import { InputSender } from '../input/inputSender';
+import { SendWindow } from './sendWindow';
 import { UploadQueue } from './uploadQueue';
 
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -15,30 +16,39 @@ function createFile(signature, byteCount) {
   return bytes;
 }
 
-async function startUpload(bytes) {
+async function startUpload(...files) {
   const { client, fakeRelay } = await connectClient();
   const device = createFakeDeviceServices();
   const queue = new UploadQueue({ relay: client, input: new InputSender(client), device });
   const getUploads = () => queue.store.getState().uploads;
-  const getSentBytes = () => Buffer.concat(fakeRelay.receivedFrames.map(frame => frame.body));
-  async function reply(requestType, message) {
-    fakeRelay.send({ ...message, requestId: fakeRelay.getLastMessage(requestType).requestId });
+  const getStreamId = fileIndex => fakeRelay.getMessages('upload_begin')[fileIndex].streamId;
+  function getSentBytes(fileIndex = 0) {
+    const streamId = getStreamId(fileIndex);
+    const frames = fakeRelay.receivedFrames.filter(frame => frame.streamId === streamId);
+    return Buffer.concat(frames.map(frame => frame.body));
+  }
+  async function sendMessage(message) {
+    fakeRelay.send(message);
     await jest.advanceTimersByTimeAsync(0);
   }
-  async function completeTransfer() {
-    await reply('upload_begin', { type: 'done' });
-    const { streamId } = fakeRelay.getLastMessage('upload_begin');
-    while (fakeRelay.getMessages('upload_end').length === 0) {
-      fakeRelay.send({ type: 'upload_ack', streamId, byteCount: getSentBytes().length });
-      await jest.advanceTimersByTimeAsync(0);
-    }
-    await reply('upload_end', { type: 'upload_saved', path: REMOTE_PATH });
+  function sendReply(requestType, message, requestIndex = 0) {
+    const { requestId } = fakeRelay.getMessages(requestType)[requestIndex];
+    return sendMessage({ ...message, requestId });
   }
-  queue.add(TAB_ID, [
-    { fileName: 'photo.jpg', uri: device.fileReader.addFile('photo.jpg', bytes) },
-  ]);
+  async function completeTransfer(fileIndex = 0) {
+    const streamId = getStreamId(fileIndex);
+    await sendReply('upload_begin', { type: 'done' }, fileIndex);
+    while (!fakeRelay.getMessages('upload_end')[fileIndex]) {
+      await sendMessage({ type: 'upload_ack', streamId, byteCount: getSentBytes(fileIndex).length });
+    }
+    await sendReply('upload_end', { type: 'upload_saved', path: REMOTE_PATH }, fileIndex);
+  }
+  queue.add(
+    TAB_ID,
+    files.map(bytes => ({ fileName: 'a.jpg', uri: device.fileReader.addFile('a.jpg', bytes) })),
+  );
   await jest.advanceTimersByTimeAsync(0);
-  return { queue, fakeRelay, getUploads, getSentBytes, reply, completeTransfer };
+  return { queue, fakeRelay, getUploads, getSentBytes, sendMessage, sendReply, completeTransfer };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -57,7 +67,7 @@ test('the saved path is inserted, and the upload leaves the queue', async () => 
   const upload = await startUpload(createFile(PNG_SIGNATURE, 100));
 
   await upload.completeTransfer();
-  await upload.reply('input', { type: 'done' });
+  await upload.sendReply('input', { type: 'done' });
 
   expect(upload.fakeRelay.getLastMessage('input')).toMatchObject({
     kind: 'path',
@@ -66,12 +76,62 @@ test('the saved path is inserted, and the upload leaves the queue', async () => 
   expect(upload.getUploads()).toEqual([]);
 });
 
-test('no more than the window is sent before an acknowledgement', async () => {
-  const { reply, getSentBytes } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
+test('one window of chunks follows upload_begin without waiting for a reply', async () => {
+  const { getSentBytes } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
 
-  await reply('upload_begin', { type: 'done' });
+  expect(getSentBytes()).toHaveLength(new SendWindow().byteCount);
+});
 
-  expect(getSentBytes()).toHaveLength(8192);
+test('a refused upload_begin fails the upload with that cause', async () => {
+  const { sendReply, getUploads } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
+
+  await sendReply('upload_begin', { type: 'error', code: 'computer_offline', message: 'Offline.' });
+
+  expect(getUploads()).toMatchObject([{ status: 'failed', error: { code: 'computer_offline' } }]);
+});
+
+describe('of two images', () => {
+  const initialWindowByteCount = new SendWindow().byteCount;
+  const largeFile = createFile(PNG_SIGNATURE, 600_000);
+  const windowSizedFile = createFile(PNG_SIGNATURE, initialWindowByteCount);
+
+  test("the second fills the window behind the first one's last chunk", async () => {
+    const { getSentBytes } = await startUpload(createFile(PNG_SIGNATURE, 1024), largeFile);
+
+    expect(getSentBytes(1)).toHaveLength(initialWindowByteCount - 1024);
+  });
+
+  test.each([
+    ['is acknowledged', { type: 'upload_ack', streamId: 1, byteCount: initialWindowByteCount }],
+    ['is saved without acks', { type: 'upload_saved', path: REMOTE_PATH }],
+    ['fails', { type: 'error', code: 'disk_full', message: 'The disk is full.' }],
+  ])('the second continues when the first, which fills the window, %s', async (_name, message) => {
+    const { getSentBytes, sendReply } = await startUpload(windowSizedFile, largeFile);
+    expect(getSentBytes(1)).toHaveLength(0);
+
+    await sendReply('upload_end', message);
+
+    expect(getSentBytes(1)).toHaveLength(initialWindowByteCount);
+  });
+
+  test('the second starts when the first is cancelled', async () => {
+    const { queue, getUploads, getSentBytes } = await startUpload(largeFile, largeFile);
+
+    queue.remove(getUploads()[0].id);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSentBytes(1)).toHaveLength(initialWindowByteCount);
+  });
+
+  test('the paths are inserted in order', async () => {
+    const { fakeRelay, getUploads, completeTransfer } = await startUpload(largeFile, largeFile);
+    const ids = getUploads().map(upload => upload.id);
+
+    await completeTransfer(0);
+    await completeTransfer(1);
+
+    expect(fakeRelay.getMessages('input').map(input => input.inputId)).toEqual(ids);
+  });
 });
 
 test('HEIC is recognised by its bytes and sent as JPEG', async () => {
@@ -93,19 +153,17 @@ test.each([
 });
 
 test('a full disk fails the upload with that cause', async () => {
-  const { fakeRelay, reply, getUploads } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
-  await reply('upload_begin', { type: 'done' });
+  const { fakeRelay, sendMessage, getUploads } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
 
   const { streamId } = fakeRelay.getLastMessage('upload_begin');
-  fakeRelay.send({ type: 'error', streamId, code: 'disk_full', message: 'The disk is full.' });
-  await jest.advanceTimersByTimeAsync(0);
+  await sendMessage({ type: 'error', streamId, code: 'disk_full', message: 'The disk is full.' });
 
   expect(getUploads()).toMatchObject([{ status: 'failed', error: { code: 'disk_full' } }]);
 });
 
 test('removing an upload closes its stream', async () => {
   const upload = await startUpload(createFile(PNG_SIGNATURE, 600_000));
-  await upload.reply('upload_begin', { type: 'done' });
+  await upload.sendReply('upload_begin', { type: 'done' });
 
   upload.queue.remove(upload.getUploads()[0].id);
   await jest.advanceTimersByTimeAsync(0);

@@ -4,8 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import type { PickedImage } from '../deviceServices';
 import type { InputSender } from '../input/inputSender';
 import type { RelayClient } from '../relay/relayClient';
-import { FileTransfer } from './fileTransfer';
+import { createCancelledError, FileTransfer } from './fileTransfer';
 import { type ImageServices, prepareImage } from './prepareImage';
+import { SendWindow } from './sendWindow';
 
 export interface Upload extends PickedImage {
   id: string;
@@ -23,9 +24,17 @@ interface UploadQueueOptions {
   device: ImageServices;
 }
 
+function convertError(error: unknown): RequestError {
+  return error instanceof RequestError
+    ? error
+    : new RequestError('image_unreadable', `The image cannot be read: ${String(error)}`);
+}
+
 /** Sends picked images one at a time, and inserts each one's path. It outlives the Terminal screen. */
 export class UploadQueue {
   readonly store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
+  /** Kept while transfers succeed back to back, so that each does not start from the minimum. */
+  private readonly windowByTabId = new Map<string, SendWindow>();
   private isRunning = false;
   private isPaused = false;
   private activeTransfer: { uploadId: string; transfer: FileTransfer } | null = null;
@@ -56,13 +65,13 @@ export class UploadQueue {
   }
 
   retry(id: string): void {
-    this.update(id, { status: 'queued', percentage: 0, error: null });
+    this.updateUpload(id, { status: 'queued', percentage: 0, error: null });
     void this.runQueue();
   }
 
   remove(id: string): void {
     if (this.activeTransfer?.uploadId === id) {
-      this.activeTransfer.transfer.cancel();
+      this.activeTransfer.transfer.cancelTransfer();
     }
     this.store.setState({ uploads: this.uploads.filter(upload => upload.id !== id) });
   }
@@ -75,71 +84,78 @@ export class UploadQueue {
     return this.store.getState().uploads;
   }
 
+  /** The computer saves the images in the order of sending, so their paths are inserted in that order. */
   private async runQueue(): Promise<void> {
+    if (this.isRunning) {
+      return;
+    }
     const upload = this.uploads.find(({ status }) => status === 'queued');
-    if (this.isRunning || this.isPaused || !upload || !this.options.relay.isLive) {
+    if (!upload || this.isPaused || !this.options.relay.isLive) {
+      this.windowByTabId.clear();
       return;
     }
     this.isRunning = true;
-    try {
-      await this.deliver(upload);
-      this.remove(upload.id);
-    } catch (error) {
-      this.update(upload.id, {
-        status: 'failed',
-        error:
-          error instanceof RequestError
-            ? error
-            : new RequestError('image_unreadable', `The image cannot be read: ${String(error)}`),
-      });
-    }
+    // The next upload starts behind this one's last chunk, so that the link is never idle.
+    await new Promise<void>(resolve => void this.deliverUpload(upload, resolve).then(resolve));
     this.isRunning = false;
     await this.runQueue();
   }
 
-  private async deliver(upload: Upload): Promise<void> {
+  /** Never rejects: a failure becomes the upload's status. */
+  private async deliverUpload(upload: Upload, onSent: () => void): Promise<void> {
     const { id, tabId } = upload;
-    this.update(id, { status: 'uploading' });
-    // A retry after a failed insertion needs no second transfer.
-    const remotePath = upload.remotePath ?? (await this.transfer(upload));
-    this.throwIfRemoved(id);
-    this.update(id, { status: 'saved', percentage: 100, remotePath });
-    await this.options.input.sendAcknowledged(tabId, {
-      kind: 'path',
-      data: remotePath,
-      inputId: id,
-    });
+    try {
+      this.updateUpload(id, { status: 'uploading' });
+      // A retry after a failed insertion needs no second transfer.
+      const remotePath = upload.remotePath ?? (await this.transferImage(upload, onSent));
+      this.throwIfRemoved(id);
+      this.updateUpload(id, { status: 'saved', percentage: 100, remotePath });
+      await this.options.input.sendAcknowledged(tabId, {
+        kind: 'path',
+        data: remotePath,
+        inputId: id,
+      });
+      this.remove(id);
+    } catch (error) {
+      this.windowByTabId.delete(tabId);
+      this.updateUpload(id, { status: 'failed', error: convertError(error) });
+    }
   }
 
-  private async transfer({ id, tabId, uri }: Upload): Promise<string> {
+  /** Resolves to the image's path on the computer. */
+  private async transferImage({ id, tabId, uri }: Upload, onSent: () => void): Promise<string> {
     const { relay, device } = this.options;
     const file = await prepareImage(device, uri);
     this.throwIfRemoved(id);
+    const window = this.windowByTabId.get(tabId) ?? new SendWindow();
+    this.windowByTabId.set(tabId, window);
     let percentage = 0;
     const transfer = new FileTransfer({
       relay,
       fileReader: device.fileReader,
       tabId,
       file,
+      window,
+      onSent,
       onProgress: ackedByteCount => {
         const newPercentage = Math.floor((100 * ackedByteCount) / file.byteCount);
         if (newPercentage !== percentage) {
           percentage = newPercentage;
-          this.update(id, { percentage });
+          this.updateUpload(id, { percentage });
         }
       },
     });
     this.activeTransfer = { uploadId: id, transfer };
-    return transfer.run();
+    return transfer.sendFile();
   }
 
   private throwIfRemoved(id: string): void {
     if (!this.uploads.some(upload => upload.id === id)) {
-      throw new RequestError('cancelled', 'The upload was cancelled.');
+      throw createCancelledError();
     }
   }
 
-  private update(id: string, changes: Partial<Upload>): void {
+  private updateUpload(id: string, changes: Partial<Upload>): void {
     this.store.setState({
       uploads: this.uploads.map(upload => (upload.id === id ? { ...upload, ...changes } : upload)),
     });
