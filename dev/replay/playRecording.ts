@@ -51,7 +51,7 @@ function collectFrames(tab: Tab): Uint8Array[] {
       setTimeout(() => stream.acknowledgeFrames(decodeFrame(frame)?.frameIndex ?? 0), 0);
     },
   });
-  stream.open();
+  stream.openStream();
   return frames;
 }
 

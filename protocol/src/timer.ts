@@ -8,15 +8,15 @@ export class Timer {
     return this.handle !== null;
   }
 
-  start(delayMs: number): void {
-    this.cancel();
+  startTimer(delayMs: number): void {
+    this.cancelTimer();
     this.handle = setTimeout(() => {
       this.handle = null;
       this.callback();
     }, delayMs);
   }
 
-  cancel(): void {
+  cancelTimer(): void {
     if (this.handle !== null) {
       clearTimeout(this.handle);
       this.handle = null;

@@ -28,8 +28,8 @@ async function restoreSession({ device, session, relay }: Services): Promise<voi
 
 function clearAccountData(services: Services, queryClient: QueryClient): void {
   services.relay.closeConnection();
-  services.screens.clear();
-  services.uploads.clear();
+  services.screens.clearStreams();
+  services.uploads.clearUploads();
   queryClient.clear();
   clearDrafts();
   closeForm();

@@ -10,5 +10,5 @@ const timer = new Timer(() => useAnswerCooldownStore.setState({ isActive: false 
 
 export function startAnswerCooldown(): void {
   useAnswerCooldownStore.setState({ isActive: true });
-  timer.start(COOLDOWN_MS);
+  timer.startTimer(COOLDOWN_MS);
 }

@@ -46,7 +46,7 @@ export class FakeUser {
     this.log.recordSend(this.draftText);
     try {
       await submitDraft(this.tabId, (...inputs) =>
-        this.sender.sendAcknowledged(this.tabId, ...inputs),
+        this.sender.sendAcknowledgedInputs(this.tabId, ...inputs),
       );
     } catch (error) {
       // The app shows a toast for a failed request.
@@ -60,7 +60,7 @@ export class FakeUser {
 
   private pressKey(): void {
     const data = this.log.createKeystroke();
-    if (this.sender.send(this.tabId, { data })) {
+    if (this.sender.sendKeystroke(this.tabId, { data })) {
       this.log.recordSend(data);
     }
   }

@@ -71,9 +71,9 @@ export class HeadlessPhone {
     const updateStream = (): void => {
       if (this.isComputerOnline && !isStreaming) {
         this.input.startRun(tabId);
-        stream.open();
+        stream.openStream();
       } else if (!this.isComputerOnline && isStreaming) {
-        stream.close();
+        stream.closeStream();
       }
       isStreaming = this.isComputerOnline;
     };

@@ -58,7 +58,7 @@ export async function startPair(
   await program.waitUntilRunning();
 
   const stream = phone.viewTab(tabId);
-  cleanups.addCleanup(async () => stream.close());
+  cleanups.addCleanup(async () => stream.closeStream());
   const screenChecker = new ScreenChecker(stream);
   const user = new FakeUser(phone.input, tabId);
   return { phone, phoneLink, agent, agentLink, program, stream, screenChecker, user };

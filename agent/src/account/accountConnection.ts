@@ -65,7 +65,7 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
 
   closeLink(): void {
     this.sessionIndex += 1;
-    this.link?.stop();
+    this.link?.closeLink();
     this.link = null;
   }
 

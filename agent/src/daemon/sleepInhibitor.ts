@@ -16,15 +16,15 @@ export class SleepInhibitor {
 
   setWorking(isWorking: boolean): void {
     if (isWorking) {
-      this.releaseTimer.cancel();
+      this.releaseTimer.cancelTimer();
       this.child ??= this.spawnCommand();
     } else if (this.child && !this.releaseTimer.isRunning) {
-      this.releaseTimer.start(RELEASE_DELAY_MS);
+      this.releaseTimer.startTimer(RELEASE_DELAY_MS);
     }
   }
 
   allowSleep(): void {
-    this.releaseTimer.cancel();
+    this.releaseTimer.cancelTimer();
     this.child?.stdin?.destroy();
     this.child = null;
   }

@@ -55,19 +55,19 @@ export class WindowWriter {
       this.backlog.length = 0;
       this.backlogLength = 0;
       this.isSkipping = true;
-      this.scrollbackTimer.cancel();
+      this.scrollbackTimer.cancelTimer();
     }
   }
 
   /** Covers the window from the zero-based `row` on for a while, without changing the tab's screen. */
   showNotice(text: string, row: number): void {
     this.writeOutput(`\x1b7\x1b[?6l\x1b[${row + 1}H\x1b[0;7m${text}\x1b[0m\x1b[K\x1b8\x07`);
-    this.noticeTimer.start(NOTICE_DURATION_MS);
+    this.noticeTimer.startTimer(NOTICE_DURATION_MS);
   }
 
   hideNotice(): void {
     if (this.noticeTimer.isRunning) {
-      this.noticeTimer.start(0);
+      this.noticeTimer.startTimer(0);
     }
   }
 
@@ -82,8 +82,8 @@ export class WindowWriter {
 
   dispose(): void {
     this.channel.socket.off('drain', this.handleDrain);
-    this.scrollbackTimer.cancel();
-    this.noticeTimer.cancel();
+    this.scrollbackTimer.cancelTimer();
+    this.noticeTimer.cancelTimer();
   }
 
   private sendBacklog(): void {
@@ -98,7 +98,7 @@ export class WindowWriter {
     if (this.isSkipping) {
       this.isSkipping = false;
       this.redrawWindow({ includesScrollback: false });
-      this.scrollbackTimer.start(SCROLLBACK_REDRAW_DELAY_MS);
+      this.scrollbackTimer.startTimer(SCROLLBACK_REDRAW_DELAY_MS);
     } else {
       this.sendBacklog();
     }

@@ -4,7 +4,7 @@ let ledger;
 let written;
 
 function acceptInput(data, fields, peerId = 1) {
-  ledger.accept(peerId, fields, () => written.push(data));
+  ledger.acceptInput(peerId, fields, () => written.push(data));
 }
 
 beforeEach(() => {
@@ -42,7 +42,9 @@ it('treats input that could not be written as lost, and takes its retry', () => 
   const failWrite = () => {
     throw new Error('overflow');
   };
-  expect(() => ledger.accept(1, { inputId: 'a', inputIndex: 0 }, failWrite)).toThrow('overflow');
+  expect(() => ledger.acceptInput(1, { inputId: 'a', inputIndex: 0 }, failWrite)).toThrow(
+    'overflow',
+  );
 
   expect(() => acceptInput('\r', { inputIndex: 1 })).toThrow();
   acceptInput('text', { inputId: 'a', inputIndex: 2, isRunStart: true });

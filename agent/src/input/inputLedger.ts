@@ -25,7 +25,7 @@ export class InputLedger {
   private readonly runByPeerId = new Map<number, Run>();
 
   /** Calls `write` unless the input is a repeat. If `write` throws, the input counts as lost. */
-  accept(peerId: number, input: InputMessage, write: () => void): void {
+  acceptInput(peerId: number, input: InputMessage, write: () => void): void {
     const { inputId, inputIndex } = input;
     if (inputIndex == null) {
       this.writeOnce(inputId, write);

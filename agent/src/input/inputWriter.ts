@@ -48,18 +48,18 @@ export class InputWriter {
       this.discardPendingInput();
     }
     this.checkCapacity(data);
-    return new Promise(resolve => this.queue.push(data, resolve));
+    return new Promise(resolve => this.queue.enqueueWrite(data, resolve));
   }
 
   writeReply(data: string): void {
     if (this.replyByteCount < MAX_REPLY_BACKLOG_BYTE_COUNT) {
       this.replyByteCount += data.length;
-      this.queue.push(data, () => (this.replyByteCount -= data.length));
+      this.queue.enqueueWrite(data, () => (this.replyByteCount -= data.length));
     }
   }
 
   dispose(): void {
-    this.enterTimer.cancel();
+    this.enterTimer.cancelTimer();
     this.queue.dispose();
   }
 
@@ -73,8 +73,8 @@ export class InputWriter {
   private discardPendingInput(): void {
     this.heldInputs = [];
     this.heldByteCount = 0;
-    this.queue.discard();
-    this.enterTimer.cancel();
+    this.queue.discardUnreadInput();
+    this.enterTimer.cancelTimer();
   }
 
   private releaseHeldInputs(): void {
@@ -87,16 +87,16 @@ export class InputWriter {
       if (input.isText) {
         this.writeText(input.data);
       } else {
-        this.queue.push(input.data);
+        this.queue.enqueueWrite(input.data);
       }
     }
   }
 
   private writeText(data: string): void {
     this.unwrittenTextCount += 1;
-    this.queue.push(data, () => {
+    this.queue.enqueueWrite(data, () => {
       this.unwrittenTextCount -= 1;
-      this.enterTimer.start(ENTER_DELAY_MS);
+      this.enterTimer.startTimer(ENTER_DELAY_MS);
     });
   }
 }

@@ -30,7 +30,7 @@ export class WriteQueue {
   private pendingByteCount = 0;
   private hasLargeWrite = false;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private readonly retryTimer = new Timer(() => this.flush());
+  private readonly retryTimer = new Timer(() => this.flushWrites());
 
   constructor(private readonly pty: PtyInput) {}
 
@@ -39,18 +39,18 @@ export class WriteQueue {
   }
 
   /** `onWritten` is also called if the write is discarded. */
-  push(data: string | Uint8Array, onWritten?: () => void): void {
+  enqueueWrite(data: string | Uint8Array, onWritten?: () => void): void {
     const bytes = Buffer.from(data);
     this.hasLargeWrite ||= bytes.length >= LARGE_WRITE_BYTE_COUNT;
     this.writes.push({ bytes, onWritten });
     this.pendingByteCount += bytes.length;
     if (this.writes.length === 1) {
-      this.flush();
+      this.flushWrites();
     }
   }
 
   /** Discards what the program has not read. A paste that has begun is still terminated. */
-  discard(): void {
+  discardUnreadInput(): void {
     const discarded = this.writes;
     const drained = this.hasLargeWrite ? [this.pty.drainInput()] : [];
     const unreadInput = Buffer.concat([...drained, ...discarded.map(write => write.bytes)]);
@@ -58,18 +58,18 @@ export class WriteQueue {
     this.hasLargeWrite = false;
     this.dispose();
     if (terminator) {
-      this.push(terminator);
+      this.enqueueWrite(terminator);
     }
     discarded.forEach(write => write.onWritten?.());
   }
 
   dispose(): void {
-    this.retryTimer.cancel();
+    this.retryTimer.cancelTimer();
     this.writes = [];
     this.pendingByteCount = 0;
   }
 
-  private flush(): void {
+  private flushWrites(): void {
     const completed: PendingWrite[] = [];
     let writtenByteCount = 0;
     for (const write of this.writes) {
@@ -88,7 +88,7 @@ export class WriteQueue {
         ? MIN_RETRY_DELAY_MS
         : Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     if (this.writes.length > 0) {
-      this.retryTimer.start(this.retryDelayMs);
+      this.retryTimer.startTimer(this.retryDelayMs);
     }
     completed.forEach(write => write.onWritten?.());
   }

@@ -87,7 +87,7 @@ export class PhonePeer {
   handleFrame(frame: Frame): void {
     const { kind, streamId } = frame;
     try {
-      const byteCount = kind === FrameKind.uploadChunk ? this.uploads.append(frame) : null;
+      const byteCount = kind === FrameKind.uploadChunk ? this.uploads.appendChunk(frame) : null;
       if (byteCount !== null) {
         this.sendReply({ type: 'upload_ack', streamId, byteCount });
       }
@@ -96,10 +96,10 @@ export class PhonePeer {
     }
   }
 
-  close(): void {
+  closePeer(): void {
     this.isClosed = true;
-    this.streams.closeAll();
-    this.uploads.closeAll();
+    this.streams.closeAllStreams();
+    this.uploads.closeAllUploads();
     this.options.tabs.removePhone(this.options.peerId);
   }
 
@@ -125,7 +125,7 @@ export class PhonePeer {
       case 'stream_ping':
         return this.streams.answerPing(request);
       case 'close_stream':
-        this.uploads.close(request.streamId);
+        this.uploads.closeUpload(request.streamId);
         return this.streams.closeStream(request.streamId);
       case 'resize': {
         const { tabId, cols, rows, shouldTakeSize = false } = request;
@@ -143,10 +143,10 @@ export class PhonePeer {
           .answerPrompt(request)
           .then(() => 'done');
       case 'upload_begin':
-        this.uploads.begin(request.streamId, request.byteCount);
+        this.uploads.beginUpload(request.streamId, request.byteCount);
         return 'done';
       case 'upload_end':
-        return { type: 'upload_saved', path: this.uploads.end(request.streamId) };
+        return { type: 'upload_saved', path: this.uploads.endUpload(request.streamId) };
     }
   }
 

@@ -95,7 +95,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
-  link.stop();
+  link.closeLink();
   tabs.closeAllTabs();
   relay.server.close();
   rmSync(directory, { recursive: true, force: true, maxRetries: 3 });

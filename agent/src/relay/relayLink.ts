@@ -53,7 +53,7 @@ export class RelayLink {
       openSocket: openWebSocket,
       offlineTimeoutMs: null,
       onOpen: () => this.sendHello(),
-      onMessage: data => this.receive(data),
+      onMessage: data => this.handleData(data),
       onStateChange: state => this.handleStateChange(state),
     });
     options.tabs.on('report', this.sendReport);
@@ -66,23 +66,25 @@ export class RelayLink {
     return this.socket.state;
   }
 
-  stop(): void {
+  closeLink(): void {
     this.options.tabs.off('report', this.sendReport);
     this.options.tabs.off('closed', this.sendClosed);
     this.options.tabs.off('attention', this.sendAttention);
     this.stopWakeWatch();
-    this.versionRetryTimer.cancel();
+    this.versionRetryTimer.cancelTimer();
     this.socket.stopConnecting();
   }
 
-  private readonly sendReport = (tab: TabReport): void => this.send({ type: 'tab_report', tab });
+  private readonly sendReport = (tab: TabReport): void =>
+    this.sendMessage({ type: 'tab_report', tab });
 
-  private readonly sendClosed = (tabId: string): void => this.send({ type: 'tab_closed', tabId });
+  private readonly sendClosed = (tabId: string): void =>
+    this.sendMessage({ type: 'tab_closed', tabId });
 
   private readonly sendAttention = (tabId: string, promptId: string): void =>
-    this.send({ type: 'attention', tabId, promptId });
+    this.sendMessage({ type: 'attention', tabId, promptId });
 
-  private send(message: AgentMessage): void {
+  private sendMessage(message: AgentMessage): void {
     this.socket.sendData(JSON.stringify(message));
   }
 
@@ -91,7 +93,7 @@ export class RelayLink {
     const reports = tabs.map(tab => tab.toReport());
     // An oversized hello would be refused at every attempt, so the long fields then follow singly.
     const isOversized = Buffer.byteLength(JSON.stringify(reports)) > MAX_HELLO_BYTE_COUNT;
-    this.send({
+    this.sendMessage({
       type: 'hello',
       protocolVersion: PROTOCOL_VERSION,
       agentVersion: AGENT_VERSION,
@@ -116,11 +118,11 @@ export class RelayLink {
       [...this.peers.keys()].forEach(peerId => this.removePeer(peerId));
     }
     if (status === 'incompatible') {
-      this.versionRetryTimer.start(VERSION_RETRY_DELAY_MS);
+      this.versionRetryTimer.startTimer(VERSION_RETRY_DELAY_MS);
     }
   }
 
-  private receive(data: SocketData): void {
+  private handleData(data: SocketData): void {
     try {
       if (typeof data !== 'string') {
         const peerFrame = decodePeerFrame(data);
@@ -176,7 +178,7 @@ export class RelayLink {
         tabs,
         uploadDirectory,
         getComputerName,
-        sendReply: message => this.send({ type: 'to_phone', peerId, message }),
+        sendReply: message => this.sendMessage({ type: 'to_phone', peerId, message }),
         sendFrame: frameBytes => this.socket.sendData(encodePeerFrame(peerId, frameBytes)),
       });
     this.peers.set(peerId, peer);
@@ -184,7 +186,7 @@ export class RelayLink {
   }
 
   private removePeer(peerId: number): void {
-    this.peers.get(peerId)?.close();
+    this.peers.get(peerId)?.closePeer();
     this.peers.delete(peerId);
   }
 }

@@ -91,7 +91,7 @@ export class TabMonitor {
   }
 
   dispose(): void {
-    this.checkTimer.cancel();
+    this.checkTimer.cancelTimer();
   }
 
   private checkState(): void {
@@ -110,7 +110,9 @@ export class TabMonitor {
     this.pendingSinceMs = null;
     const quietMs = performance.now() - this.eventAtMs;
     const pollDelayMs = Math.min(Math.max(quietMs / 2, CHECK_DELAY_MS), MAX_POLL_INTERVAL_MS);
-    this.checkTimer.start(Math.ceil(Math.min(pollDelayMs, this.detector.getTimeToDeadlineMs())));
+    this.checkTimer.startTimer(
+      Math.ceil(Math.min(pollDelayMs, this.detector.getTimeToDeadlineMs())),
+    );
     this.onChecked(observation);
   }
 
@@ -134,7 +136,7 @@ export class TabMonitor {
     this.eventAtMs = performance.now();
     if (this.pendingSinceMs === null) {
       this.pendingSinceMs = this.eventAtMs;
-      this.checkTimer.start(CHECK_DELAY_MS);
+      this.checkTimer.startTimer(CHECK_DELAY_MS);
     }
   }
 
@@ -142,7 +144,7 @@ export class TabMonitor {
     const pendingMs = performance.now() - (this.pendingSinceMs ?? -Infinity);
     const isHalfDrawn = this.emulator.getModes().isSynchronizedOutput;
     if (isHalfDrawn && pendingMs < MAX_SYNCHRONIZED_OUTPUT_MS) {
-      this.checkTimer.start(CHECK_DELAY_MS / 4);
+      this.checkTimer.startTimer(CHECK_DELAY_MS / 4);
     } else {
       this.checkState();
     }

@@ -17,7 +17,7 @@ test('output after idle time is sent at once', () => {
 test('the echo of a key is sent without a timer', () => {
   const { emulator, publisher, resume } = createTab();
   const phone = resume();
-  publisher.noteInput();
+  publisher.recordInput();
   emulator.write('a');
   expect(getFirstText(phone)).toBe('a');
 });
@@ -29,7 +29,7 @@ test.each([
 ])('a reaction to a key that %s waits for the rest of the redraw', (_name, output) => {
   const { emulator, publisher, resume } = createTab();
   const phone = resume();
-  publisher.noteInput();
+  publisher.recordInput();
   emulator.write(output);
   expect(phone.frames).toHaveLength(1);
 });
@@ -38,7 +38,7 @@ test('the reaction to input during a flood is sent at once', () => {
   const { publisher, resume, play } = createTab();
   const phone = resume();
   play({ count: 50, intervalMs: 1 }, getFlood);
-  publisher.noteInput();
+  publisher.recordInput();
   play({ count: 1, intervalMs: 2 }, () => '\x1bc^C');
   play({ count: 1, intervalMs: 2 }, () => ' $');
   expect(getFirstText(phone)).toBe('^C $');
@@ -81,7 +81,7 @@ test('a changed screen is never held longer than 200 ms', () => {
     const phone = resume();
     events.forEach(([getOutput, mode, delayMs, isInput], index) => {
       if (isInput) {
-        publisher.noteInput();
+        publisher.recordInput();
       }
       emulator.write(mode + getOutput(index));
       const { seq } = emulator.getScreen();
@@ -90,7 +90,7 @@ test('a changed screen is never held longer than 200 ms', () => {
       acknowledge();
     });
     jest.advanceTimersByTime(200);
-    streams.closeAll();
+    streams.closeAllStreams();
   });
   fc.assert(property, { seed: 1, numRuns: 50 });
 });
@@ -114,7 +114,7 @@ test('a tab without viewers has no timers', () => {
   const { emulator, streams, resume } = createTab();
   resume();
   emulator.write('pending');
-  streams.closeAll();
+  streams.closeAllStreams();
   emulator.write('more');
   expect(jest.getTimerCount()).toBe(0);
 });

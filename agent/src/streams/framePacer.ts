@@ -44,7 +44,7 @@ export class FramePacer {
 
   constructor(private readonly source: FrameSource) {}
 
-  noteInput(): void {
+  recordInput(): void {
     const nowMs = performance.now();
     this.isInputBurst = nowMs - this.lastInputMs < INPUT_BURST_INTERVAL_MS;
     this.isEchoExpected = !this.isInputBurst;
@@ -52,7 +52,7 @@ export class FramePacer {
     this.urgentFrameCount = URGENT_FRAMES_PER_INPUT;
   }
 
-  noteChange(isSynchronizedOutput: boolean): void {
+  recordChange(isSynchronizedOutput: boolean): void {
     const nowMs = performance.now();
     this.pendingSinceMs ??= nowMs;
     this.lastChangeMs = nowMs;

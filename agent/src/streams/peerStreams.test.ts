@@ -34,7 +34,7 @@ test("applying the frames always reproduces the agent's screen and scrollback", 
         expect(page).toEqual(emulator.getHistoryPage(page.startIndex, page.rows.length));
       }
     }
-    streams.closeAll();
+    streams.closeAllStreams();
   });
   fc.assert(property, { seed: 1, numRuns: 100 });
 });

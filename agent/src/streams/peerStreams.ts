@@ -56,7 +56,7 @@ export class PeerStreams {
     });
     const silenceTimer = setTimeout(() => closeWithReason('timeout'), SILENCE_TIMEOUT_MS);
     this.openStreams.set(streamId, { streamId, tabId, stream, silenceTimer });
-    stream.open();
+    stream.openStream();
   }
 
   acknowledgeFrames({ streamId, frameIndex }: AckMessage): void {
@@ -81,7 +81,7 @@ export class PeerStreams {
     }
   }
 
-  closeAll(): void {
+  closeAllStreams(): void {
     this.openStreams.forEach(({ streamId }) => this.closeStream(streamId));
   }
 
@@ -98,6 +98,6 @@ export class PeerStreams {
   private releaseStream({ streamId, stream, silenceTimer }: OpenStream): void {
     this.openStreams.delete(streamId);
     clearTimeout(silenceTimer);
-    stream.close();
+    stream.closeStream();
   }
 }

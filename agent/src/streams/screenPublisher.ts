@@ -25,8 +25,8 @@ export class ScreenPublisher {
   constructor(private readonly emulator: Emulator) {}
 
   /** Call when user input is written to the PTY, so that its echo is sent at once. */
-  noteInput(): void {
-    this.pacer.noteInput();
+  recordInput(): void {
+    this.pacer.recordInput();
   }
 
   /** Shows the current screen to `viewer` at once. */
@@ -89,7 +89,7 @@ export class ScreenPublisher {
   }
 
   private readonly handleChange = (): void => {
-    this.pacer.noteChange(this.emulator.getModes().isSynchronizedOutput);
+    this.pacer.recordChange(this.emulator.getModes().isSynchronizedOutput);
   };
 
   private publishScreen(): void {

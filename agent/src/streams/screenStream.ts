@@ -42,11 +42,11 @@ export class ScreenStream implements ScreenViewer {
   }
 
   /** Sends the first frame at once, even if the viewer already has the current screen. */
-  open(): void {
+  openStream(): void {
     this.options.publisher.addViewer(this);
   }
 
-  close(): void {
+  closeStream(): void {
     this.options.publisher.removeViewer(this);
   }
 
@@ -68,7 +68,7 @@ export class ScreenStream implements ScreenViewer {
   }
 
   handleTabClosed(): void {
-    this.close();
+    this.closeStream();
     this.options.onTabClosed();
   }
 

@@ -35,13 +35,13 @@ export class Attention {
 
   /** Call when the desktop may have become idle early. */
   scheduleAnnouncement(): void {
-    this.idleTimer.cancel();
+    this.idleTimer.cancelTimer();
     if (this.promptId === null || this.isAnnounced) {
       return;
     }
     const delayMs = Math.max(this.getDesktopActiveMs(), this.repeatAtMs - performance.now());
     if (delayMs > 0) {
-      this.idleTimer.start(delayMs);
+      this.idleTimer.startTimer(delayMs);
     } else {
       this.isAnnounced = true;
       this.repeatAtMs = performance.now() + REPEAT_INTERVAL_MS;

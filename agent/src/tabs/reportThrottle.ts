@@ -28,14 +28,14 @@ export class ReportThrottle {
     if (delayMs <= 0) {
       this.sendLatest();
     } else if (delayMs === Infinity) {
-      this.timer.cancel();
+      this.timer.cancelTimer();
     } else {
-      this.timer.start(delayMs);
+      this.timer.startTimer(delayMs);
     }
   }
 
   dispose(): void {
-    this.timer.cancel();
+    this.timer.cancelTimer();
   }
 
   private getDueAtMs(): number {
@@ -52,7 +52,7 @@ export class ReportThrottle {
   }
 
   private sendLatest(): void {
-    this.timer.cancel();
+    this.timer.cancelTimer();
     const isPromptChange = this.sent.prompt?.id !== this.latest.prompt?.id;
     this.sent = this.latest;
     this.sentAtMs = performance.now();

@@ -42,7 +42,7 @@ export class TabInput {
 
   /** Calls `onTyping` first, unless the input is a repeat, a report or a scroll. */
   writeFromPhone(peerId: number, input: InputMessage, onTyping: () => void): void {
-    this.ledger.accept(peerId, input, () => {
+    this.ledger.acceptInput(peerId, input, () => {
       const kind = input.kind ?? 'raw';
       const data = encodeInput(kind, input.data, this.getModes());
       const isTyping = kind !== 'scroll' && isUserInput(data);
@@ -50,7 +50,7 @@ export class TabInput {
         onTyping();
       }
       this.writer.writeFromPhone(data, kind === 'text' || kind === 'paste' || kind === 'path');
-      this.parts.publisher.noteInput();
+      this.parts.publisher.recordInput();
       if (isTyping) {
         this.recordUserInput();
       } else if (kind === 'scroll' && data !== '') {
@@ -132,7 +132,7 @@ export class TabInput {
     const { groupId } = monitor.foreground;
     const writeText = (text: string): void => {
       void this.writer.writeNow(text);
-      publisher.noteInput();
+      publisher.recordInput();
       monitor.recordInput();
     };
     return {

@@ -15,13 +15,13 @@ let uploads;
 let onTimeout;
 
 const appendChunk = (frameIndex, body) =>
-  uploads.append({ kind: FrameKind.uploadChunk, streamId: 1, frameIndex, body });
+  uploads.appendChunk({ kind: FrameKind.uploadChunk, streamId: 1, frameIndex, body });
 const matchCode = code => expect.objectContaining({ code });
 
 function uploadImage(bytes) {
-  uploads.begin(1, bytes.length);
+  uploads.beginUpload(1, bytes.length);
   appendChunk(0, bytes);
-  return uploads.end(1);
+  return uploads.endUpload(1);
 }
 
 beforeEach(() => {
@@ -38,13 +38,13 @@ afterEach(() => {
 });
 
 test('chunks are joined into one file, even when they split the signature', () => {
-  uploads.begin(1, PNG.length);
+  uploads.beginUpload(1, PNG.length);
 
   expect([appendChunk(0, PNG.subarray(0, 3)), appendChunk(1, PNG.subarray(3))]).toEqual([
     3,
     PNG.length,
   ]);
-  expect(fs.readFileSync(uploads.end(1))).toEqual(PNG);
+  expect(fs.readFileSync(uploads.endUpload(1))).toEqual(PNG);
 });
 
 test.each([
@@ -68,32 +68,34 @@ test.each(['#!/bin/sh\necho hello', '\0\0\0\x18ftypheic....', 'tiny', ''])(
 );
 
 test('an image over 20 MB is refused before any chunk', () => {
-  expect(() => uploads.begin(1, MAX_IMAGE_BYTE_COUNT + 1)).toThrow(matchCode('upload_too_large'));
+  expect(() => uploads.beginUpload(1, MAX_IMAGE_BYTE_COUNT + 1)).toThrow(
+    matchCode('upload_too_large'),
+  );
 });
 
 test('fewer bytes than announced are refused and leave no file', () => {
-  uploads.begin(1, PNG.length + 1);
+  uploads.beginUpload(1, PNG.length + 1);
   appendChunk(0, PNG);
 
-  expect(() => uploads.end(1)).toThrow(matchCode('upload_incomplete'));
+  expect(() => uploads.endUpload(1)).toThrow(matchCode('upload_incomplete'));
   expect(fs.readdirSync(directory)).toEqual([]);
 });
 
 test('more bytes than announced are refused', () => {
-  uploads.begin(1, PNG.length - 1);
+  uploads.beginUpload(1, PNG.length - 1);
 
   expect(() => appendChunk(0, PNG)).toThrow(matchCode('upload_incomplete'));
 });
 
 test('a gap in the frame indexes is refused', () => {
-  uploads.begin(1, 1000);
+  uploads.beginUpload(1, 1000);
   appendChunk(0, PNG);
 
   expect(() => appendChunk(2, PNG)).toThrow(matchCode('upload_incomplete'));
 });
 
 test('a full disk is named as the cause, and the partial file is removed', () => {
-  uploads.begin(1, 1000);
+  uploads.beginUpload(1, 1000);
   appendChunk(0, PNG);
   jest.spyOn(fs, 'appendFileSync').mockImplementation(() => {
     throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
@@ -104,16 +106,16 @@ test('a full disk is named as the cause, and the partial file is removed', () =>
 });
 
 test('a chunk that arrives after cancelling writes nothing', () => {
-  uploads.begin(1, 1000);
+  uploads.beginUpload(1, 1000);
   appendChunk(0, PNG);
-  uploads.close(1);
+  uploads.closeUpload(1);
 
   expect(appendChunk(1, PNG)).toBeNull();
   expect(fs.readdirSync(directory)).toEqual([]);
 });
 
 test('an abandoned upload times out and is removed', () => {
-  uploads.begin(1, 1000);
+  uploads.beginUpload(1, 1000);
   appendChunk(0, PNG);
 
   jest.advanceTimersByTime(60_000);

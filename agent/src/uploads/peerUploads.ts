@@ -26,51 +26,51 @@ export class PeerUploads {
     private readonly onTimeout: (streamId: number) => void,
   ) {}
 
-  begin(streamId: number, byteCount: number): void {
-    this.close(streamId);
+  beginUpload(streamId: number, byteCount: number): void {
+    this.closeUpload(streamId);
     if (this.entries.size >= MAX_UPLOAD_COUNT) {
       throw new RequestError('limit_exceeded', 'Too many images are being sent at once.');
     }
     const upload = this.runStep(streamId, () => new Upload(this.directory, byteCount));
     const idleTimer = new Timer(() => {
-      this.close(streamId);
+      this.closeUpload(streamId);
       this.onTimeout(streamId);
     });
-    idleTimer.start(IDLE_TIMEOUT_MS);
+    idleTimer.startTimer(IDLE_TIMEOUT_MS);
     this.entries.set(streamId, { upload, idleTimer });
   }
 
   /** Returns the bytes received so far, or null for a chunk that was in flight when its upload ended. */
-  append(frame: Frame): number | null {
+  appendChunk(frame: Frame): number | null {
     const entry = this.entries.get(frame.streamId);
     if (!entry) {
       return null;
     }
-    entry.idleTimer.start(IDLE_TIMEOUT_MS);
-    return this.runStep(frame.streamId, () => entry.upload.append(frame));
+    entry.idleTimer.startTimer(IDLE_TIMEOUT_MS);
+    return this.runStep(frame.streamId, () => entry.upload.appendChunk(frame));
   }
 
   /** Returns the path of the saved image. */
-  end(streamId: number): string {
+  endUpload(streamId: number): string {
     const entry = this.entries.get(streamId);
     if (!entry) {
       throw new RequestError('not_found', 'The upload was interrupted. Try again.');
     }
-    const savedPath = this.runStep(streamId, () => entry.upload.finish());
-    this.close(streamId);
+    const savedPath = this.runStep(streamId, () => entry.upload.saveFile());
+    this.closeUpload(streamId);
     return savedPath;
   }
 
-  close(streamId: number): void {
+  closeUpload(streamId: number): void {
     const entry = this.entries.get(streamId);
     this.entries.delete(streamId);
-    entry?.idleTimer.cancel();
+    entry?.idleTimer.cancelTimer();
     entry?.upload.removePartialFile();
   }
 
-  closeAll(): void {
+  closeAllUploads(): void {
     for (const streamId of this.entries.keys()) {
-      this.close(streamId);
+      this.closeUpload(streamId);
     }
   }
 
@@ -78,7 +78,7 @@ export class PeerUploads {
     try {
       return step();
     } catch (error) {
-      this.close(streamId);
+      this.closeUpload(streamId);
       throw convertError(error);
     }
   }

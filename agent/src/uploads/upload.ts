@@ -40,7 +40,7 @@ export class Upload {
   }
 
   /** Returns the number of bytes received so far. */
-  append({ frameIndex, body }: Frame): number {
+  appendChunk({ frameIndex, body }: Frame): number {
     this.receivedByteCount += body.length;
     if (frameIndex !== this.nextFrameIndex || this.receivedByteCount > this.expectedByteCount) {
       throw createIncompleteError();
@@ -60,7 +60,7 @@ export class Upload {
   }
 
   /** Returns the path of the finished file. */
-  finish(): string {
+  saveFile(): string {
     if (this.receivedByteCount !== this.expectedByteCount) {
       throw createIncompleteError();
     }

@@ -19,37 +19,37 @@ export class Heartbeat {
   }
 
   start(): void {
-    this.replyTimer.cancel();
-    this.pingTimer.start(PING_INTERVAL_MS);
+    this.replyTimer.cancelTimer();
+    this.pingTimer.startTimer(PING_INTERVAL_MS);
   }
 
   /** Pings now. Any sign of life within `timeoutMs` counts as the reply. */
   probePeer(timeoutMs: number): void {
-    this.replyTimer.start(timeoutMs);
+    this.replyTimer.startTimer(timeoutMs);
     this.pingPeer();
   }
 
   recordActivity(): void {
-    this.replyTimer.cancel();
+    this.replyTimer.cancelTimer();
   }
 
   /** Restarts the interval of a running heartbeat: data that arrives makes a ping needless. */
   postponePing(): void {
     if (this.pingTimer.isRunning) {
-      this.pingTimer.start(PING_INTERVAL_MS);
+      this.pingTimer.startTimer(PING_INTERVAL_MS);
     }
   }
 
   stop(): void {
-    this.pingTimer.cancel();
-    this.replyTimer.cancel();
+    this.pingTimer.cancelTimer();
+    this.replyTimer.cancelTimer();
   }
 
   private pingPeer(): void {
     if (!this.replyTimer.isRunning) {
-      this.replyTimer.start(REPLY_TIMEOUT_MS);
+      this.replyTimer.startTimer(REPLY_TIMEOUT_MS);
     }
-    this.pingTimer.start(PING_INTERVAL_MS);
+    this.pingTimer.startTimer(PING_INTERVAL_MS);
     this.sendPing();
   }
 }

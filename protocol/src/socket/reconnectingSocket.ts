@@ -77,7 +77,7 @@ export class ReconnectingSocket {
   /** Connects without waiting for the backoff. A live connection is probed instead. */
   startConnecting(): void {
     // A suspended app's timers fire on its return, and would end this attempt as `offline` at once.
-    this.offlineTimer.cancel();
+    this.offlineTimer.cancelTimer();
     switch (this.state.status) {
       case 'live':
         this.heartbeat.probePeer(PROBE_TIMEOUT_MS);
@@ -99,9 +99,9 @@ export class ReconnectingSocket {
   }
 
   acknowledgeHello(): void {
-    this.connectTimer.cancel();
-    this.offlineTimer.cancel();
-    this.stableTimer.start(STABLE_CONNECTION_MS);
+    this.connectTimer.cancelTimer();
+    this.offlineTimer.cancelTimer();
+    this.stableTimer.startTimer(STABLE_CONNECTION_MS);
     this.heartbeat.start();
     this.dispatchEvent('acknowledged');
   }
@@ -138,7 +138,7 @@ export class ReconnectingSocket {
     const isRefreshing = !isTokenFresh && isTokenExpired(accessToken);
     const refreshResult = isRefreshing ? this.obtainFreshToken(accessToken) : null;
     const url = buildSocketUrl(this.options.relayUrl, accessToken, { isRefreshing });
-    this.connectTimer.start(CONNECT_TIMEOUT_MS);
+    this.connectTimer.startTimer(CONNECT_TIMEOUT_MS);
     // A replaced socket can still fire events, so each handler checks that its socket is current.
     const socket = this.options.openSocket(url, {
       onOpen: () => {
@@ -237,15 +237,15 @@ export class ReconnectingSocket {
     this.closeConnection();
     const { offlineTimeoutMs } = this.options;
     if (offlineTimeoutMs !== null && !this.offlineTimer.isRunning) {
-      this.offlineTimer.start(offlineTimeoutMs);
+      this.offlineTimer.startTimer(offlineTimeoutMs);
     }
-    this.retryTimer.start(getBackoffDelayMs(this.state.attempt + 1));
+    this.retryTimer.startTimer(getBackoffDelayMs(this.state.attempt + 1));
     this.dispatchEvent('closed');
   }
 
   private haltConnection(event: ConnectionEvent): void {
     this.closeConnection();
-    this.offlineTimer.cancel();
+    this.offlineTimer.cancelTimer();
     this.dispatchEvent(event);
   }
 
@@ -253,9 +253,9 @@ export class ReconnectingSocket {
     const { socket } = this;
     this.socket = null;
     this.isSocketOpen = false;
-    this.retryTimer.cancel();
-    this.connectTimer.cancel();
-    this.stableTimer.cancel();
+    this.retryTimer.cancelTimer();
+    this.connectTimer.cancelTimer();
+    this.stableTimer.cancelTimer();
     this.heartbeat.stop();
     socket?.close();
   }

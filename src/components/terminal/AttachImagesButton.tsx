@@ -23,7 +23,7 @@ export function AttachImagesButton({ tabId, isDisabled }: AttachImagesButtonProp
       const result = await device.imagePicker.pickImages();
       setIsDenied(result.status === 'denied');
       if (result.status === 'picked') {
-        uploads.add(tabId, result.images);
+        uploads.addImages(tabId, result.images);
       }
     } catch (error) {
       showErrorToast(error);

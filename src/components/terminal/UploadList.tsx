@@ -41,13 +41,17 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
           </AppText>
         </View>
         {error && (
-          <IconButton icon={RotateCw} label={t('common:retry')} onPress={() => uploads.retry(id)} />
+          <IconButton
+            icon={RotateCw}
+            label={t('common:retry')}
+            onPress={() => uploads.retryUpload(id)}
+          />
         )}
         <IconButton
           icon={X}
           variant="plain"
           label={t('upload.cancel', { fileName })}
-          onPress={() => uploads.remove(id)}
+          onPress={() => uploads.removeUpload(id)}
         />
       </View>
       {!error && <ProgressBar label={fileName} percentage={percentage} />}

@@ -24,7 +24,7 @@ export function useKeySender(tabId: string, onSent: () => void): KeySender {
 
   return useCallback(
     input => {
-      const isSent = inputSender.send(tabId, input);
+      const isSent = inputSender.sendKeystroke(tabId, input);
       if (!isSent) {
         showErrorToast(createNotConnectedError());
       } else if (input.kind !== 'scroll') {

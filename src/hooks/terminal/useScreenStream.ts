@@ -19,7 +19,7 @@ interface TabScreen {
 /** Streams the tab while the user can see it. Closing the stream returns its size to the desktop. */
 export function useScreenStream(tabId: string, isComputerOnline: boolean): TabScreen {
   const { screens, input } = useServices();
-  const stream = useMemo(() => screens.get(tabId), [screens, tabId]);
+  const stream = useMemo(() => screens.getStream(tabId), [screens, tabId]);
   const [gridSize, setMeasuredSize] = useState<GridSize>();
   const isVisible = useAppPhase() !== 'background';
   // Waiting for the size lets the first screen arrive at that size.
@@ -28,8 +28,8 @@ export function useScreenStream(tabId: string, isComputerOnline: boolean): TabSc
   useEffect(() => {
     if (isStreaming) {
       input.startRun(tabId);
-      stream.open();
-      return () => stream.close();
+      stream.openStream();
+      return () => stream.closeStream();
     }
   }, [isStreaming, input, stream, tabId]);
 

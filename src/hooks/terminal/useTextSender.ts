@@ -27,7 +27,7 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
 
   function deliverInputs(...inputs: Input[]): Promise<void> {
     onSent();
-    return inputSender.sendAcknowledged(tabId, ...inputs);
+    return inputSender.sendAcknowledgedInputs(tabId, ...inputs);
   }
 
   function confirmIfNeeded(text: string, send: () => Promise<void>): void {

@@ -15,8 +15,8 @@ afterEach(() => jest.useRealTimers());
 test("a tab's inputs are numbered, and only the first starts a run", async () => {
   const { sender, fakeRelay } = await createSender();
 
-  sender.send(TAB_ID, enter);
-  sender.send(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
 
   expect(fakeRelay.getMessages('input').map(input => [input.inputIndex, input.isRunStart])).toEqual(
     [
@@ -28,21 +28,21 @@ test("a tab's inputs are numbered, and only the first starts a run", async () =>
 
 test('the input after a reported gap starts a new run', async () => {
   const { sender, fakeRelay } = await createSender();
-  sender.send(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
 
   fakeRelay.send({ type: 'error', code: 'input_gap', message: 'Input 0 is missing.' });
-  sender.send(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
 
   expect(fakeRelay.getLastMessage('input').isRunStart).toBe(true);
 });
 
 test('the senderId and the numbering continue on the next socket', async () => {
   const { sender, fakeRelay } = await createSender();
-  sender.send(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
   fakeRelay.dropSocket();
   await jest.advanceTimersByTimeAsync(1001);
 
-  sender.send(TAB_ID, enter);
+  sender.sendKeystroke(TAB_ID, enter);
 
   const [firstInput, secondInput] = fakeRelay.getMessages('input');
   expect(firstInput.senderId).toEqual(expect.any(String));
@@ -53,7 +53,7 @@ test('a keystroke while disconnected is refused and never sent later', async () 
   const { sender, fakeRelay } = await createSender();
   fakeRelay.dropSocket();
 
-  expect(sender.send(TAB_ID, enter)).toBe(false);
+  expect(sender.sendKeystroke(TAB_ID, enter)).toBe(false);
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(fakeRelay.getMessages('input')).toEqual([]);
@@ -63,7 +63,7 @@ test('text over the limit is refused before it can close the socket', async () =
   const { sender, fakeRelay } = await createSender();
   const paste = { kind: 'paste', data: 'x'.repeat(MAX_INPUT_LENGTH + 1) };
 
-  await expect(sender.sendAcknowledged(TAB_ID, paste)).rejects.toMatchObject({
+  await expect(sender.sendAcknowledgedInputs(TAB_ID, paste)).rejects.toMatchObject({
     code: 'input_too_long',
   });
   expect(fakeRelay.getMessages('input')).toEqual([]);

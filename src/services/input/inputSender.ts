@@ -47,12 +47,12 @@ export class InputSender {
   }
 
   /** For keystrokes, whose echo is their acknowledgement. Returns false if not connected. */
-  send(tabId: string, input: Input): boolean {
+  sendKeystroke(tabId: string, input: Input): boolean {
     return this.relay.isLive && this.relay.sendMessage(this.createMessage(tabId, input));
   }
 
   /** Resolves once the agent has taken all `inputs`. Rejects with `RequestError`. */
-  async sendAcknowledged(tabId: string, ...inputs: Input[]): Promise<void> {
+  async sendAcknowledgedInputs(tabId: string, ...inputs: Input[]): Promise<void> {
     const length = inputs.reduce((sum, input) => sum + input.data.length, 0);
     if (length > MAX_INPUT_LENGTH) {
       throw new RequestError(

@@ -20,7 +20,7 @@ export class PendingRequests {
         new RequestError('timeout', `No reply within ${REPLY_TIMEOUT_MS} ms.`),
       ),
     );
-    timer.start(REPLY_TIMEOUT_MS);
+    timer.startTimer(REPLY_TIMEOUT_MS);
     const reply = new Promise<RelayToPhoneMessage>((resolve, reject) => {
       this.requests.set(requestId, { resolve, reject, timer });
     });
@@ -48,7 +48,7 @@ export class PendingRequests {
   private takeRequest(requestId: number): PendingRequest | undefined {
     const request = this.requests.get(requestId);
     this.requests.delete(requestId);
-    request?.timer.cancel();
+    request?.timer.cancelTimer();
     return request;
   }
 }

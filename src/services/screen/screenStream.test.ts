@@ -15,7 +15,7 @@ const secondScreen = createScreen(['$ make', 'done'], { historyEndIndex: 5000, s
 async function openStream() {
   const { client, fakeRelay } = await connectClient();
   const stream = new ScreenStream(client, TAB_ID);
-  stream.open();
+  stream.openStream();
   const answerResume = () => new FakeScreenStream(fakeRelay.getLastMessage('resume').streamId);
   async function deliver(frame) {
     fakeRelay.sendFrame(frame);
@@ -70,7 +70,7 @@ test('a stream that is closed before hello_ack is closed on the agent too', asyn
   fakeRelay.dropSocket();
   await jest.advanceTimersByTimeAsync(1000);
 
-  stream.close();
+  stream.closeStream();
 
   expect(fakeRelay.getLastMessage('close_stream').streamId).toBe(2);
 });
@@ -121,8 +121,8 @@ test('a lost history request is repeated while frames arrive', async () => {
 test('reopening resumes from the last seq on a new stream', async () => {
   const { stream, fakeRelay } = await openStream();
 
-  stream.close();
-  stream.open();
+  stream.closeStream();
+  stream.openStream();
 
   expect(fakeRelay.getMessages('resume').map(({ streamId, seq }) => [streamId, seq])).toEqual([
     [1, undefined],

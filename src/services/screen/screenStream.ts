@@ -31,7 +31,7 @@ export class ScreenStream implements ScreenSource {
   private relaySubscriptions: Unsubscribe[] | null = null;
   private failureCount = 0;
   private isSnapshotNeeded = false;
-  private readonly resumeTimer = new Timer(() => this.resume());
+  private readonly resumeTimer = new Timer(() => this.resumeStream());
   private readonly stableTimer = new Timer(() => (this.failureCount = 0));
 
   constructor(
@@ -56,22 +56,22 @@ export class ScreenStream implements ScreenSource {
     return this.store.subscribe(listener);
   }
 
-  open(): void {
+  openStream(): void {
     this.failureCount = 0;
     this.relaySubscriptions ??= [
       // `resume` follows `hello` without waiting for `hello_ack`, which saves a round trip.
-      this.relay.on('open', () => this.resume()),
-      this.relay.on('connection', () => this.relay.isOpen || this.suspend()),
+      this.relay.on('open', () => this.resumeStream()),
+      this.relay.on('connection', () => this.relay.isOpen || this.suspendStream()),
     ];
-    this.resume();
+    this.resumeStream();
   }
 
   /** Keeps the last screen, so that reopening the tab costs only a delta. */
-  close(): void {
+  closeStream(): void {
     this.relaySubscriptions?.forEach(unsubscribe => unsubscribe());
     this.relaySubscriptions = null;
-    this.subscription?.close();
-    this.suspend();
+    this.subscription?.closeStream();
+    this.suspendStream();
   }
 
   /** States what fits this phone. The agent decides whether the tab takes that size. */
@@ -95,12 +95,12 @@ export class ScreenStream implements ScreenSource {
     }
   }
 
-  private resume(): void {
-    this.suspend();
+  private resumeStream(): void {
+    this.suspendStream();
     if (!this.relay.isOpen) {
       return;
     }
-    this.stableTimer.start(STABLE_STREAM_MS);
+    this.stableTimer.startTimer(STABLE_STREAM_MS);
     this.subscription = new StreamSubscription({
       relay: this.relay,
       target: { tabId: this.tabId, ...this.size },
@@ -110,19 +110,19 @@ export class ScreenStream implements ScreenSource {
     });
   }
 
-  private suspend(): void {
-    this.subscription?.abandon();
+  private suspendStream(): void {
+    this.subscription?.abandonStream();
     this.subscription = null;
-    this.resumeTimer.cancel();
-    this.stableTimer.cancel();
+    this.resumeTimer.cancelTimer();
+    this.stableTimer.cancelTimer();
     this.store.setState({ isCurrent: false });
   }
 
   /** The first failure resumes at once. Repeated ones back off, so that a bad frame causes no loop. */
   private scheduleResume(isUndecodable: boolean): void {
-    this.suspend();
+    this.suspendStream();
     this.isSnapshotNeeded ||= isUndecodable;
-    this.resumeTimer.start(this.failureCount === 0 ? 0 : getBackoffDelayMs(this.failureCount));
+    this.resumeTimer.startTimer(this.failureCount === 0 ? 0 : getBackoffDelayMs(this.failureCount));
     this.failureCount += 1;
   }
 

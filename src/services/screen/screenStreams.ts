@@ -13,7 +13,7 @@ export class ScreenStreams {
 
   constructor(private readonly relay: RelayClient) {}
 
-  get(tabId: string): ScreenStream {
+  getStream(tabId: string): ScreenStream {
     const stream = this.streams.get(tabId) ?? new ScreenStream(this.relay, tabId);
     // A Map iterates in insertion order, so reinserting puts the least recently used first.
     this.streams.delete(tabId);
@@ -25,8 +25,8 @@ export class ScreenStreams {
     return stream;
   }
 
-  clear(): void {
-    this.streams.forEach(stream => stream.close());
+  clearStreams(): void {
+    this.streams.forEach(stream => stream.closeStream());
     this.streams.clear();
   }
 }

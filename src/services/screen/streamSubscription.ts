@@ -49,14 +49,14 @@ export class StreamSubscription {
     this.decoder = new FrameDecoder(baseScreen);
     this.heartbeat = new Heartbeat(
       () => relay.sendMessage({ type: 'stream_ping', streamId }),
-      () => this.fail(false),
+      () => this.reportFailure(false),
     );
     this.subscriptions = [
       relay.on('frame', frame => frame.streamId === streamId && void this.handleFrame(frame)),
       relay.on('message', message => this.handleMessage(message)),
     ];
     this.heartbeat.start();
-    this.ackTimer.start(MAX_ACK_INTERVAL_MS);
+    this.ackTimer.startTimer(MAX_ACK_INTERVAL_MS);
     relay.sendMessage({ type: 'resume', ...target, streamId, seq: baseScreen?.seq });
   }
 
@@ -67,21 +67,21 @@ export class StreamSubscription {
 
   requestHistory(range: HistoryRange): void {
     this.isHistoryPending = true;
-    this.historyTimer.start(HISTORY_TIMEOUT_MS);
+    this.historyTimer.startTimer(HISTORY_TIMEOUT_MS);
     this.options.relay.sendMessage({ type: 'history', streamId: this.streamId, ...range });
   }
 
   /** Stops listening, without telling the agent: a new `resume` of the tab replaces this stream there. */
-  abandon(): void {
+  abandonStream(): void {
     this.isClosed = true;
     this.heartbeat.stop();
-    this.ackTimer.cancel();
-    this.historyTimer.cancel();
+    this.ackTimer.cancelTimer();
+    this.historyTimer.cancelTimer();
     this.subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
-  close(): void {
-    this.abandon();
+  closeStream(): void {
+    this.abandonStream();
     this.options.relay.sendMessage({ type: 'close_stream', streamId: this.streamId });
   }
 
@@ -90,21 +90,21 @@ export class StreamSubscription {
     this.heartbeat.postponePing();
     const decodedFrame = await this.decoder.decodeFrame(frame).catch(() => null);
     if (!decodedFrame) {
-      this.fail(true);
+      this.reportFailure(true);
     } else if (!this.isClosed) {
-      this.acknowledge(frame);
+      this.acknowledgeFrame(frame);
       this.isHistoryPending &&= decodedFrame.type !== 'history';
       this.options.onFrame(decodedFrame);
     }
   }
 
   /** Follows decoding, so that a phone which falls behind is sent fewer screens. */
-  private acknowledge({ frameIndex, body }: Frame): void {
+  private acknowledgeFrame({ frameIndex, body }: Frame): void {
     this.unackedByteCount += FRAME_HEADER_BYTE_COUNT + body.length;
     if (this.unackedByteCount >= ACK_THRESHOLD_BYTE_COUNT || this.isAckDue) {
       this.unackedByteCount = 0;
       this.isAckDue = false;
-      this.ackTimer.start(MAX_ACK_INTERVAL_MS);
+      this.ackTimer.startTimer(MAX_ACK_INTERVAL_MS);
       this.options.relay.sendMessage({ type: 'ack', streamId: this.streamId, frameIndex });
     }
   }
@@ -117,13 +117,13 @@ export class StreamSubscription {
       this.heartbeat.recordActivity();
     } else {
       // A pong that reveals a lost last frame, `stream_closed` or `error`.
-      this.fail(false);
+      this.reportFailure(false);
     }
   }
 
-  private fail(isUndecodable: boolean): void {
+  private reportFailure(isUndecodable: boolean): void {
     if (!this.isClosed) {
-      this.abandon();
+      this.abandonStream();
       this.options.onFailure(isUndecodable);
     }
   }

@@ -62,7 +62,7 @@ export class FileTransfer {
       relay.sendMessage({ type: 'close_stream', streamId: this.streamId });
       throw this.failure ?? error;
     } finally {
-      this.ackTimer.cancel();
+      this.ackTimer.cancelTimer();
       subscriptions.forEach(unsubscribe => unsubscribe());
       // Acks that are still missing will not come, and the next transfer may be waiting for them.
       window.recordAck(this.startOffset + this.sentByteCount, Date.now());
@@ -106,11 +106,11 @@ export class FileTransfer {
 
   private async waitForWindow(): Promise<void> {
     while (!this.failure && !this.options.window.isOpen) {
-      this.ackTimer.start(ACK_TIMEOUT_MS);
+      this.ackTimer.startTimer(ACK_TIMEOUT_MS);
       await new Promise<void>(resolve => {
         this.wakeSender = resolve;
       });
-      this.ackTimer.cancel();
+      this.ackTimer.cancelTimer();
     }
     if (this.failure) {
       throw this.failure;

@@ -39,11 +39,15 @@ async function startUpload(...files) {
     const streamId = getStreamId(fileIndex);
     await sendReply('upload_begin', { type: 'done' }, fileIndex);
     while (!fakeRelay.getMessages('upload_end')[fileIndex]) {
-      await sendMessage({ type: 'upload_ack', streamId, byteCount: getSentBytes(fileIndex).length });
+      await sendMessage({
+        type: 'upload_ack',
+        streamId,
+        byteCount: getSentBytes(fileIndex).length,
+      });
     }
     await sendReply('upload_end', { type: 'upload_saved', path: REMOTE_PATH }, fileIndex);
   }
-  queue.add(
+  queue.addImages(
     TAB_ID,
     files.map(bytes => ({ fileName: 'a.jpg', uri: device.fileReader.addFile('a.jpg', bytes) })),
   );
@@ -117,7 +121,7 @@ describe('of two images', () => {
   test('the second starts when the first is cancelled', async () => {
     const { queue, getUploads, getSentBytes } = await startUpload(largeFile, largeFile);
 
-    queue.remove(getUploads()[0].id);
+    queue.removeUpload(getUploads()[0].id);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(getSentBytes(1)).toHaveLength(initialWindowByteCount);
@@ -153,7 +157,9 @@ test.each([
 });
 
 test('a full disk fails the upload with that cause', async () => {
-  const { fakeRelay, sendMessage, getUploads } = await startUpload(createFile(PNG_SIGNATURE, 600_000));
+  const { fakeRelay, sendMessage, getUploads } = await startUpload(
+    createFile(PNG_SIGNATURE, 600_000),
+  );
 
   const { streamId } = fakeRelay.getLastMessage('upload_begin');
   await sendMessage({ type: 'error', streamId, code: 'disk_full', message: 'The disk is full.' });
@@ -165,7 +171,7 @@ test('removing an upload closes its stream', async () => {
   const upload = await startUpload(createFile(PNG_SIGNATURE, 600_000));
   await upload.sendReply('upload_begin', { type: 'done' });
 
-  upload.queue.remove(upload.getUploads()[0].id);
+  upload.queue.removeUpload(upload.getUploads()[0].id);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(upload.fakeRelay.getMessages('close_stream')).toHaveLength(1);
@@ -179,7 +185,7 @@ test('a retry after a lost insertion repeats its inputId and not the transfer', 
   await jest.advanceTimersByTimeAsync(1000);
 
   const [{ id }] = upload.getUploads();
-  upload.queue.retry(id);
+  upload.queue.retryUpload(id);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(upload.fakeRelay.getMessages('input').map(input => input.inputId)).toEqual([id, id]);

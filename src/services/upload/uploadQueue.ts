@@ -44,7 +44,7 @@ export class UploadQueue {
     options.relay.on('connection', () => void this.runQueue());
   }
 
-  add(tabId: string, images: PickedImage[]): void {
+  addImages(tabId: string, images: PickedImage[]): void {
     const newUploads = images.map<Upload>(image => ({
       ...image,
       id: uuid.v4(),
@@ -64,20 +64,20 @@ export class UploadQueue {
     void this.runQueue();
   }
 
-  retry(id: string): void {
+  retryUpload(id: string): void {
     this.updateUpload(id, { status: 'queued', percentage: 0, error: null });
     void this.runQueue();
   }
 
-  remove(id: string): void {
+  removeUpload(id: string): void {
     if (this.activeTransfer?.uploadId === id) {
       this.activeTransfer.transfer.cancelTransfer();
     }
     this.store.setState({ uploads: this.uploads.filter(upload => upload.id !== id) });
   }
 
-  clear(): void {
-    this.uploads.forEach(upload => this.remove(upload.id));
+  clearUploads(): void {
+    this.uploads.forEach(upload => this.removeUpload(upload.id));
   }
 
   private get uploads(): Upload[] {
@@ -110,12 +110,12 @@ export class UploadQueue {
       const remotePath = upload.remotePath ?? (await this.transferImage(upload, onSent));
       this.throwIfRemoved(id);
       this.updateUpload(id, { status: 'saved', percentage: 100, remotePath });
-      await this.options.input.sendAcknowledged(tabId, {
+      await this.options.input.sendAcknowledgedInputs(tabId, {
         kind: 'path',
         data: remotePath,
         inputId: id,
       });
-      this.remove(id);
+      this.removeUpload(id);
     } catch (error) {
       this.windowByTabId.delete(tabId);
       this.updateUpload(id, { status: 'failed', error: convertError(error) });

@@ -26,17 +26,17 @@ export class MacosProbe implements ProcessProbe {
     this.groupId = pty.pid;
     pty.onData(data => {
       if (!this.refreshTimer.isRunning && data.includes('\n')) {
-        this.refreshTimer.start(REFRESH_DELAY_MS);
+        this.refreshTimer.startTimer(REFRESH_DELAY_MS);
       }
     });
-    pty.onExit(() => this.refreshTimer.cancel());
+    pty.onExit(() => this.refreshTimer.cancelTimer());
   }
 
   getForeground(): Foreground {
     const name = this.getName();
     const isShell = this.isShellName(name) && this.groupId === this.pty.pid;
     if (name !== this.refreshedName && !this.refreshTimer.isRunning) {
-      this.refreshTimer.start(0);
+      this.refreshTimer.startTimer(0);
     }
     return { groupId: this.groupId, name, isShell };
   }

@@ -43,7 +43,7 @@ export class PosixShell implements ShellProcess {
     this.pty.on('close', () => (this.isOpen = false));
     pty.onExit(() => {
       this.hasExited = true;
-      this.killTimer.cancel();
+      this.killTimer.cancelTimer();
     });
   }
 
@@ -120,7 +120,7 @@ export class PosixShell implements ShellProcess {
   terminateProcess(): void {
     if (!this.hasExited) {
       this.pty.kill('SIGHUP');
-      this.killTimer.start(KILL_DELAY_MS);
+      this.killTimer.startTimer(KILL_DELAY_MS);
     }
   }
 }
