@@ -76,15 +76,11 @@ export function StackNavigator({ location, onLocationChange }: NavigatorProps): 
       initialState={initialState}
       onStateChange={state => state && onLocationChange(readStackLocation(state))}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* iOS 26 would take any rightward drag on a tab card or the grid for the back gesture. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Sections" component={SectionsRoute} />
         <Stack.Screen name="Tabs" component={TabsRoute} />
-        {/* iOS 26 would take any rightward drag on the grid for the back gesture. */}
-        <Stack.Screen
-          name="Terminal"
-          component={TerminalRoute}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Terminal" component={TerminalRoute} />
       </Stack.Navigator>
     </NavigationContainer>
   );
