@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { terminalSizes, useTheme } from '../../theme';
+import { createThemedStyles, terminalSizes } from '../../theme';
 
-export function ProgressBar({
-  label,
-  percentage,
-}: {
+interface ProgressBarProps {
   label: string;
   percentage: number;
-}): ReactElement {
-  const { colors } = useTheme();
+}
+
+export function ProgressBar({ label, percentage }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -18,14 +17,14 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
+      style={styles.track}
     >
-      <View
-        style={{
-          width: `${percentage}%`,
-          height: terminalSizes.progressBar,
-          backgroundColor: colors.primary,
-        }}
-      />
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
     </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { backgroundColor: colors.divider },
+  fill: { height: terminalSizes.progressBar, backgroundColor: colors.primary },
+}));

@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useServices } from '../../services/services';
 import type { Upload } from '../../services/upload/uploadQueue';
-import { spacing } from '../../theme';
+import { maxFontScale, spacing } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { IconButton } from '../shared/IconButton';
@@ -18,63 +18,84 @@ import { ProgressBar } from './ProgressBar';
 /** More rows would cover the terminal. */
 const MAX_VISIBLE_UPLOAD_COUNT = 2;
 
-function UploadRow({ upload }: { upload: Upload }): ReactElement {
+/** The file itself causes these errors, so a retry would fail too. */
+const PERMANENT_ERROR_CODES = ['upload_too_large', 'upload_unsupported_type'];
+
+interface UploadRowProps {
+  upload: Upload;
+  /** The count of uploads after this one that have no row. */
+  hiddenCount: number;
+}
+
+function UploadRow({ upload, hiddenCount }: UploadRowProps): ReactElement {
   const { t } = useTranslation(['terminal', 'common']);
   const { uploads } = useServices();
   const { id, fileName, percentage, status, error } = upload;
   const progressText =
     status === 'queued' ? t('upload.queued') : t('upload.progress', { percentage });
+  const textProps = { maxFontSizeMultiplier: maxFontScale.compact };
   return (
-    <View>
-      <View style={styles.row}>
-        <Icon glyph={error ? TriangleAlert : Image} tone={error ? 'error' : 'accent'} />
-        <View style={styles.texts}>
-          <AppText variant="labelSmall" numberOfLines={1} ellipsizeMode="middle">
+    <View style={styles.row}>
+      <Icon glyph={error ? TriangleAlert : Image} tone={error ? 'error' : 'accent'} />
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="labelSmall"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.fileName}
+            {...textProps}
+          >
             {fileName}
           </AppText>
-          <AppText
-            role={error ? 'alert' : undefined}
-            variant="bodySmall"
-            tone={error ? 'error' : 'textMuted'}
-          >
-            {error ? getErrorMessage(error) : progressText}
-          </AppText>
+          {hiddenCount > 0 && (
+            <AppText variant="labelSmall" tone="textMuted" {...textProps}>
+              {t('upload.more', { count: hiddenCount })}
+            </AppText>
+          )}
         </View>
-        {error && (
-          <IconButton
-            icon={RotateCw}
-            label={t('common:retry')}
-            onPress={() => uploads.retryUpload(id)}
-          />
-        )}
-        <IconButton
-          icon={X}
-          variant="plain"
-          label={t('upload.cancel', { fileName })}
-          onPress={() => uploads.removeUpload(id)}
-        />
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="bodySmall"
+          tone={error ? 'error' : 'textMuted'}
+          {...textProps}
+        >
+          {error ? getErrorMessage(error) : progressText}
+        </AppText>
+        {!error && <ProgressBar label={fileName} percentage={percentage} />}
       </View>
-      {!error && <ProgressBar label={fileName} percentage={percentage} />}
+      {error && !PERMANENT_ERROR_CODES.includes(error.code) && (
+        <IconButton
+          icon={RotateCw}
+          label={t('common:retry')}
+          onPress={() => uploads.retryUpload(id)}
+        />
+      )}
+      <IconButton
+        icon={X}
+        variant="plain"
+        label={t('upload.cancel', { fileName })}
+        onPress={() => uploads.removeUpload(id)}
+      />
     </View>
   );
 }
 
 export function UploadList({ tabId }: { tabId: string }): ReactElement {
-  const { t } = useTranslation('terminal');
   const tabUploads = useStore(useServices().uploads.store).uploads.filter(
     upload => upload.tabId === tabId,
   );
-  const hiddenCount = tabUploads.length - MAX_VISIBLE_UPLOAD_COUNT;
+  const visibleUploads = tabUploads.slice(0, MAX_VISIBLE_UPLOAD_COUNT);
+  const hiddenCount = tabUploads.length - visibleUploads.length;
   return (
     <>
-      {tabUploads.slice(0, MAX_VISIBLE_UPLOAD_COUNT).map(upload => (
-        <UploadRow key={upload.id} upload={upload} />
+      {visibleUploads.map(upload => (
+        <UploadRow
+          key={upload.id}
+          upload={upload}
+          hiddenCount={upload === visibleUploads.at(-1) ? hiddenCount : 0}
+        />
       ))}
-      {hiddenCount > 0 && (
-        <AppText variant="bodySmall" tone="textMuted" isCentered>
-          {t('upload.more', { count: hiddenCount })}
-        </AppText>
-      )}
     </>
   );
 }
@@ -87,4 +108,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xxs,
   },
   texts: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: spacing.xs },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  fileName: { flexShrink: 1 },
 });
