@@ -3,7 +3,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showErrorToast } from '../../hooks/showErrorToast';
@@ -57,20 +57,25 @@ function BrowserPage({ url: initialUrl, computerName, onClose }: InAppBrowserPro
   function renderContent(): ReactElement {
     if (isLocal) {
       return (
-        <EmptyState
-          icon={Monitor}
-          title={t('browser.localTitle', { computerName })}
-          message={t('browser.localMessage', { host })}
-        />
+        <ScrollView contentContainerStyle={styles.message}>
+          <EmptyState
+            icon={Monitor}
+            title={t('browser.localTitle', { computerName })}
+            message={t('browser.localMessage', { host })}
+            action={{ label: t('common:done'), onPress: onClose }}
+          />
+        </ScrollView>
       );
     }
     if (hasFailed) {
       return (
-        <ErrorState
-          title={t('browser.failedTitle')}
-          message={t('browser.failedMessage')}
-          onRetry={reloadPage}
-        />
+        <ScrollView contentContainerStyle={styles.message}>
+          <ErrorState
+            title={t('browser.failedTitle')}
+            message={t('browser.failedMessage')}
+            onRetry={reloadPage}
+          />
+        </ScrollView>
       );
     }
     return (
@@ -112,7 +117,9 @@ function BrowserPage({ url: initialUrl, computerName, onClose }: InAppBrowserPro
           />
         }
       />
-      <View style={styles.page}>{renderContent()}</View>
+      <View style={[styles.page, { marginLeft: insets.left, marginRight: insets.right }]}>
+        {renderContent()}
+      </View>
     </View>
   );
 }
@@ -134,5 +141,6 @@ export function InAppBrowser(props: InAppBrowserProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  message: { flexGrow: 1 },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

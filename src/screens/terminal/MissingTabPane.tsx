@@ -1,7 +1,7 @@
 import SquareX from 'lucide-react-native/icons/square-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useComputers } from '../../api/computers';
 import { useTabs } from '../../api/tabs';
 import { Page } from '../../components/layout/Page';
@@ -46,9 +46,9 @@ export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
 
   return (
     <Page title={t('title')} onBack={onBack}>
-      <View style={styles.content}>{renderState()}</View>
+      <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, padding: spacing.md } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: spacing.md } });
