@@ -43,6 +43,17 @@ test('a large phone in landscape gives the terminal the whole width', async () =
   expect(screen.queryByRole('heading', { name: 'Folders' })).toBeNull();
 });
 
+test('Full width hides the side columns until they are shown again', async () => {
+  const { press } = await renderApp({ tabs: [createTab()], windowSize: TABLET_SIZE });
+  await press(/^bash/);
+
+  await press('Full width');
+  expect(screen.queryByRole('heading', { name: 'Folders' })).toBeNull();
+
+  await press('Show Folders and Tabs');
+  expect(screen.getByRole('heading', { name: 'Folders' })).toBeVisible();
+});
+
 test("the switcher shows another computer's tabs", async () => {
   const { press } = await renderApp({
     windowSize: TABLET_SIZE,

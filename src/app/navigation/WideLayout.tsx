@@ -1,12 +1,16 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useComputers } from '../../api/computers';
 import { useSelectedTabs } from '../../api/tabs';
 import { ComputerSwitcher } from '../../components/computers/ComputerSwitcher';
 import { InsetsOverride } from '../../components/layout/InsetsOverride';
+import { useIsShortWindow } from '../../components/layout/useIsShortWindow';
+import { IconButton } from '../../components/shared/IconButton';
 import { ListRow } from '../../components/shared/ListRow';
 import { useBackGesture } from '../../hooks/useBackGesture';
 import { ComputersScreen } from '../../screens/computers/ComputersScreen';
@@ -20,10 +24,9 @@ import type { AppLocation, NavigatorProps } from './location';
 
 /** Folders | Tabs | Terminal. With no tab open, the last column holds Computers or Settings. */
 export function WideLayout({ location, onLocationChange }: NavigatorProps): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'terminal']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const { section, tabId } = location;
   const computers = useComputers().data ?? [];
   const tabComputerId = useSelectedTabs(
@@ -32,13 +35,20 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
   const computer =
     computers.find(({ id }) => id === (location.computerId ?? tabComputerId)) ?? computers[0];
 
-  const navigate = (changes: Partial<AppLocation>): void =>
+  const updateLocation = (changes: Partial<AppLocation>): void =>
     onLocationChange({ ...location, section: 'Computers', ...changes });
   const openTab = (openedId: string, computerId: string | null): void =>
-    navigate({ tabId: openedId, computerId });
-  const openComputers = (): void => navigate({ tabId: null, computerId: computer?.id ?? null });
+    updateLocation({ tabId: openedId, computerId });
+  const openComputers = (): void =>
+    updateLocation({ tabId: null, computerId: computer?.id ?? null });
   const isComputersShown = tabId === null && section !== 'Settings';
   useBackGesture(isComputersShown ? undefined : openComputers);
+
+  const [isTerminalExpanded, setIsTerminalExpanded] = useState(false);
+  // A large phone in landscape is wide enough for the columns, but would leave little terminal.
+  const isShortWindow = useIsShortWindow();
+  const isMainColumnExpanded = isShortWindow || (isTerminalExpanded && tabId !== null);
+  const hasSideColumns = isComputersShown || !isMainColumnExpanded;
 
   function renderMainColumn(): ReactElement {
     if (tabId !== null) {
@@ -46,6 +56,18 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
         <TerminalPane
           key={tabId}
           tabId={tabId}
+          headerAction={
+            !isShortWindow && (
+              <IconButton
+                icon={isTerminalExpanded ? Minimize2 : Maximize2}
+                variant="plain"
+                label={t(
+                  isTerminalExpanded ? 'terminal:header.collapse' : 'terminal:header.expand',
+                )}
+                onPress={() => setIsTerminalExpanded(!isTerminalExpanded)}
+              />
+            )
+          }
           onBack={openComputers}
           onSelectTab={selectedId => openTab(selectedId, null)}
         />
@@ -54,7 +76,7 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
     return isComputersShown ? (
       <ComputersScreen
         selectedComputerId={computer?.id}
-        onOpenComputer={computerId => navigate({ computerId })}
+        onOpenComputer={computerId => updateLocation({ computerId })}
         onOpenTab={openTab}
       />
     ) : (
@@ -62,8 +84,6 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
     );
   }
 
-  // A large phone in landscape is wide enough for the columns, but would leave little terminal.
-  const hasSideColumns = height >= sizes.wideLayoutMinHeight || isComputersShown;
   return (
     <View style={styles.columns}>
       {hasSideColumns && (
@@ -82,7 +102,7 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
                 icon={Settings}
                 tone={section === 'Settings' ? 'accent' : 'textMuted'}
                 title={t('title')}
-                onPress={() => navigate({ section: 'Settings', tabId: null })}
+                onPress={() => updateLocation({ section: 'Settings', tabId: null })}
               />
             </View>
           </View>
@@ -99,7 +119,7 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
                     computers.length > 1 && (
                       <ComputerSwitcher
                         computerId={computer.id}
-                        onSwitch={computerId => navigate({ section, computerId })}
+                        onSwitch={computerId => updateLocation({ section, computerId })}
                       />
                     )
                   }

@@ -32,7 +32,7 @@ export function AccessibleRows({
 }: AccessibleRowsProps): ReactElement {
   const { t } = useTranslation('grid');
   const [{ rows, links }, setText] = useState<VisibleText>({ rows: [], links: [] });
-  const refresh = useMemo(
+  const refreshText = useMemo(
     () =>
       throttle((viewport: Viewport) => {
         const text = presenter.content && readVisibleText(presenter.content, viewport);
@@ -40,8 +40,8 @@ export function AccessibleRows({
       }, REFRESH_INTERVAL_MS),
     [presenter],
   );
-  useEffect(() => refresh.cancel, [refresh]);
-  const requestRefresh = (viewport: Viewport): void => refresh(viewport);
+  useEffect(() => refreshText.cancel, [refreshText]);
+  const requestRefresh = (viewport: Viewport): void => refreshText(viewport);
   useAnimatedReaction(
     () => readViewport(state),
     viewport => scheduleOnRN(requestRefresh, viewport),

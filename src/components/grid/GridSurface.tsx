@@ -11,7 +11,6 @@ import { useStore } from 'zustand';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import type { GridPresenter } from '../../terminal/scene/gridPresenter';
 import { SelectionController } from '../../terminal/selection/selectionController';
-import { sizes } from '../../theme';
 import { AccessibleRows } from './AccessibleRows';
 import { GridActions } from './GridActions';
 import { GridCanvas } from './GridCanvas';
@@ -29,14 +28,15 @@ import { useZoomGesture } from './useZoomGesture';
 export function GridSurface({
   ref,
   presenter,
-  coveredHeight,
+  coveredTop,
+  coveredBottom,
   isSearchOpen,
   onFontSizeChange,
   onLinkPress,
   onProgramScroll,
   onPress,
 }: TerminalGridProps & { presenter: GridPresenter }): ReactElement {
-  const state = useScrollState(coveredHeight);
+  const state = useScrollState(coveredBottom);
   const selection = useMemo(() => new SelectionController(presenter), [presenter]);
   const hasSelection = useStore(presenter.marks, marks => marks.selection !== null);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
@@ -63,11 +63,11 @@ export function GridSurface({
   useImperativeHandle(ref, () => ({ jumpToLive }));
 
   useEffect(() => {
-    state.coveredTop.set(isSearchOpen ? sizes.searchBar : 0);
+    state.coveredTop.set(coveredTop);
     if (!isSearchOpen && !hasSelection) {
       scheduleOnUI(unpinScrollTop, state);
     }
-  }, [state, isSearchOpen, hasSelection]);
+  }, [state, coveredTop, isSearchOpen, hasSelection]);
 
   const handleProps = { state, selection, dragPoint };
   return (

@@ -27,10 +27,11 @@ const MAX_QUERY_LENGTH = 500;
 
 interface SearchBarProps {
   presenter: GridPresenter;
+  onFocus(): void;
   onClose(): void;
 }
 
-export function SearchBar({ presenter, onClose }: SearchBarProps): ReactElement {
+export function SearchBar({ presenter, onFocus, onClose }: SearchBarProps): ReactElement {
   const { t } = useTranslation('grid');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -60,6 +61,8 @@ export function SearchBar({ presenter, onClose }: SearchBarProps): ReactElement 
         maxLength={MAX_QUERY_LENGTH}
         placeholder={t('search.label')}
         placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        onFocus={onFocus}
         onChangeText={query => {
           setHasQuery(query.trim() !== '');
           session.setQuery(query);
@@ -79,20 +82,22 @@ export function SearchBar({ presenter, onClose }: SearchBarProps): ReactElement 
         </AppText>
       )}
       <View style={styles.buttons}>
-        <IconButton
-          icon={ChevronUp}
-          label={t('search.previous')}
-          variant="plain"
-          isDisabled={matchCount === 0}
-          onPress={() => session.moveCurrentMatch(-1)}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={t('search.next')}
-          variant="plain"
-          isDisabled={matchCount === 0}
-          onPress={() => session.moveCurrentMatch(1)}
-        />
+        {matchCount > 0 && (
+          <>
+            <IconButton
+              icon={ChevronUp}
+              label={t('search.previous')}
+              variant="plain"
+              onPress={() => session.moveCurrentMatch(-1)}
+            />
+            <IconButton
+              icon={ChevronDown}
+              label={t('search.next')}
+              variant="plain"
+              onPress={() => session.moveCurrentMatch(1)}
+            />
+          </>
+        )}
         <IconButton icon={X} label={t('search.close')} variant="plain" onPress={onClose} />
       </View>
     </View>

@@ -8,7 +8,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 
@@ -41,9 +41,11 @@ function renderGrid(
   const props = {
     source: new FakeScreenSource(40, 20, output),
     fontSize: 14,
-    coveredHeight: makeMutable(0),
+    coveredTop: 0,
+    coveredBottom: makeMutable(0),
     isWrapToFit: false,
     isSearchOpen: false,
+    onSearchFocus: jest.fn(),
     onSearchClose: jest.fn(),
     onFontSizeChange: jest.fn(),
     onGridSizeChange: jest.fn(),
@@ -85,9 +87,9 @@ test('reports the size that fits after layout, a font change and rotation', asyn
 });
 
 test('reports no size for the keyboard, the search bar or a hidden screen', async () => {
-  const { onGridSizeChange, coveredHeight, setProps } = await renderLoadedGrid('');
-  coveredHeight.set(200);
-  setProps({ isSearchOpen: true });
+  const { onGridSizeChange, coveredBottom, setProps } = await renderLoadedGrid('');
+  coveredBottom.set(200);
+  setProps({ isSearchOpen: true, coveredTop: 48 });
   layOutGrid(0, 0);
   expect(onGridSizeChange).toHaveBeenCalledTimes(1);
 });
@@ -133,6 +135,18 @@ test('a screen reader pages into the scrollback, and Jump to live returns', asyn
   await userEvent.press(await screen.findByRole('button', { name: 'Jump to live' }));
   await screen.findByText('line 99');
   await waitFor(() => expect(screen.queryByText('Jump to live')).toBeNull());
+});
+
+test('scrolling reveals the rows under a banner', async () => {
+  await renderLoadedGrid('first row', { hasScreenReader: true, coveredTop: 52 });
+  await screen.findByText('first row');
+
+  const pageControl = screen.getByLabelText('Scroll the terminal');
+  fireEvent(pageControl, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  await waitFor(() =>
+    expect(StyleSheet.flatten(screen.getByText('first row').props.style).top).toBeCloseTo(52),
+  );
 });
 
 test('the search bar counts matches and steps through them', async () => {

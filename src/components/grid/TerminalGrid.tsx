@@ -13,7 +13,7 @@ import { SearchBar } from './SearchBar';
 import type { TerminalGridProps } from './terminalGridProps';
 
 export function TerminalGrid(props: TerminalGridProps): ReactElement {
-  const { source, fontSize, isWrapToFit, isSearchOpen, onSearchClose, onGridSizeChange } = props;
+  const { source, fontSize, isWrapToFit, isSearchOpen, onGridSizeChange } = props;
   const { t } = useTranslation('grid');
   const { typefaces, hasFailed, loadFonts } = useTerminalTypefaces();
   const presenter = useMemo(
@@ -60,7 +60,13 @@ export function TerminalGrid(props: TerminalGridProps): ReactElement {
             />
           )}
         </View>
-        {presenter && isSearchOpen && <SearchBar presenter={presenter} onClose={onSearchClose} />}
+        {presenter && isSearchOpen && (
+          <SearchBar
+            presenter={presenter}
+            onFocus={props.onSearchFocus}
+            onClose={props.onSearchClose}
+          />
+        )}
       </View>
     </ThemeOverride>
   );

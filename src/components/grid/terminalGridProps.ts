@@ -13,11 +13,14 @@ export interface TerminalGridProps {
   ref?: Ref<TerminalGridHandle>;
   source: ScreenSource;
   fontSize: number;
+  /** How much of the grid's top the search bar and a banner hide, in dp. Scrolling reveals it. */
+  coveredTop: number;
   /** How much of the grid's bottom the keyboard and overlays hide, in dp. It never resizes the grid. */
-  coveredHeight: SharedValue<number>;
+  coveredBottom: SharedValue<number>;
   /** Rewraps a normal screen that is wider than the view, instead of scaling it. */
   isWrapToFit: boolean;
   isSearchOpen: boolean;
+  onSearchFocus(): void;
   onSearchClose(): void;
   /** Called when a pinch ends, with an integer in the setting's range. */
   onFontSizeChange(fontSize: number): void;

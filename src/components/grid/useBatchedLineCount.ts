@@ -8,7 +8,7 @@ export function useBatchedLineCount(
   onLineCount: (lineCount: number) => void,
 ): (lineCount: number) => void {
   const pendingLineCount = useRef(0);
-  const flush = useMemo(
+  const flushLineCount = useMemo(
     () =>
       throttle(() => {
         const lineCount = pendingLineCount.current;
@@ -19,9 +19,9 @@ export function useBatchedLineCount(
       }, BATCH_INTERVAL_MS),
     [onLineCount],
   );
-  useEffect(() => flush.cancel, [flush]);
+  useEffect(() => flushLineCount.cancel, [flushLineCount]);
   return lineCount => {
     pendingLineCount.current += lineCount;
-    flush();
+    flushLineCount();
   };
 }

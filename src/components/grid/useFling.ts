@@ -19,7 +19,7 @@ const MAX_BOUNCE_SPEED = 1500;
 
 /** Its functions are worklets. */
 export interface Fling {
-  start(velocity: number): void;
+  startFling(velocity: number): void;
   getVelocity(): number;
 }
 
@@ -47,7 +47,7 @@ export function useFling(state: ScrollState, scrollContent: (distance: number) =
     },
   );
 
-  const start = (velocity: number): void => {
+  const startFling = (velocity: number): void => {
     'worklet';
     const decayCount = Math.log(Math.abs(velocity) / END_SPEED);
     const easing = (progress: number): number => {
@@ -61,5 +61,5 @@ export function useFling(state: ScrollState, scrollContent: (distance: number) =
     flingDistance.set(withTiming(endDistance.get(), config, () => isFlinging.set(false)));
     isFlinging.set(true);
   };
-  return { start, getVelocity };
+  return { startFling, getVelocity };
 }

@@ -1,5 +1,11 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue, withDecay, withSpring } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  ReduceMotion,
+  useSharedValue,
+  withDecay,
+  withSpring,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '../../theme';
@@ -41,7 +47,7 @@ export function useScrollGesture(
     return 0;
   };
 
-  const fling = useFling(state, scrollContent);
+  const { startFling, getVelocity } = useFling(state, scrollContent);
 
   return usePanGesture({
     minDistance: ACTIVATION_DISTANCE,
@@ -49,7 +55,7 @@ export function useScrollGesture(
     enableTrackpadTwoFingerGesture: true,
     onBegin: () => {
       'worklet';
-      state.hasTouchStoppedFling.set(Math.abs(fling.getVelocity()) > MIN_FLING_SPEED);
+      state.hasTouchStoppedFling.set(Math.abs(getVelocity()) > MIN_FLING_SPEED);
       stopFling(state);
       hasPinched.set(false);
       scheduleOnRN(onTouch);
@@ -74,12 +80,18 @@ export function useScrollGesture(
       const { left, maxLeft } = readViewport(state);
       if (hasMomentum && maxLeft > 0) {
         state.scrollLeft.set(left);
-        state.scrollLeft.set(withDecay({ velocity: -velocityX, clamp: [0, maxLeft] }));
+        state.scrollLeft.set(
+          withDecay({
+            velocity: -velocityX,
+            clamp: [0, maxLeft],
+            reduceMotion: ReduceMotion.Never,
+          }),
+        );
       }
       if (state.overscroll.get() !== 0) {
         state.overscroll.set(withSpring(0, motion.bounceSpring));
       } else if (hasMomentum && Math.abs(velocityY) >= MIN_FLING_SPEED) {
-        fling.start(-velocityY);
+        startFling(-velocityY);
       }
     },
   });

@@ -19,7 +19,7 @@ export function useZoomGesture(
   onFontSizeChange: (fontSize: number) => void,
 ): PinchGesture {
   /** The content under the fingers when the pinch began. */
-  const start = useSharedValue({ fontSize: 0, displayIndex: 0, col: 0 });
+  const pinchStart = useSharedValue({ fontSize: 0, displayIndex: 0, col: 0 });
 
   const commitPinch = (fontSize: number, isZoom: boolean): void => {
     if (isZoom) {
@@ -38,7 +38,7 @@ export function useZoomGesture(
       stopFling(state);
       const { top, left, cellWidth, cellHeight } = readViewport(state);
       const { fontSize } = state.layout.get().metrics;
-      start.set({
+      pinchStart.set({
         fontSize,
         displayIndex: top + focalY / cellHeight,
         col: (left + focalX) / cellWidth,
@@ -52,7 +52,7 @@ export function useZoomGesture(
         return;
       }
       const { scaledFontSize } = state.layout.get();
-      const { fontSize, displayIndex, col } = start.get();
+      const { fontSize, displayIndex, col } = pinchStart.get();
       state.pinchFontSize.set(
         clamp(fontSize * scale, scaledFontSize ?? MIN_FONT_SIZE, MAX_FONT_SIZE),
       );
@@ -67,7 +67,7 @@ export function useZoomGesture(
     onDeactivate: () => {
       'worklet';
       const isZoom = state.layout.get().scaledFontSize !== null;
-      const fontSize = state.pinchFontSize.get() ?? start.get().fontSize;
+      const fontSize = state.pinchFontSize.get() ?? pinchStart.get().fontSize;
       scheduleOnRN(
         commitPinch,
         isZoom ? fontSize : clamp(Math.round(fontSize), MIN_FONT_SIZE, MAX_FONT_SIZE),

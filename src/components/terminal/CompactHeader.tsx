@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     height: sizes.topBar,
     paddingHorizontal: spacing.xxs,
   },
-  dockedBar: { flex: 1, maxWidth: terminalSizes.dockedHeaderMaxWidth },
+  dockedBar: { flex: 1, maxWidth: terminalSizes.composerAccessoryMaxWidth },
   dockedContent: { height: terminalSizes.composerRow },
   texts: { flex: 1, paddingHorizontal: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -6,6 +6,7 @@ import { setDraftText, useDraftStore } from '../../store/draftStore';
 import {
   createThemedStyles,
   maxFontScale,
+  opacities,
   radii,
   sizes,
   spacing,
@@ -20,12 +21,21 @@ import { AttachImagesButton } from './AttachImagesButton';
 interface ComposerProps {
   tabId: string;
   isDisabled: boolean;
+  isCompact: boolean;
   isSending: boolean;
+  onFocus(): void;
   onSend(): void;
 }
 
 /** Sends only on Send and never rewrites the text, so input methods and dictation work undisturbed. */
-export function Composer({ tabId, isDisabled, isSending, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  tabId,
+  isDisabled,
+  isCompact,
+  isSending,
+  onFocus,
+  onSend,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation('terminal');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -40,12 +50,13 @@ export function Composer({ tabId, isDisabled, isSending, onSend }: ComposerProps
         aria-label={t('composer.label')}
         placeholder={t('composer.placeholder')}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        cursorColor={colors.primary}
         maxFontSizeMultiplier={maxFontScale.compact}
         readOnly={isDisabled}
         value={text}
         onChangeText={newText => setDraftText(tabId, newText)}
-        style={styles.field}
+        onFocus={onFocus}
+        style={[styles.field, isCompact && styles.compactField, isDisabled && styles.disabledField]}
       />
       <IconButton
         icon={SendHorizontal}
@@ -82,4 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.xl,
     borderWidth: sizes.border,
   },
+  compactField: { maxHeight: terminalSizes.compactComposerMaxHeight },
+  disabledField: { opacity: opacities.disabled },
 }));

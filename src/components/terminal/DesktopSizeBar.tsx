@@ -33,9 +33,9 @@ export function DesktopSizeBar({
     <View style={styles.bar}>
       <Icon glyph={Monitor} tone="textMuted" size={sizes.iconSmall} />
       <AppText
-        variant="bodySmall"
+        variant="labelSmall"
         tone="textMuted"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.label}
       >

@@ -7,14 +7,14 @@ export function InputConfirmationSheet({ sender }: { sender: TextSender }): Reac
   const { t } = useTranslation('terminal');
   const warning = sender.confirmation?.warning;
   const reason = warning?.reason ?? 'multiline';
-  const size = warning?.reason === 'large' ? warning.kilobyteCount : 0;
+  const kilobyteCount = warning?.reason === 'large' ? warning.kilobyteCount : 0;
   return (
     <ConfirmationSheet
       isOpen={warning !== undefined}
-      title={t(`confirmation.${reason}.title`, { size })}
+      title={t(`confirmation.${reason}.title`, { size: kilobyteCount })}
       message={t(`confirmation.${reason}.message`)}
       confirmLabel={t(`confirmation.${reason}.confirm`)}
-      onConfirm={() => sender.confirmation?.confirm()}
+      onConfirm={() => sender.confirmation?.confirmSend()}
       onClose={sender.dismissConfirmation}
     />
   );

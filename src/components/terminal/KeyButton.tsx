@@ -4,10 +4,9 @@ import { useKeyRepeat } from '../../hooks/terminal/useKeyRepeat';
 import {
   createThemedStyles,
   getTint,
-  maxFontScale,
+  maxKeyFontScale,
   radii,
   sizes,
-  spacing,
   terminalSizes,
   type Tone,
   useTheme,
@@ -45,7 +44,7 @@ export function KeyButton({
 }: KeyButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const repeat = useKeyRepeat(onPress);
+  const { startRepeat, stopRepeat } = useKeyRepeat(onPress);
   const tint = tone && getTint(colors, tone);
   return (
     <Touchable
@@ -53,8 +52,8 @@ export function KeyButton({
       disabled={isDisabled}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onPress()}
-      onLongPress={isRepeating ? repeat.start : undefined}
-      onPressOut={repeat.stop}
+      onLongPress={isRepeating ? startRepeat : undefined}
+      onPressOut={stopRepeat}
       style={[styles.target, { flex: columnCount }]}
     >
       <View style={[styles.cap, tint]}>
@@ -65,7 +64,7 @@ export function KeyButton({
             tone={tone}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={maxFontScale.compact}
+            maxFontSizeMultiplier={maxKeyFontScale}
           >
             {text}
           </AppText>
@@ -79,13 +78,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: { height: sizes.touchTarget },
   cap: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     margin: terminalSizes.keyInset,
     backgroundColor: colors.container,
-    borderColor: colors.cardBorder,
+    borderColor: colors.divider,
     borderRadius: radii.md,
     borderWidth: sizes.border,
   },

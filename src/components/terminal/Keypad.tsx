@@ -7,40 +7,60 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import TextWrap from 'lucide-react-native/icons/text-wrap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { KeySender } from '../../hooks/terminal/useKeySender';
 import type { TerminalKey } from '../../services/input/inputSender';
 import { terminalSizes } from '../../theme';
 import { KeyButton, type KeyButtonProps } from './KeyButton';
 
-// The arrows form an inverted T, and Enter lies under the right thumb.
-const DOUBLE_ROWS = [
-  ['escape', 'tab', 'shift_tab', 'up', 'paste', 'launch'],
-  ['interrupt', 'more', 'left', 'down', 'right', 'newline', 'enter'],
-] as const;
-
-const SINGLE_ROW = [
-  [
-    'escape',
-    'tab',
-    'shift_tab',
-    'interrupt',
-    'more',
-    'left',
-    'up',
-    'down',
-    'right',
-    'paste',
-    'launch',
-    'newline',
-    'enter',
+const KEY_ROWS = {
+  // The arrows form an inverted T, and Enter lies under the right thumb.
+  twoRows: [
+    ['escape', 'tab', 'shift_tab', 'up', 'paste', 'launch'],
+    ['interrupt', 'more', 'left', 'down', 'right', 'newline', 'enter'],
   ],
-] as const;
+  oneRow: [
+    [
+      'escape',
+      'tab',
+      'shift_tab',
+      'interrupt',
+      'more',
+      'left',
+      'up',
+      'down',
+      'right',
+      'paste',
+      'launch',
+      'newline',
+      'enter',
+    ],
+  ],
+  // The first eight keys are visible without scrolling.
+  scrollingRow: [
+    [
+      'escape',
+      'tab',
+      'interrupt',
+      'left',
+      'up',
+      'down',
+      'right',
+      'enter',
+      'newline',
+      'shift_tab',
+      'paste',
+      'launch',
+      'more',
+    ],
+  ],
+} as const;
 
-type KeyName = (typeof DOUBLE_ROWS)[number][number];
+type KeypadLayout = keyof typeof KEY_ROWS;
+type KeyName = (typeof KEY_ROWS)[KeypadLayout][number][number];
 
 interface KeypadProps {
-  rowCount: 1 | 2;
+  layout: KeypadLayout;
   isDisabled: boolean;
   sendKey: KeySender;
   onPaste(): void;
@@ -50,7 +70,7 @@ interface KeypadProps {
 }
 
 export function Keypad({
-  rowCount,
+  layout,
   isDisabled,
   sendKey,
   onPaste,
@@ -79,25 +99,34 @@ export function Keypad({
       onPress: () => onLaunch?.(),
     },
   };
-  return (
-    <View style={styles.keypad}>
-      {(rowCount === 1 ? SINGLE_ROW : DOUBLE_ROWS).map(names => (
-        <View key={names[0]} style={styles.row}>
-          {names.map(name => (
-            <KeyButton
-              key={name}
-              label={t(`keys.${name}`)}
-              isDisabled={isDisabled}
-              {...keys[name]}
-            />
-          ))}
-        </View>
+  const rows = KEY_ROWS[layout].map(names => (
+    <View key={names[0]} style={styles.row}>
+      {names.map(name => (
+        <KeyButton key={name} label={t(`keys.${name}`)} isDisabled={isDisabled} {...keys[name]} />
       ))}
     </View>
+  ));
+  return layout === 'scrollingRow' ? (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
+      <View style={[styles.keypad, styles.scrollContent]}>{rows}</View>
+    </ScrollView>
+  ) : (
+    <View style={styles.keypad}>{rows}</View>
   );
 }
 
 const styles = StyleSheet.create({
   keypad: { paddingHorizontal: terminalSizes.keyInset },
   row: { flexDirection: 'row' },
+  scrollView: { flexGrow: 0, width: terminalSizes.composerAccessoryMaxWidth },
+  scrollContent: {
+    justifyContent: 'center',
+    width: terminalSizes.singleKeyRowMinWidth,
+    height: terminalSizes.composerRow,
+  },
 });

@@ -1,3 +1,4 @@
+import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,15 +8,19 @@ import { SectionCaption } from '../shared/SectionCaption';
 import { Sheet } from '../shared/Sheet';
 import { KeyButton } from './KeyButton';
 
-const EDITING_KEY_ROWS = [
-  ['home', 'end', 'backspace'],
-  ['page_up', 'page_down'],
+const EDITING_KEYS = [
+  { name: 'home', text: 'Home' },
+  { name: 'end', text: 'End' },
+  { name: 'page_up', text: 'PgUp' },
+  { name: 'page_down', text: 'PgDn' },
+  { name: 'backspace', icon: Delete },
 ] as const;
 
-const LETTER_ROWS = ['ABCDEFG', 'HIJKLMN', 'OPQRST', 'UVWXYZ'];
+// Ctrl+\ sends SIGQUIT, and Ctrl+_ is the line editor's undo.
+const CONTROL_KEY_ROWS = ['ABCDEFG', 'HIJKLMN', 'OPQRSTU', 'VWXYZ\\_'];
 
-function getControlCharacter(letter: string): string {
-  return String.fromCharCode(letter.charCodeAt(0) & 0x1f);
+function getControlCharacter(character: string): string {
+  return String.fromCharCode(character.charCodeAt(0) & 0x1f);
 }
 
 interface MoreKeysSheetProps {
@@ -29,33 +34,29 @@ export function MoreKeysSheet({ isOpen, sendKey, onClose }: MoreKeysSheetProps):
   const { t } = useTranslation('terminal');
   return (
     <Sheet isOpen={isOpen} title={t('keys.more')} onClose={onClose}>
-      <View>
-        {EDITING_KEY_ROWS.map(keys => (
-          <View key={keys[0]} style={styles.row}>
-            {keys.map(key => (
-              <KeyButton
-                key={key}
-                label={t(`keys.${key}`)}
-                text={t(`keys.${key}`)}
-                isRepeating
-                onPress={() => sendKey({ kind: 'key', data: key })}
-              />
-            ))}
-          </View>
+      <View style={styles.row}>
+        {EDITING_KEYS.map(({ name, ...legend }) => (
+          <KeyButton
+            key={name}
+            {...legend}
+            label={t(`keys.${name}`)}
+            isRepeating
+            onPress={() => sendKey({ kind: 'key', data: name })}
+          />
         ))}
       </View>
       <View style={styles.section}>
         <SectionCaption title={t('keys.control')} />
         <View>
-          {LETTER_ROWS.map(letters => (
-            <View key={letters} style={styles.row}>
-              {Array.from(letters, letter => (
+          {CONTROL_KEY_ROWS.map(characters => (
+            <View key={characters} style={styles.row}>
+              {Array.from(characters, character => (
                 <KeyButton
-                  key={letter}
-                  label={`Ctrl+${letter}`}
-                  text={`^${letter}`}
+                  key={character}
+                  label={`Ctrl+${character}`}
+                  text={`^${character}`}
                   onPress={() => {
-                    sendKey({ kind: 'raw', data: getControlCharacter(letter) });
+                    sendKey({ kind: 'raw', data: getControlCharacter(character) });
                     onClose();
                   }}
                 />

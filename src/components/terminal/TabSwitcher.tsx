@@ -1,4 +1,4 @@
-import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end';
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -47,14 +47,18 @@ function OnlineTabList({ tabId, onSelectTab }: TabSwitcherProps): ReactElement {
 export function TabSwitcher({ tabId, onSelectTab }: TabSwitcherProps): ReactElement {
   const { t } = useTranslation('terminal');
   const [isOpen, setIsOpen] = useState(false);
-  const count = useWaitingTabs().filter(tab => tab.id !== tabId).length;
+  const waitingCount = useWaitingTabs().filter(tab => tab.id !== tabId).length;
   return (
     <>
       <IconButton
-        icon={GalleryVerticalEnd}
+        icon={Layers}
         variant="plain"
-        label={count > 0 ? t('header.switchTabWaiting', { count }) : t('header.switchTab')}
-        badgeCount={count}
+        label={
+          waitingCount > 0
+            ? t('header.switchTabWaiting', { count: waitingCount })
+            : t('header.switchTab')
+        }
+        badgeCount={waitingCount}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -1,6 +1,7 @@
 import type { Computer, Tab } from '@roamtab/protocol';
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useDockPosition } from '../../hooks/terminal/useDockPosition';
@@ -43,6 +44,12 @@ export function TerminalBody({
   const fontSize = useSettingsStore(settings => settings.fontSize);
   const isWrapToFit = useSettingsStore(settings => settings.wrapToFit);
   const [linkUrl, setLinkUrl] = useState<string | null>(null);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const searchBarHeight = isSearchOpen ? sizes.searchBar : 0;
+  // The dock is of no use to a search, so only the composer's keyboard lifts it.
+  const [keyboardTarget, setKeyboardTarget] = useState<'composer' | 'search'>('composer');
+  const isDockLifted = keyboardTarget === 'composer';
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
   const { stream, gridSize, setGridSize } = useScreenStream(tab.id, computer.online);
   const isDesktopSized = useStore(
@@ -64,9 +71,8 @@ export function TerminalBody({
   const safeWidth = width - insets.left - insets.right;
   const keyRowCount = safeWidth >= terminalSizes.singleKeyRowMinWidth ? 1 : 2;
   const dockHeight = getDockRestingHeight(keyRowCount, insets.bottom);
-  const dockPosition = useDockPosition(dockHeight);
+  const dockPosition = useDockPosition(dockHeight, isDockLifted);
   const gridMargins = {
-    marginTop: dockedHeader ? insets.top : 0,
     marginLeft: insets.left,
     marginRight: insets.right,
     marginBottom: dockHeight,
@@ -79,9 +85,11 @@ export function TerminalBody({
           ref={grid}
           source={stream}
           fontSize={fontSize}
-          coveredHeight={dockPosition.coveredHeight}
+          coveredTop={searchBarHeight + bannerHeight}
+          coveredBottom={dockPosition.coveredHeight}
           isWrapToFit={isWrapToFit && isDesktopSized}
           isSearchOpen={isSearchOpen}
+          onSearchFocus={() => setKeyboardTarget('search')}
           onSearchClose={onSearchClose}
           onFontSizeChange={setFontSize}
           onGridSizeChange={setGridSize}
@@ -89,19 +97,25 @@ export function TerminalBody({
           onProgramScroll={scrollProgram}
           onPress={Keyboard.dismiss}
         />
-        <View style={[styles.statusFrame, isSearchOpen && styles.belowSearchBar]}>
-          <TerminalStatus computer={computer} stream={stream} />
+        <View style={[styles.statusFrame, { top: searchBarHeight }]}>
+          <TerminalStatus
+            computer={computer}
+            stream={stream}
+            onBannerHeightChange={setBannerHeight}
+          />
         </View>
       </View>
       <TerminalDock
         tab={tab}
         keyRowCount={keyRowCount}
         position={dockPosition}
+        isCompact={Boolean(dockedHeader) && isKeyboardVisible && isDockLifted}
         isDisabled={!computer.online}
         isScreenCurrent={isScreenCurrent}
         sendKey={sendKey}
         textSender={textSender}
         header={dockedHeader}
+        onComposerFocus={() => setKeyboardTarget('composer')}
       >
         {isDesktopSized && (
           <DesktopSizeBar
@@ -124,5 +138,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden', backgroundColor: terminalPalette.background },
   gridFrame: { flex: 1 },
   statusFrame: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  belowSearchBar: { top: sizes.searchBar },
 });

@@ -24,6 +24,8 @@ interface TerminalDockProps {
   tab: Tab;
   keyRowCount: 1 | 2;
   position: DockPosition;
+  /** Leaves one row, with the keypad in the header's position, where the keyboard takes the rest. */
+  isCompact: boolean;
   isDisabled: boolean;
   /** The answers omit their question, so they are hidden while the grid may show an earlier one. */
   isScreenCurrent: boolean;
@@ -33,6 +35,7 @@ interface TerminalDockProps {
   header: ReactNode;
   /** Shown at the dock's top. */
   children: ReactNode;
+  onComposerFocus(): void;
 }
 
 /** All of the tab's input: answers, keypad and composer, above the keyboard. */
@@ -40,17 +43,26 @@ export function TerminalDock({
   tab,
   keyRowCount,
   position,
+  isCompact,
   isDisabled,
   isScreenCurrent,
   sendKey,
   textSender,
   header,
   children,
+  onComposerFocus,
 }: TerminalDockProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isMoreKeysOpen, setIsMoreKeysOpen] = useState(false);
   const { launchCommand, prompt } = tab;
+  const keypadProps = {
+    isDisabled,
+    sendKey,
+    onPaste: textSender.sendClipboard,
+    onMoreKeys: () => setIsMoreKeysOpen(true),
+    onLaunch: launchCommand === null ? undefined : () => textSender.sendText(launchCommand),
+  };
   return (
     <Animated.View
       onLayout={position.onDockLayout}
@@ -60,23 +72,22 @@ export function TerminalDock({
         position.dockStyle,
       ]}
     >
-      {children}
-      <UploadList tabId={tab.id} />
-      <AnswerBar tabId={tab.id} prompt={isScreenCurrent ? prompt : null} />
-      <Keypad
-        rowCount={keyRowCount}
-        isDisabled={isDisabled}
-        sendKey={sendKey}
-        onPaste={textSender.sendClipboard}
-        onMoreKeys={() => setIsMoreKeysOpen(true)}
-        onLaunch={launchCommand === null ? undefined : () => textSender.sendText(launchCommand)}
-      />
+      {!isCompact && (
+        <>
+          {children}
+          <UploadList tabId={tab.id} />
+          <AnswerBar tabId={tab.id} prompt={isScreenCurrent ? prompt : null} />
+          <Keypad layout={keyRowCount === 1 ? 'oneRow' : 'twoRows'} {...keypadProps} />
+        </>
+      )}
       <View style={styles.bottomRow}>
-        {header}
+        {isCompact ? <Keypad layout="scrollingRow" {...keypadProps} /> : header}
         <Composer
           tabId={tab.id}
           isDisabled={isDisabled}
+          isCompact={isCompact}
           isSending={textSender.isSendingDraft}
+          onFocus={onComposerFocus}
           onSend={textSender.sendDraft}
         />
       </View>

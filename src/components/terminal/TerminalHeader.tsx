@@ -1,8 +1,8 @@
 import type { Computer, Tab } from '@roamtab/protocol';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisplayPath } from '../../services/displayPath';
 import { IconButton } from '../shared/IconButton';
@@ -17,6 +17,7 @@ interface TerminalHeaderProps {
   tab: Tab;
   computer: Computer;
   isDocked: boolean;
+  extraAction: ReactNode;
   onBack(): void;
   onSelectTab(tabId: string): void;
   onSearch(): void;
@@ -26,6 +27,7 @@ export function TerminalHeader({
   tab,
   computer,
   isDocked,
+  extraAction,
   onBack,
   onSelectTab,
   onSearch,
@@ -43,9 +45,10 @@ export function TerminalHeader({
         titleAccessory={<TabStateChip isCompact state={tab.state} isGreyed={!computer.online} />}
         actions={
           <>
+            {extraAction}
             <TabSwitcher tabId={tab.id} onSelectTab={onSelectTab} />
             <IconButton
-              icon={EllipsisVertical}
+              icon={Ellipsis}
               variant="plain"
               label={t('header.options')}
               onPress={() => setOpenSheet('options')}

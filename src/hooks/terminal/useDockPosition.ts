@@ -17,19 +17,23 @@ export interface DockPosition {
 
 /**
  * Lifts the dock (keypad and composer) with the keyboard. The grid keeps the space above
- * `restingHeight` throughout, so neither the keyboard nor a prompt resizes the PTY.
+ * `restingHeight` throughout, so neither the keyboard nor a prompt resizes the PTY. Without
+ * `isLifted` the keyboard covers the dock.
  */
-export function useDockPosition(restingHeight: number): DockPosition {
+export function useDockPosition(restingHeight: number, isLifted: boolean): DockPosition {
   const bottomInset = useSafeAreaInsets().bottom;
   // Negative while the keyboard is open.
   const keyboardOffset = useReanimatedKeyboardAnimation().height;
   const dockHeight = useSharedValue(0);
   // The keyboard covers the bottom inset, so the dock's padding for it slides underneath.
-  const liftHeight = useDerivedValue(() => Math.max(0, -keyboardOffset.get() - bottomInset));
+  const liftHeight = useDerivedValue(() =>
+    isLifted ? Math.max(0, -keyboardOffset.get() - bottomInset) : 0,
+  );
   return {
-    coveredHeight: useDerivedValue(
-      () => liftHeight.get() + Math.max(0, dockHeight.get() - restingHeight),
-    ),
+    coveredHeight: useDerivedValue(() => {
+      const dockTop = liftHeight.get() + dockHeight.get();
+      return Math.max(dockTop, -keyboardOffset.get(), restingHeight) - restingHeight;
+    }),
     dockStyle: useAnimatedStyle<ViewStyle>(() => ({
       transform: [{ translateY: -liftHeight.get() }],
     })),

@@ -2,22 +2,28 @@ import { useCallback, useEffect, useRef } from 'react';
 
 const REPEAT_INTERVAL_MS = 60;
 
-/** Calls `sendKey` from `start` until `stop`, or until it returns false. */
-export function useKeyRepeat(sendKey: () => boolean | void): { start(): void; stop(): void } {
-  const interval = useRef<ReturnType<typeof setInterval>>(undefined);
-  const stop = useCallback(() => clearInterval(interval.current), []);
-  useEffect(() => stop, [stop]);
+interface KeyRepeat {
+  startRepeat(): void;
+  stopRepeat(): void;
+}
 
-  function start(): void {
-    const repeat = (): void => {
-      if (sendKey() === false) {
-        stop();
-      }
-    };
-    stop();
-    interval.current = setInterval(repeat, REPEAT_INTERVAL_MS);
-    repeat();
+/** Calls `sendKey` from `startRepeat` until `stopRepeat`, or until it returns false. */
+export function useKeyRepeat(sendKey: () => boolean | void): KeyRepeat {
+  const interval = useRef<ReturnType<typeof setInterval>>(undefined);
+  const stopRepeat = useCallback(() => clearInterval(interval.current), []);
+  useEffect(() => stopRepeat, [stopRepeat]);
+
+  function repeatKey(): void {
+    if (sendKey() === false) {
+      stopRepeat();
+    }
   }
 
-  return { start, stop };
+  function startRepeat(): void {
+    stopRepeat();
+    interval.current = setInterval(repeatKey, REPEAT_INTERVAL_MS);
+    repeatKey();
+  }
+
+  return { startRepeat, stopRepeat };
 }

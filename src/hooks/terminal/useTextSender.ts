@@ -14,7 +14,7 @@ export interface TextSender {
   sendClipboard(): void;
   sendText(text: string): void;
   /** Set while the user is asked whether to send. */
-  confirmation: { warning: InputWarning; confirm(): void } | null;
+  confirmation: { warning: InputWarning; confirmSend(): void } | null;
   dismissConfirmation(): void;
 }
 
@@ -31,15 +31,15 @@ export function useTextSender(tabId: string, source: ScreenSource, onSent: () =>
   }
 
   function confirmIfNeeded(text: string, send: () => Promise<void>): void {
-    const confirm = (): void => {
+    const confirmSend = (): void => {
       setConfirmation(null);
       send().catch(showErrorToast);
     };
     const warning = getInputWarning(text, source.getScreen()?.isBracketedPaste ?? false);
     if (warning) {
-      setConfirmation({ warning, confirm });
+      setConfirmation({ warning, confirmSend });
     } else {
-      confirm();
+      confirmSend();
     }
   }
 

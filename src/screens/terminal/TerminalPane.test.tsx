@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   COMPUTER_ID,
   createComputer,
@@ -155,4 +156,31 @@ test('the tab switcher does not repeat the prompt of the tab on screen', async (
 
   await screen.findByText('Your tabs');
   expect(screen.queryByText('Run this command?')).toBeNull();
+});
+
+describe('a phone in landscape with the keyboard open', () => {
+  async function renderLandscapeTerminal() {
+    jest.mocked(useKeyboardState).mockImplementation(select => select({ isVisible: true }));
+    await renderTerminal({ tabs: [createWaitingTab()] });
+    const layout = { width: 844, height: 390 };
+    fireEvent(screen.getByTestId('terminal-pane'), 'layout', { nativeEvent: { layout } });
+  }
+
+  afterEach(() => {
+    jest.mocked(useKeyboardState).mockImplementation(select => select({ isVisible: false }));
+  });
+
+  test('gives the rows of the header and the answers to the grid', async () => {
+    await renderLandscapeTerminal();
+
+    expect(screen.queryByLabelText('Tab options')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Yes' })).not.toBeOnTheScreen();
+  });
+
+  test('keeps the keypad and the text field', async () => {
+    await renderLandscapeTerminal();
+
+    expect(screen.getByLabelText('Enter')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  });
 });

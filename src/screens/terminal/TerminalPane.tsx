@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useComputer } from '../../api/computers';
 import { useTab } from '../../api/tabs';
 import { TerminalBody } from '../../components/terminal/TerminalBody';
@@ -9,13 +10,21 @@ import { MissingTabPane } from './MissingTabPane';
 
 interface TerminalPaneProps {
   tabId: string;
+  /** An additional button in the header. */
+  headerAction?: ReactNode;
   onBack(): void;
   onSelectTab(tabId: string): void;
 }
 
 /** The Terminal screen, in the stack or as the wide layout's last column. Key it by `tabId`. */
-export function TerminalPane({ tabId, onBack, onSelectTab }: TerminalPaneProps): ReactElement {
+export function TerminalPane({
+  tabId,
+  headerAction,
+  onBack,
+  onSelectTab,
+}: TerminalPaneProps): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const tab = useTab(tabId).data;
   const computer = useComputer(tab?.computerId);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -31,6 +40,7 @@ export function TerminalPane({ tabId, onBack, onSelectTab }: TerminalPaneProps):
       tab={tab}
       computer={computer}
       isDocked={isHeaderDocked}
+      extraAction={headerAction}
       onBack={onBack}
       onSelectTab={onSelectTab}
       onSearch={() => setIsSearchOpen(true)}
@@ -44,7 +54,7 @@ export function TerminalPane({ tabId, onBack, onSelectTab }: TerminalPaneProps):
     >
       {tab && computer ? (
         <>
-          {!isHeaderDocked && header}
+          {isHeaderDocked ? <View style={{ height: insets.top }} /> : header}
           {layout && (
             <TerminalBody
               tab={tab}

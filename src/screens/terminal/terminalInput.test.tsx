@@ -36,13 +36,17 @@ describe('keypad', () => {
     await waitFor(() => expect(terminal.getInputs().length).toBeGreaterThan(2));
   });
 
-  test('the sheet sends Ctrl with a letter', async () => {
+  test.each([
+    ['Ctrl+R', '\x12'],
+    ['Ctrl+\\', '\x1c'],
+    ['Ctrl+_', '\x1f'],
+  ])('the sheet sends %s', async (label, data) => {
     const terminal = await renderTerminal();
 
     await terminal.press('More keys');
-    await terminal.press('Ctrl+R');
+    await terminal.press(label);
 
-    expect(terminal.getInputs()).toEqual([{ kind: 'raw', data: '\x12' }]);
+    expect(terminal.getInputs()).toEqual([{ kind: 'raw', data }]);
   });
 
   test('a key while reconnecting is refused with a toast', async () => {
@@ -173,13 +177,13 @@ describe('images', () => {
     expect(terminal.device.systemLinks.openSettingsCount).toBe(1);
   });
 
-  test('a file of another type names the cause and offers Retry', async () => {
+  test('a file of another type names the cause and offers no Retry', async () => {
     const terminal = await renderTerminal();
     terminal.device.imagePicker.setSelection([{ fileName: 'a.gif', bytes: Buffer.from('GIF89a') }]);
 
     await terminal.press('Attach images');
 
     expect(await screen.findByText(/^Only JPEG, PNG, HEIC and WebP/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Retry')).not.toBeOnTheScreen();
   });
 });
