@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sizes } from '../../src/theme/metrics';
 import { createJpeg } from '../support/createJpeg';
 import { DesktopWindow } from '../support/DesktopWindow';
 import { DEFAULT_COMPUTER_NAME, SHELL_PROMPT } from '../support/TestStack';
@@ -8,6 +9,7 @@ import { createProjectDirectory, expect, test } from './fixtures';
 
 const PREVIEW_URL = 'https://preview.example.com/recipes';
 const LOCAL_URL = 'http://localhost:3000/';
+const LONG_TITLE = 'Migrate the recipe index to locale-aware sorting and update its tests';
 const BUILD_LOG = `\x1b[1mBuilding recipes for production\x1b[0m
 \x1b[32m✓\x1b[0m 214 modules transformed in 1.8 s, 12 tests passed, 0 skipped, 0 failed
 \x1b[33mwarning\x1b[0m src/recipes/sort.ts:14 compares titles by code point, not by locale
@@ -112,6 +114,9 @@ test('a desktop-sized grid', async ({ phone, page, agent, driver }) => {
   await driver.saveScreenshot('terminal-desktop-size');
   await page.getByRole('switch').click();
   await driver.saveScreenshot('terminal-wrapped');
+  await driver.tapButton('terminal:size.fit');
+  await driver.waitForText('terminal:errors.desktop_active');
+  await driver.saveScreenshot('terminal-fit-refused');
 });
 
 test('a long menu, then a closed tab', async ({ phone, page, agent, driver }) => {
@@ -143,4 +148,43 @@ test('a selection, then a computer that goes offline', async ({ phone, page, age
     computerName: DEFAULT_COMPUTER_NAME,
   });
   await driver.saveScreenshot('terminal-computer-offline');
+});
+
+test('options, scrollback and a search without matches', async ({ phone, driver }) => {
+  await driver.fillField('terminal:composer.label', 'for run in {1..12}; do cat build.log; done');
+  await driver.tapButton('terminal:composer.send');
+  await expect(phone.getTerminalRow(/for run/)).toBeAttached();
+  await driver.tapButton('terminal:keys.enter');
+  await driver.tapButton('terminal:header.options');
+  await driver.saveScreenshot('terminal-options');
+
+  await driver.tapButton('terminal:header.search');
+  await driver.fillField('grid:search.label', 'cat build.log');
+  await driver.waitForText('grid:jumpToLive');
+  await driver.saveScreenshot('terminal-scrollback');
+
+  await driver.fillField('grid:search.label', 'segmentation fault');
+  await driver.waitForText('grid:search.noMatches');
+  await driver.saveScreenshot('terminal-no-matches');
+});
+
+test('a long title and a draft with line breaks', async ({ phone, driver }) => {
+  await driver.fillField('terminal:composer.label', `printf '\\e]2;${LONG_TITLE}\\a'; cat`);
+  await driver.tapButton('terminal:composer.send');
+  await expect(phone.getTerminalRow(/printf/)).toBeAttached();
+  await driver.tapButton('terminal:keys.enter');
+  await expect(phone.getText(LONG_TITLE).first()).toBeVisible();
+  await driver.fillField('terminal:composer.label', 'Sort with a collator.\nThen run the tests.');
+  await driver.saveScreenshot('terminal-long-title');
+
+  await driver.tapButton('terminal:composer.send');
+  await driver.waitForText('terminal:confirmation.multiline.title');
+  await driver.saveScreenshot('line-break-confirmation');
+});
+
+test('the full width', async ({ phone, viewport, driver }) => {
+  test.skip(viewport!.width < sizes.wideLayoutMinWidth, 'Only the wide layout has side columns.');
+  await driver.tapButton('terminal:header.expand');
+  await expect(phone.getTerminalRow(/not by locale$/)).toBeAttached();
+  await driver.saveScreenshot('terminal-full-width');
 });
