@@ -89,7 +89,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(engine.dispose)
         create_database_session = create_session_factory(engine)
         rate_limiter = RateLimiter(settings)
-        stack.push_async_callback(rate_limiter.close)
+        stack.push_async_callback(rate_limiter.close_pool)
         http_client = await stack.enter_async_context(
             httpx.AsyncClient(timeout=OUTGOING_REQUEST_TIMEOUT_SECONDS)
         )
@@ -100,6 +100,6 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
             settings, create_database_session, rate_limiter, app.state.hub, http_client
         )
         tasks = BackgroundTasks()
-        stack.push_async_callback(tasks.cancel_all)
+        stack.push_async_callback(tasks.cancel_tasks)
         schedule_cleanup(tasks, app.state.context)
         yield

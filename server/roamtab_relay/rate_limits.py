@@ -35,7 +35,7 @@ class RateLimiter:
         self._multiplier = settings.rate_limit_multiplier
         self._hash_key = f"rate-limit {settings.jwt_secret.get_secret_value()}".encode()
 
-    async def close(self) -> None:
+    async def close_pool(self) -> None:
         if self._pool:
             await self._pool.aclose()
 

@@ -1,6 +1,5 @@
 """Fixtures of the whole suite: a throwaway migrated database, and real relays on free ports."""
 
-import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
@@ -9,9 +8,8 @@ from hypothesis import settings as hypothesis_settings
 
 from roamtab_relay.auth import passwords
 from roamtab_relay.database import create_engine, create_session_factory
-from roamtab_relay.operations.schema import migrate_database
 from tests.support.clients import sign_up
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_migrated_database
 from tests.support.fake_apple import run_fake_apple
 from tests.support.mail import run_mail_server
 from tests.support.pairs import connect_pair
@@ -32,8 +30,7 @@ def use_cheap_password_hashes(monkeypatch):
 @pytest.fixture(scope="session")
 async def database_url():
     """Tests share one database, and each creates its own accounts for isolation."""
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(migrate_database, url)
+    async with create_migrated_database() as url:
         yield url
 
 
@@ -76,22 +73,22 @@ async def exit_stack():
 def start_relay(database_url, exit_stack):
     """Starts another relay in this process. Keyword arguments override its `Settings`."""
 
-    def start(**overrides):
+    def start_server(**overrides):
         overrides.setdefault("database_url", database_url)
         return exit_stack.enter_async_context(run_relay(**overrides))
 
-    return start
+    return start_server
 
 
 @pytest.fixture
 def start_relay_process(database_url, exit_stack):
     """Runs `roamtab-relay serve ARGUMENTS`. Keyword arguments are environment variables."""
 
-    def start(*arguments, **variables):
+    def start_server(*arguments, **variables):
         variables.setdefault("DATABASE_URL", database_url)
         return exit_stack.enter_async_context(run_relay_process(*arguments, **variables))
 
-    return start
+    return start_server
 
 
 @pytest.fixture
@@ -126,7 +123,7 @@ async def sockets(exit_stack):
     """Takes `exit_stack`, so that the sockets end before the relays that a test started."""
     factory = SocketFactory()
     yield factory
-    factory.abort_all()
+    factory.abort_sockets()
 
 
 @pytest.fixture

@@ -90,11 +90,11 @@ async def owner(relay, database):
 
 @pytest.fixture
 def read_owner_rows(owner, database_url):
-    async def read():
+    async def read_rows():
         rows = (await dump_rows(database_url)).splitlines()
         return {row for row in rows if any(identifier in row for identifier in owner.identifiers)}
 
-    return read
+    return read_rows
 
 
 def send_request(client, route, owner):

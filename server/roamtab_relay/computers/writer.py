@@ -81,7 +81,7 @@ class ComputerWriter:
             self._get_pending_write(computer_id)
             del self._connection_times[computer_id]
             with log_and_suppress("release_computer"):
-                await self.flush()
+                await self.flush_writes()
 
     def save_tab(self, computer_id: UUID, tab: TabReport, previous_tab: TabReport | None) -> None:
         if previous_tab is None or get_stored_fields(tab) != get_stored_fields(previous_tab):
@@ -93,9 +93,9 @@ class ComputerWriter:
     async def write_last_seen(self) -> None:
         for computer_id in self._connection_times:
             self._get_pending_write(computer_id)
-        await self.flush()
+        await self.flush_writes()
 
-    async def flush(self) -> None:
+    async def flush_writes(self) -> None:
         async with self._flush_lock:
             writes, self._pending_writes = self._pending_writes, {}
             if not writes:

@@ -17,7 +17,7 @@ def schedule_cleanup(tasks: BackgroundTasks, context: RelayContext) -> None:
         await delete_expired_rows(context)
         await retry_apple_revocations(context)
 
-    tasks.repeat(clean_up_rows, CLEANUP_INTERVAL_SECONDS)
+    tasks.start_periodic_task(clean_up_rows, CLEANUP_INTERVAL_SECONDS)
 
 
 async def delete_expired_rows(context: RelayContext) -> None:

@@ -91,7 +91,7 @@ class AgentConnection(Connection):
     async def announce_disconnection(self) -> None:
         if self.is_ready:
             event = events.AgentDisconnected(agent=self.address, computer_id=self.computer_id)
-            self._router.publish(event)
+            self._router.publish_event(event)
             await self._writer.release_computer(self.computer_id, self._connected_at)
 
     def has_timed_out(self, now: float) -> bool:
@@ -99,7 +99,7 @@ class AgentConnection(Connection):
 
     def deliver_frame(self, source: Address, frame: bytes) -> None:
         if peer_id := self._peer_ids_by_phone.get(source):
-            self.outbox.put(encode_agent_frame(peer_id, frame))
+            self.outbox.put_payload(encode_agent_frame(peer_id, frame))
 
     def deliver_request(self, phone: Address, request: PhoneRequest) -> None:
         peer_id = self._peer_ids_by_phone.get(phone)
@@ -126,7 +126,7 @@ class AgentConnection(Connection):
             [tab.id for tab in hello.tabs],
         )
         if connection is None:
-            self.revoke(RevokeReason.COMPUTER_REMOVED)
+            self.close_as_revoked(RevokeReason.COMPUTER_REMOVED)
         if connection is None or self.outbox.is_closed:
             return
         computer, self._connected_at = connection
@@ -135,7 +135,7 @@ class AgentConnection(Connection):
         self.outbox.put_message(
             AgentHelloAckMessage(account_id=account_id, computer_name=computer.name)
         )
-        self._router.publish(
+        self._router.publish_event(
             events.AgentConnected(
                 agent=self.address,
                 connected_at=self._connected_at,
@@ -152,19 +152,19 @@ class AgentConnection(Connection):
     def _forward_reply(self, message: ToPhoneMessage) -> None:
         if phone := self._phones_by_peer_id.get(message.peer_id):
             event = events.ReplyForwarded(agent=self.address, phone=phone, reply=message.message)
-            self._router.send(phone.process_id, event)
+            self._router.send_event(phone.process_id, event)
 
     def _report_tab(self, tab: TabReport) -> None:
         previous_tab = self._computer.tabs.get(tab.id)
         if tab != previous_tab:
             self._inventory.check_tab(self._computer, tab)
             event = events.TabReported(agent=self.address, computer_id=self.computer_id, tab=tab)
-            self._router.publish(event)
+            self._router.publish_event(event)
             self._writer.save_tab(self.computer_id, tab, previous_tab)
 
     def _close_tab(self, tab_id: UUID) -> None:
         self._check_tab_ownership(tab_id)
-        self._router.publish(events.TabClosed(agent=self.address, tab_id=tab_id))
+        self._router.publish_event(events.TabClosed(agent=self.address, tab_id=tab_id))
         self._writer.delete_tab(self.computer_id, tab_id)
 
     def _check_tab_ownership(self, tab_id: UUID) -> None:

@@ -24,10 +24,10 @@ class Bus:
     def __init__(self) -> None:
         self.process_id = secrets.token_hex(8)
 
-    async def start(self, listener: BusListener) -> None:
+    async def start_listening(self, listener: BusListener) -> None:
         """Begins to deliver the events of other processes to `listener`."""
 
-    async def stop(self) -> None:
+    async def stop_listening(self) -> None:
         """Sends what is still queued, and disconnects."""
 
     async def join_account(self, account_id: UUID) -> None:
@@ -36,8 +36,8 @@ class Bus:
     def leave_account(self, account_id: UUID) -> None:
         """Stops the delivery of the account's events."""
 
-    def broadcast(self, account_id: UUID, event: Event) -> None:
+    def broadcast_event(self, account_id: UUID, event: Event) -> None:
         """Sends `event` to every other process that has joined the account."""
 
-    def send(self, process_id: str, account_id: UUID, event: Event) -> None:
+    def send_event(self, process_id: str, account_id: UUID, event: Event) -> None:
         """Sends `event` to one other process, in order with this process's broadcasts."""

@@ -46,7 +46,7 @@ class Connection(ABC):
             return True
         return not self.is_ready and now - self._opened_at > HELLO_TIMEOUT_SECONDS
 
-    def revoke(self, reason: RevokeReason) -> None:
+    def close_as_revoked(self, reason: RevokeReason) -> None:
         self.outbox.replace_and_close(RevokedMessage(reason=reason), CloseCode.REVOKED)
 
     def check_message_order(self, *, is_hello: bool) -> None:

@@ -60,35 +60,37 @@ class Hub:
         self._socket_counter = itertools.count()
         self.rooms = RoomRegistry(bus, self._create_room)
 
-    async def start(self) -> None:
+    async def start_tasks(self) -> None:
         tasks = self._tasks
         monitor = OfflineMonitor(self._create_database_session, self.rooms, self._notifier, tasks)
-        await self._bus.start(self.rooms)
-        tasks.repeat(self._close_timed_out_sockets, TIMEOUT_CHECK_INTERVAL_SECONDS)
-        tasks.repeat(self._check_open_sessions, SESSION_CHECK_INTERVAL_SECONDS)
-        tasks.repeat(monitor.check_computers, OFFLINE_CHECK_INTERVAL_SECONDS)
-        tasks.repeat(self._writer.flush, TAB_WRITE_INTERVAL_SECONDS)
-        tasks.repeat(self._writer.write_last_seen, LAST_SEEN_WRITE_INTERVAL_SECONDS)
+        await self._bus.start_listening(self.rooms)
+        tasks.start_periodic_task(self._close_timed_out_sockets, TIMEOUT_CHECK_INTERVAL_SECONDS)
+        tasks.start_periodic_task(self._check_open_sessions, SESSION_CHECK_INTERVAL_SECONDS)
+        tasks.start_periodic_task(monitor.check_computers, OFFLINE_CHECK_INTERVAL_SECONDS)
+        tasks.start_periodic_task(self._writer.flush_writes, TAB_WRITE_INTERVAL_SECONDS)
+        tasks.start_periodic_task(self._writer.write_last_seen, LAST_SEEN_WRITE_INTERVAL_SECONDS)
 
-    async def stop(self) -> None:
-        await self._tasks.cancel_all()
-        await self._bus.stop()
+    async def stop_tasks(self) -> None:
+        await self._tasks.cancel_tasks()
+        await self._bus.stop_listening()
 
     async def revoke_sessions(
         self, account_id: UUID, session_ids: Collection[UUID], reason: RevokeReason
     ) -> None:
         event = events.SessionsRevoked(session_ids=set(session_ids), reason=reason)
-        self.rooms.publish(account_id, event)
+        self.rooms.publish_event(account_id, event)
 
     async def publish_computers(self, account_id: UUID) -> None:
-        self.rooms.publish(account_id, events.StoredStateChanged())
+        self.rooms.publish_event(account_id, events.StoredStateChanged())
 
     @asynccontextmanager
-    async def connect(self, claims: AccessClaims, outbox: Outbox) -> AsyncIterator[Connection]:
+    async def register_socket(
+        self, claims: AccessClaims, outbox: Outbox
+    ) -> AsyncIterator[Connection]:
         """Registers a socket during the block. Raises `unauthorized` if its session has ended."""
         async with self.rooms.open_room(claims.account_id) as room:
             connection = self._create_connection(
-                room, await self._authenticate(room, claims), outbox
+                room, await self._load_principal(room, claims), outbox
             )
             room.add_connection(connection)
             try:
@@ -97,7 +99,7 @@ class Hub:
                 room.remove_connection(connection.address)
                 await connection.announce_disconnection()
 
-    async def _authenticate(self, room: Room, claims: AccessClaims) -> Principal:
+    async def _load_principal(self, room: Room, claims: AccessClaims) -> Principal:
         """Queries again after a revocation during the query, which found no socket to close."""
         while True:
             revocation_count = room.revocation_count
@@ -122,7 +124,9 @@ class Hub:
                 outbox,
                 room.router,
                 room.inventory,
-                lambda name: self._tasks.start(self._save_device_name(principal.session_id, name)),
+                lambda name: self._tasks.start_task(
+                    self._save_device_name(principal.session_id, name)
+                ),
             )
         return AgentConnection(
             address, principal, outbox, room.router, room.inventory, self._writer, self._notifier
@@ -136,10 +140,10 @@ class Hub:
         now = time.monotonic()
         for connection in self.rooms.list_connections():
             if connection.has_timed_out(now):
-                connection.outbox.close(CloseCode.TIMEOUT)
+                connection.outbox.close_socket(CloseCode.TIMEOUT)
 
     async def _check_open_sessions(self) -> None:
-        """Catches sessions that expired, and revocations that Redis lost."""
+        """Closes the sockets of sessions that expired, or whose revocation Redis lost."""
         connections = self.rooms.list_connections()
         if not connections:
             return
@@ -148,7 +152,7 @@ class Hub:
             live_session_ids = await find_live_session_ids(database, session_ids)
         for connection in connections:
             if connection.principal.session_id not in live_session_ids:
-                connection.revoke(RevokeReason.SIGNED_OUT)
+                connection.close_as_revoked(RevokeReason.SIGNED_OUT)
 
 
 @asynccontextmanager
@@ -161,8 +165,8 @@ async def run_hub(
     bus = RedisBus(str(settings.redis_url)) if settings.redis_url else Bus()
     gateway = PushGateway(settings, create_database_session, http_client)
     hub = Hub(bus, create_database_session, rate_limiter, gateway)
-    await hub.start()
+    await hub.start_tasks()
     try:
         yield hub
     finally:
-        await hub.stop()
+        await hub.stop_tasks()

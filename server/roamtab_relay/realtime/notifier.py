@@ -55,11 +55,11 @@ class Notifier:
     def notify_waiting(
         self, router: EventRouter, inventory: Inventory, attention: AttentionMessage
     ) -> None:
-        self._tasks.start(self._deliver_waiting(router, inventory, attention))
+        self._tasks.start_task(self._deliver_waiting(router, inventory, attention))
 
     async def notify_offline(self, router: EventRouter, computer: Computer, tab: Tab) -> None:
         notification = create_notification(NotificationKind.COMPUTER_OFFLINE, computer, tab)
-        claiming_session_ids = await self._offer(router, notification)
+        claiming_session_ids = await self._offer_notification(router, notification)
         await self._gateway.send_notification(router.account_id, notification, claiming_session_ids)
 
     def grant_claim(self, router: EventRouter, claim: events.NotificationClaimed) -> None:
@@ -68,7 +68,7 @@ class Notifier:
         if offer and claim.session_id not in offer.claiming_session_ids:
             offer.claiming_session_ids.add(claim.session_id)
             grant = events.NotificationGranted(phone=claim.phone, notification=offer.notification)
-            router.send(claim.phone.process_id, grant)
+            router.send_event(claim.phone.process_id, grant)
 
     async def _deliver_waiting(
         self, router: EventRouter, inventory: Inventory, attention: AttentionMessage
@@ -83,17 +83,19 @@ class Notifier:
             if not await claim_prompt_notification(database, tab, attention.prompt_id):
                 return
         notification = create_notification(NotificationKind.WAITING, computer, tab)
-        claiming_session_ids = await self._offer(router, notification)
+        claiming_session_ids = await self._offer_notification(router, notification)
         if is_still_waiting(inventory.find_tab(tab.id), attention.prompt_id):
             await self._gateway.send_notification(
                 router.account_id, notification, claiming_session_ids
             )
 
-    async def _offer(self, router: EventRouter, notification: Notification) -> set[UUID]:
+    async def _offer_notification(
+        self, router: EventRouter, notification: Notification
+    ) -> set[UUID]:
         """Returns the sessions that claimed the notification in time."""
         notification_id = uuid4()
         self._offers[notification_id] = Offer(notification)
-        router.publish(
+        router.publish_event(
             events.NotificationOffered(
                 notification_id=notification_id, process_id=router.process_id
             )

@@ -44,9 +44,9 @@ class OfflineMonitor:
             self._available_since = time.monotonic()
             raise
         for account_id, computer_id in claims:
-            self._tasks.start(self._notify(account_id, computer_id))
+            self._tasks.start_task(self._notify_if_offline(account_id, computer_id))
 
-    async def _notify(self, account_id: UUID, computer_id: UUID) -> None:
+    async def _notify_if_offline(self, account_id: UUID, computer_id: UUID) -> None:
         async with self._rooms.open_room(account_id) as room:
             computer = room.inventory.computers.get(computer_id)
             if computer is None or computer.agent:

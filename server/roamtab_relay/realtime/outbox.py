@@ -10,7 +10,7 @@ from roamtab_relay.realtime.compression import MessageCompressor
 from roamtab_relay.realtime.errors import CloseCode
 from roamtab_relay.realtime.messages.base import Message
 
-# Room for the largest lists and a few of the largest messages.
+# Holds the largest lists and a few of the largest messages.
 MAX_QUEUED_BYTES = 16 * 1024 * 1024
 # What an entry costs beside its payload, so that tiny messages are bounded too.
 ENTRY_OVERHEAD_BYTES = 64
@@ -31,21 +31,21 @@ class Outbox:
         return self.close_code.done()
 
     def put_message(self, message: Message) -> None:
-        self.put(message.model_dump_json())
+        self.put_payload(message.model_dump_json())
 
-    def put(self, payload: str | bytes) -> None:
+    def put_payload(self, payload: str | bytes) -> None:
         """Never blocks. An overflow closes the socket, since dropping a message would go unseen."""
         if self.close_code.done():
             return
         self._queued_bytes += len(payload) + ENTRY_OVERHEAD_BYTES
         if self._queued_bytes > MAX_QUEUED_BYTES:
             self._entries.clear()
-            self.close(CloseCode.TRY_AGAIN_LATER)
+            self.close_socket(CloseCode.TRY_AGAIN_LATER)
             return
         self._entries.append(payload)
         self._has_work.set()
 
-    def close(self, code: CloseCode) -> None:
+    def close_socket(self, code: CloseCode) -> None:
         """The first code wins. What is already queued is still sent."""
         if not self.close_code.done():
             self.close_code.set_result(code)
@@ -56,7 +56,7 @@ class Outbox:
         if not self.is_closed:
             self._entries.clear()
             self._entries.append(message.model_dump_json())
-            self.close(code)
+            self.close_socket(code)
 
     async def drain_into(self, websocket: WebSocket) -> None:
         """Sends entries in order until the outbox is closed and empty, then the close frame."""

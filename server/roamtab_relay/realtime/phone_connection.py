@@ -64,7 +64,7 @@ class PhoneConnection(Connection):
             case _:
                 agent = self._authorizer.authorize_request(message)
                 event = events.RequestForwarded(phone=self.address, agent=agent, request=message)
-                self._router.send(agent.process_id, event)
+                self._router.send_event(agent.process_id, event)
 
     def handle_binary(self, data: bytes) -> None:
         agent = self._authorizer.authorize_upload_chunk(decode_phone_frame(data))
@@ -72,11 +72,11 @@ class PhoneConnection(Connection):
 
     async def announce_disconnection(self) -> None:
         if self.is_ready:
-            self._router.publish(events.PhoneDisconnected(phone=self.address))
+            self._router.publish_event(events.PhoneDisconnected(phone=self.address))
 
     def deliver_frame(self, source: Address, frame: bytes) -> None:
         if self._authorizer.is_screen_frame_allowed(source, read_stream_id(frame)):
-            self.outbox.put(frame)
+            self.outbox.put_payload(frame)
 
     def deliver_reply(self, agent: Address, reply: AgentReply) -> None:
         if self._authorizer.accept_reply(agent, reply):
@@ -111,13 +111,15 @@ class PhoneConnection(Connection):
         if hello.device_name and hello.device_name != self.principal.device_name:
             self._save_device_name(hello.device_name)
         session_id = self.principal.session_id
-        self._router.publish(events.PhoneConnected(phone=self.address, session_id=session_id))
+        self._router.publish_event(events.PhoneConnected(phone=self.address, session_id=session_id))
         self.outbox.put_message(PhoneHelloAckMessage(account_id=self.principal.account_id))
         computers = self._inventory.list_computers()
-        self.outbox.put(encode_list_frame(ComputersMessage(computers=computers)))
+        self.outbox.put_payload(encode_list_frame(ComputersMessage(computers=computers)))
         for computer_id, computer in self._inventory.computers.items():
             tabs = self._inventory.list_tabs(computer)
-            self.outbox.put(encode_list_frame(TabsMessage(computer_id=computer_id, tabs=tabs)))
+            self.outbox.put_payload(
+                encode_list_frame(TabsMessage(computer_id=computer_id, tabs=tabs))
+            )
 
     def _claim_notification(self, notification_id: UUID) -> None:
         process_id = self._process_ids_by_offer.pop(notification_id, None)
@@ -128,4 +130,4 @@ class PhoneConnection(Connection):
             phone=self.address,
             session_id=self.principal.session_id,
         )
-        self._router.send(process_id, claim)
+        self._router.send_event(process_id, claim)

@@ -109,13 +109,13 @@ class Presence:
 
     def _remove_computer(self, computer: ComputerEntry) -> None:
         if computer.agent in self._agents:
-            self._agents[computer.agent].revoke(RevokeReason.COMPUTER_REMOVED)
+            self._agents[computer.agent].close_as_revoked(RevokeReason.COMPUTER_REMOVED)
         self._detach_agent(computer, StreamCloseReason.COMPUTER_OFFLINE)
         self._inventory.remove_computer(computer.record.id)
 
     def _close_replaced_agent(self, address: Address) -> None:
         if agent := self._agents.get(address):
-            agent.outbox.close(CloseCode.REPLACED)
+            agent.outbox.close_socket(CloseCode.REPLACED)
 
     def _detach_agent(self, computer: ComputerEntry, reason: StreamCloseReason) -> None:
         if computer.agent:
@@ -141,4 +141,4 @@ class Presence:
         payload = encode_list_frame(message) if is_list else message.model_dump_json()
         for phone in self._phones.values():
             if phone.is_ready:
-                phone.outbox.put(payload)
+                phone.outbox.put_payload(payload)

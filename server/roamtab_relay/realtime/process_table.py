@@ -33,7 +33,7 @@ class ProcessTable:
                 del self._last_seen_times[process_id]
                 self._detach_process(process_id)
 
-    def detach_all(self) -> None:
+    def detach_processes(self) -> None:
         for process_id in self._generations:
             self._detach_process(process_id)
         self._generations.clear()

@@ -73,17 +73,17 @@ class RedisBus(Bus):
         self._has_tried_to_connect = asyncio.Event()
         self._tasks = BackgroundTasks()
 
-    async def start(self, listener: BusListener) -> None:
+    async def start_listening(self, listener: BusListener) -> None:
         self._listener = listener
         self._processes = ProcessTable(listener.detach_process)
-        self._tasks.start(self._run_reconnect_loop())
+        self._tasks.start_task(self._run_reconnect_loop())
         await self._has_tried_to_connect.wait()
 
-    async def stop(self) -> None:
+    async def stop_listening(self) -> None:
         if self._link:
             with suppress(TimeoutError):
-                await asyncio.wait_for(self._link.flush(), FLUSH_TIMEOUT_SECONDS)
-        await self._tasks.cancel_all()
+                await asyncio.wait_for(self._link.flush_publications(), FLUSH_TIMEOUT_SECONDS)
+        await self._tasks.cancel_tasks()
 
     async def join_account(self, account_id: UUID) -> None:
         self._account_ids.add(account_id)
@@ -93,9 +93,9 @@ class RedisBus(Bus):
         answers = self._sync_answers[account_id] = asyncio.Semaphore(0)
         try:
             async with asyncio.timeout(JOIN_TIMEOUT_SECONDS):
-                await link.subscribe(channel)
-                request = self._encode(account_id, Signal(type="sync_request"))
-                subscriber_count = await link.publish_and_count(channel, request)
+                await link.subscribe_channels(channel)
+                request = self._encode_envelope(account_id, Signal(type="sync_request"))
+                subscriber_count = await link.publish_and_count_subscribers(channel, request)
                 for _ in range(subscriber_count - 1):
                     await answers.acquire()
         except TimeoutError:
@@ -107,19 +107,21 @@ class RedisBus(Bus):
     def leave_account(self, account_id: UUID) -> None:
         self._account_ids.discard(account_id)
         if self._link:
-            self._link.unsubscribe(get_account_channel(account_id))
+            self._link.unsubscribe_channel(get_account_channel(account_id))
 
-    def broadcast(self, account_id: UUID, event: Event) -> None:
-        self._publish(get_account_channel(account_id), account_id, event)
+    def broadcast_event(self, account_id: UUID, event: Event) -> None:
+        self._publish_payload(get_account_channel(account_id), account_id, event)
 
-    def send(self, process_id: str, account_id: UUID, event: Event) -> None:
-        self._publish(get_process_channel(process_id), account_id, event)
+    def send_event(self, process_id: str, account_id: UUID, event: Event) -> None:
+        self._publish_payload(get_process_channel(process_id), account_id, event)
 
-    def _publish(self, channel: str, account_id: UUID | None, payload: Event | Signal) -> None:
+    def _publish_payload(
+        self, channel: str, account_id: UUID | None, payload: Event | Signal
+    ) -> None:
         if self._link:
-            self._link.publish(channel, self._encode(account_id, payload))
+            self._link.publish_line(channel, self._encode_envelope(account_id, payload))
 
-    def _encode(self, account_id: UUID | None, payload: Event | Signal) -> str:
+    def _encode_envelope(self, account_id: UUID | None, payload: Event | Signal) -> str:
         return Envelope(
             process_id=self.process_id,
             generation=self._generation,
@@ -130,7 +132,7 @@ class RedisBus(Bus):
     async def _run_reconnect_loop(self) -> None:
         while True:
             try:
-                async with open_link(self._redis_url, self._receive) as link:
+                async with open_link(self._redis_url, self._receive_envelope) as link:
                     await self._run_generation(link)
             except* LINK_ERRORS as errors:
                 log_failure("redis_link", get_first_error(errors))
@@ -138,33 +140,35 @@ class RedisBus(Bus):
                 log_failure("redis_link", errors)
             finally:
                 self._link = None
-                self._processes.detach_all()
+                self._processes.detach_processes()
                 self._has_tried_to_connect.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _run_generation(self, link: RedisLink) -> None:
         """Returns if its own heartbeats, which test both connections, stop coming back."""
         async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
-            await link.subscribe(HEARTBEAT_CHANNEL, get_process_channel(self.process_id))
+            await link.subscribe_channels(HEARTBEAT_CHANNEL, get_process_channel(self.process_id))
             while missing_channels := self._list_missing_channels(link):
-                await link.subscribe(*missing_channels)
+                await link.subscribe_channels(*missing_channels)
         self._generation += 1
         self._link = link
         for account_id in self._account_ids:
             for event in self._listener.describe_local_agents(account_id):
-                self.broadcast(account_id, event)
-            self._publish(get_account_channel(account_id), account_id, Signal(type="sync_request"))
+                self.broadcast_event(account_id, event)
+            self._publish_payload(
+                get_account_channel(account_id), account_id, Signal(type="sync_request")
+            )
         self._has_tried_to_connect.set()
         self._last_echo_at = time.monotonic()
         while time.monotonic() - self._last_echo_at < PROCESS_TIMEOUT_SECONDS:
             self._processes.expire_processes(PROCESS_TIMEOUT_SECONDS)
-            self._publish(HEARTBEAT_CHANNEL, None, Signal(type="heartbeat"))
+            self._publish_payload(HEARTBEAT_CHANNEL, None, Signal(type="heartbeat"))
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
 
     def _list_missing_channels(self, link: RedisLink) -> set[str]:
         return set(map(get_account_channel, self._account_ids)) - link.channels
 
-    def _receive(self, data: bytes) -> None:
+    def _receive_envelope(self, data: bytes) -> None:
         with log_and_suppress("receive_envelope"):
             envelope = Envelope.model_validate_json(data)
             if envelope.process_id == self.process_id:
@@ -172,16 +176,18 @@ class RedisBus(Bus):
             elif not self._processes.record_message(envelope.process_id, envelope.generation):
                 # The sender does not know that it was detached; a new generation tells it.
                 if self._link:
-                    self._link.fail("a process that was presumed dead is alive")
+                    self._link.report_failure("a process that was presumed dead is alive")
             elif envelope.account_id:
-                self._dispatch(envelope.process_id, envelope.account_id, envelope.payload)
+                self._dispatch_payload(envelope.process_id, envelope.account_id, envelope.payload)
 
-    def _dispatch(self, process_id: str, account_id: UUID, payload: Event | Signal) -> None:
+    def _dispatch_payload(self, process_id: str, account_id: UUID, payload: Event | Signal) -> None:
         if not isinstance(payload, Signal):
             self._listener.receive_event(account_id, payload)
         elif payload.type == "sync_request":
             for event in self._listener.describe_local_agents(account_id):
-                self.send(process_id, account_id, event)
-            self._publish(get_process_channel(process_id), account_id, Signal(type="sync_done"))
+                self.send_event(process_id, account_id, event)
+            self._publish_payload(
+                get_process_channel(process_id), account_id, Signal(type="sync_done")
+            )
         elif answers := self._sync_answers.get(account_id):
             answers.release()

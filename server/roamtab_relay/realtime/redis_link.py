@@ -26,11 +26,11 @@ class Publication:
 
 
 class RedisLink:
-    def __init__(self, redis: Redis, pubsub: PubSub, receive: Callable[[bytes], None]) -> None:
+    def __init__(self, redis: Redis, pubsub: PubSub, receive_line: Callable[[bytes], None]) -> None:
         self.channels: set[str] = set()
         self._redis = redis
         self._pubsub = pubsub
-        self._receive = receive
+        self._receive_line = receive_line
         self._publications = asyncio.Queue[Publication]()
         self._queued_bytes = 0
         # Each entry is the channels to add with the future of their confirmation, or one to drop.
@@ -38,34 +38,34 @@ class RedisLink:
         self._confirmations = asyncio.Queue[None]()
         self._failures = asyncio.Queue[str]()
 
-    async def subscribe(self, *channels: str) -> None:
+    async def subscribe_channels(self, *channels: str) -> None:
         """Returns once Redis has confirmed the subscriptions."""
         confirmation = asyncio.Future[None]()
         self.channels.update(channels)
         self._subscriptions.put_nowait((channels, confirmation))
         await asyncio.shield(confirmation)
 
-    def unsubscribe(self, channel: str) -> None:
+    def unsubscribe_channel(self, channel: str) -> None:
         self.channels.discard(channel)
         self._subscriptions.put_nowait(((channel,), None))
 
-    def publish(self, channel: str, line: str) -> None:
+    def publish_line(self, channel: str, line: str) -> None:
         """`line` must not contain a line feed."""
-        self._enqueue(Publication(channel, line))
+        self._enqueue_publication(Publication(channel, line))
 
-    async def publish_and_count(self, channel: str, line: str) -> int:
+    async def publish_and_count_subscribers(self, channel: str, line: str) -> int:
         """Returns the number of subscribers that received `line`."""
         subscriber_count = asyncio.Future[int]()
-        self._enqueue(Publication(channel, line, subscriber_count))
+        self._enqueue_publication(Publication(channel, line, subscriber_count))
         return await asyncio.shield(subscriber_count)
 
-    async def flush(self) -> None:
+    async def flush_publications(self) -> None:
         await self._publications.join()
 
-    def fail(self, reason: str) -> None:
+    def report_failure(self, reason: str) -> None:
         self._failures.put_nowait(reason)
 
-    async def run(self) -> None:
+    async def run_loops(self) -> None:
         """Ends only by raising a group of `LINK_ERRORS`."""
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._read_messages())
@@ -73,10 +73,10 @@ class RedisLink:
             tasks.create_task(self._write_subscriptions())
             raise ConnectionError(await self._failures.get())
 
-    def _enqueue(self, publication: Publication) -> None:
+    def _enqueue_publication(self, publication: Publication) -> None:
         self._queued_bytes += len(publication.line)
         if self._queued_bytes > MAX_QUEUED_BYTES:
-            self.fail(f"more than {MAX_QUEUED_BYTES} bytes are queued for Redis")
+            self.report_failure(f"more than {MAX_QUEUED_BYTES} bytes are queued for Redis")
         else:
             self._publications.put_nowait(publication)
 
@@ -85,7 +85,7 @@ class RedisLink:
             message = await self._pubsub.get_message(timeout=None)
             if message and message["type"] == "message":
                 for line in message["data"].split(b"\n"):
-                    self._receive(line)
+                    self._receive_line(line)
             elif message and message["type"] == "subscribe":
                 self._confirmations.put_nowait(None)
 
@@ -118,7 +118,9 @@ class RedisLink:
 
 
 @asynccontextmanager
-async def open_link(redis_url: str, receive: Callable[[bytes], None]) -> AsyncIterator[RedisLink]:
+async def open_link(
+    redis_url: str, receive_line: Callable[[bytes], None]
+) -> AsyncIterator[RedisLink]:
     """If the link fails, the block is cancelled and a group of `LINK_ERRORS` is raised."""
     redis = Redis.from_url(
         redis_url,
@@ -130,7 +132,7 @@ async def open_link(redis_url: str, receive: Callable[[bytes], None]) -> AsyncIt
     async with redis, redis.pubsub() as pubsub, asyncio.TaskGroup() as tasks:
         async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
             await pubsub.connect()  # type: ignore[no-untyped-call]
-        link = RedisLink(redis, pubsub, receive)
-        task = tasks.create_task(link.run())
+        link = RedisLink(redis, pubsub, receive_line)
+        task = tasks.create_task(link.run_loops())
         yield link
         task.cancel()

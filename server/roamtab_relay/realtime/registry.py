@@ -27,7 +27,7 @@ class RoomRegistry:
         room = self._rooms[account_id]
         self._reference_counts[account_id] += 1
         try:
-            await room.load(should_reload=should_reload)
+            await room.load_state(should_reload=should_reload)
             yield room
         finally:
             self._reference_counts[account_id] -= 1
@@ -39,10 +39,10 @@ class RoomRegistry:
         rooms = self._rooms.values()
         return [connection for room in rooms for connection in room.router.connections.values()]
 
-    def publish(self, account_id: UUID, event: Event) -> None:
+    def publish_event(self, account_id: UUID, event: Event) -> None:
         """Reaches the account's sockets on every process, whether or not it has a room here."""
         self.receive_event(account_id, event)
-        self._bus.broadcast(account_id, event)
+        self._bus.broadcast_event(account_id, event)
 
     def receive_event(self, account_id: UUID, event: Event) -> None:
         if room := self._rooms.get(account_id):

@@ -42,7 +42,7 @@ class Room:
         self._load_lock = asyncio.Lock()
         self._is_loaded = False
 
-    async def load(self, *, should_reload: bool) -> None:
+    async def load_state(self, *, should_reload: bool) -> None:
         """Reads the live state from the other processes, and the stored state from PostgreSQL."""
         async with self._load_lock:
             if not self._is_loaded:
@@ -90,9 +90,9 @@ class Room:
                 self.revocation_count += 1
                 for connection in self.router.connections.values():
                     if connection.principal.session_id in event.session_ids:
-                        connection.revoke(event.reason)
+                        connection.close_as_revoked(event.reason)
             case events.StoredStateChanged():
-                self._tasks.start(self._reload_stored_state())
+                self._tasks.start_task(self._reload_stored_state())
             case events.NotificationOffered():
                 for phone in self._phones.values():
                     if phone.is_ready:
@@ -125,7 +125,7 @@ class Room:
         for address, phone in self._phones.items():
             is_older = phone.is_ready and address != event.phone
             if is_older and phone.principal.session_id == event.session_id:
-                phone.outbox.close(CloseCode.REPLACED)
+                phone.outbox.close_socket(CloseCode.REPLACED)
 
     async def _reload_stored_state(self) -> None:
         async with self._load_lock:

@@ -45,7 +45,7 @@ async def serve_socket(
             )
             await run_connection(websocket, outbox, context.rate_limiter, hub, claims)
     finally:
-        outbox.close(CloseCode.NORMAL)
+        outbox.close_socket(CloseCode.NORMAL)
         metrics.CLOSED_SOCKETS.labels(outbox.close_code.result().name.lower()).inc()
         # A client that has stopped reading blocks the close frame too.
         with suppress(TimeoutError):
@@ -55,7 +55,7 @@ async def serve_socket(
 async def run_connection(
     websocket: WebSocket, outbox: Outbox, rate_limiter: RateLimiter, hub: Hub, claims: AccessClaims
 ) -> None:
-    async with hub.connect(claims, outbox) as connection:
+    async with hub.register_socket(claims, outbox) as connection:
         gauge = metrics.OPEN_SOCKETS.labels(
             "agent" if connection.principal.computer_id else "phone"
         )
@@ -93,22 +93,22 @@ async def read_messages(
             while message_count >= limits.MESSAGES_PER_BATCH:
                 message_count -= limits.MESSAGES_PER_BATCH
                 await limits.enforce_limit(rate_limiter, limit, principal.session_id)
-                # Buffered messages are received without suspending, so other sockets get a turn.
+                # Receiving a buffered message does not suspend, so this yields to other sockets.
                 await asyncio.sleep(0)
-        outbox.close(CloseCode.NORMAL)
+        outbox.close_socket(CloseCode.NORMAL)
 
 
 async def write_messages(websocket: WebSocket, outbox: Outbox) -> None:
     # uvicorn raises RuntimeError for a send after it has itself failed the connection.
     with suppress(WebSocketDisconnect, RuntimeError):
         await outbox.drain_into(websocket)
-    outbox.close(CloseCode.NORMAL)
+    outbox.close_socket(CloseCode.NORMAL)
 
 
 def send_error(outbox: Outbox, error: SocketError) -> None:
     outbox.put_message(error.message)
     if error.close_code:
-        outbox.close(error.close_code)
+        outbox.close_socket(error.close_code)
 
 
 @contextmanager
@@ -119,7 +119,9 @@ def close_on_failure(outbox: Outbox) -> Iterator[None]:
     except SocketError as error:
         send_error(outbox, error)
     except ApiError:
-        outbox.close(CloseCode.INVALID_TOKEN)
+        outbox.close_socket(CloseCode.INVALID_TOKEN)
     except Exception as error:
         log_failure("socket", error)
-        outbox.close(CloseCode.TRY_AGAIN_LATER if is_outage(error) else CloseCode.INTERNAL_ERROR)
+        outbox.close_socket(
+            CloseCode.TRY_AGAIN_LATER if is_outage(error) else CloseCode.INTERNAL_ERROR
+        )

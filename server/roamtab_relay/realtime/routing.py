@@ -19,16 +19,16 @@ class EventRouter:
         self._bus = bus
         self._apply_event = apply_event
 
-    def publish(self, event: Event) -> None:
+    def publish_event(self, event: Event) -> None:
         """Applies `event` here and in every other process of the account."""
         self._apply_event(event)
-        self._bus.broadcast(self.account_id, event)
+        self._bus.broadcast_event(self.account_id, event)
 
-    def send(self, process_id: str, event: Event) -> None:
+    def send_event(self, process_id: str, event: Event) -> None:
         if process_id == self.process_id:
             self._apply_event(event)
         else:
-            self._bus.send(process_id, self.account_id, event)
+            self._bus.send_event(process_id, self.account_id, event)
 
     def send_frame(self, source: Address, target: Address, frame: bytes) -> None:
         """The hot path: within one process, it creates no event."""
@@ -36,4 +36,4 @@ class EventRouter:
             connection.deliver_frame(source, frame)
         elif target.process_id != self.process_id:
             event = FrameForwarded(source=source, target=target, frame=frame)
-            self._bus.send(target.process_id, self.account_id, event)
+            self._bus.send_event(target.process_id, self.account_id, event)

@@ -19,7 +19,7 @@ def post_credential(relay):
 @pytest.fixture
 def log_in_with_apple(relay, apple, post_credential):
     async def log_in(**claims):
-        return create_client(relay, await post_credential(apple.authorize(**claims)))
+        return create_client(relay, await post_credential(apple.create_credential(**claims)))
 
     return log_in
 
@@ -41,7 +41,7 @@ async def test_only_a_verified_address_is_stored(log_in_with_apple, email_verifi
 
 
 async def test_password_account_is_never_linked_by_address(apple, post_credential, phone):
-    response = await post_credential(apple.authorize(email=phone.email))
+    response = await post_credential(apple.create_credential(email=phone.email))
     assert get_refusal(response) == (409, "email_taken")
 
 
@@ -56,22 +56,24 @@ async def test_apple_account_has_no_password(relay, log_in_with_apple):
     "claims", [{"iss": "https://example.com"}, {"aud": "other.app"}, {"exp": 1}, {"nonce": "other"}]
 )
 async def test_token_with_a_wrong_claim_is_refused(apple, post_credential, claims):
-    assert get_refusal(await post_credential(apple.authorize(**claims))) == INVALID_TOKEN
+    assert get_refusal(await post_credential(apple.create_credential(**claims))) == INVALID_TOKEN
 
 
 async def test_token_signed_with_another_key_is_refused(apple, post_credential):
-    credential = apple.authorize(signing_key=generate_signing_key())
+    credential = apple.create_credential(signing_key=generate_signing_key())
     assert get_refusal(await post_credential(credential)) == INVALID_TOKEN
 
 
 async def test_credential_works_once(apple, post_credential):
-    credential = apple.authorize()
+    credential = apple.create_credential()
     await post_credential(credential)
     assert get_refusal(await post_credential(credential)) == INVALID_TOKEN
 
 
 async def test_code_of_another_user_is_refused(apple, post_credential):
-    credential = apple.authorize() | {"authorizationCode": apple.authorize()["authorizationCode"]}
+    credential = apple.create_credential() | {
+        "authorizationCode": apple.create_credential()["authorizationCode"]
+    }
     assert get_refusal(await post_credential(credential)) == INVALID_TOKEN
 
 
@@ -84,18 +86,21 @@ async def test_outage_at_apple_is_not_a_refusal_of_the_user(
     apple, post_credential, monkeypatch, response
 ):
     monkeypatch.setattr(apple, "forced_response", response)
-    assert get_refusal(await post_credential(apple.authorize())) == (503, "apple_unavailable")
+    assert get_refusal(await post_credential(apple.create_credential())) == (
+        503,
+        "apple_unavailable",
+    )
 
 
 async def test_missing_apple_settings_are_reported(start_relay, apple):
     relay = await start_relay()
-    response = await relay.client.post("/auth/apple", json=apple.authorize())
+    response = await relay.client.post("/auth/apple", json=apple.create_credential())
     assert get_refusal(response) == (503, "apple_not_configured")
 
 
 async def test_wrong_apple_settings_are_not_a_refusal_of_the_user(start_relay, apple):
     relay = await start_relay(**apple.relay_settings | {"apple_team_id": "OTHER12345"})
-    response = await relay.client.post("/auth/apple", json=apple.authorize())
+    response = await relay.client.post("/auth/apple", json=apple.create_credential())
     assert get_refusal(response) == (503, "apple_not_configured")
 
 

@@ -31,29 +31,29 @@ def post_reset(relay, email):
 
 @pytest.fixture
 def request_code(relay, phone, mailbox):
-    async def request():
+    async def request_and_read_code():
         (await post_reset(relay, phone.email)).raise_for_status()
         return await mailbox.take_code(phone.email)
 
-    return request
+    return request_and_read_code
 
 
 @pytest.fixture
 def confirm_code(relay, phone):
-    def confirm(code, email=phone.email):
+    def post_confirmation(code, email=phone.email):
         body = {"email": email, "code": code, "password": NEW_PASSWORD}
         return relay.client.post("/auth/reset/confirm", json=body)
 
-    return confirm
+    return post_confirmation
 
 
 @pytest.fixture
 def submit_wrong_codes(confirm_code):
-    async def submit(code, guess_count):
+    async def submit_guesses(code, guess_count):
         wrong_code = f"{(int(code) + 1) % 10**6:06d}"
         await asyncio.gather(*(confirm_code(wrong_code) for _ in range(guess_count)))
 
-    return submit
+    return submit_guesses
 
 
 @pytest.fixture
@@ -148,7 +148,7 @@ async def test_unknown_address_is_answered_like_a_known_one(relay, confirm_code)
 
 async def test_apple_account_is_told_how_to_sign_in(relay, apple, mailbox):
     email = create_email()
-    await relay.client.post("/auth/apple", json=apple.authorize(email=email))
+    await relay.client.post("/auth/apple", json=apple.create_credential(email=email))
     await post_reset(relay, email)
     assert "Sign in with Apple" in await mailbox.take_text(email)
 
@@ -183,11 +183,11 @@ async def test_mail_is_sent_with_starttls_and_a_login(start_relay, phone, tmp_pa
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     authority.issue_cert("127.0.0.1").configure_cert(tls_context)
 
-    def authenticate(server, session, envelope, mechanism, credentials):
+    def check_credentials(server, session, envelope, mechanism, credentials):
         return AuthResult(success=credentials == (b"relay", b"secret"))
 
     async with run_mail_server(
-        tls_context=tls_context, auth_required=True, authenticator=authenticate
+        tls_context=tls_context, auth_required=True, authenticator=check_credentials
     ) as mailbox:
         login = {"smtp_security": "starttls", "smtp_username": "relay", "smtp_password": "secret"}
         await post_reset(await start_relay(**mailbox.relay_settings | login), phone.email)

@@ -41,7 +41,7 @@ async def test_public_route_is_limited_by_address(limited_relay, path, limit):
     assert int(response.headers["Retry-After"]) > 0
 
 
-async def test_password_guesses_lock_out_the_guesser_but_not_the_owner(limited_relay, phone):
+async def test_password_guesses_lock_out_their_address_but_not_the_owner(limited_relay, phone):
     for _ in range(get_allowance(limits.LOGIN_BY_EMAIL_AND_ADDRESS)):
         await post_login(limited_relay, phone.email.upper(), "192.0.2.1", "a wrong guess")
     assert get_refusal(await post_login(limited_relay, phone.email, "192.0.2.1")) == RATE_LIMITED

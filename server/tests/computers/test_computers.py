@@ -43,8 +43,8 @@ async def test_a_rename_reaches_the_agent_and_the_phone(pair):
     response = await pair.phone.patch(path, json={"name": " 书房 "})
 
     assert response.json()["name"] == "书房"
-    assert await pair.agent_socket.receive() == {"type": "renamed", "computerName": "书房"}
-    assert (await pair.phone_socket.wait_for("computers"))["computers"][0]["name"] == "书房"
+    assert await pair.agent_socket.receive_message() == {"type": "renamed", "computerName": "书房"}
+    assert (await pair.phone_socket.wait_for_message("computers"))["computers"][0]["name"] == "书房"
 
 
 @pytest.mark.parametrize("name", ["", "  ", "a\x00", "a\x9b2J", "x" * 256])
@@ -70,7 +70,9 @@ async def test_signing_in_again_keeps_the_computer_and_its_new_name(relay, phone
 async def test_a_removed_computer_leaves_the_lists(pair):
     await pair.phone.delete(f"/computers/{pair.computer.computer_id}")
 
-    await pair.phone_socket.wait_for("computers", lambda message: message["computers"] == [])
+    await pair.phone_socket.wait_for_message(
+        "computers", lambda message: message["computers"] == []
+    )
     assert (await pair.phone.get("/tabs")).json() == []
 
 

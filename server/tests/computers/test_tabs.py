@@ -43,7 +43,7 @@ async def connect_writer(writer, computer, tab):
 
 async def test_the_http_list_has_the_sockets_live_records(pair):
     await pair.agent_socket.report_tab(create_waiting_tab(pair.tab))
-    record = (await pair.phone_socket.wait_for("state"))["tab"]
+    record = (await pair.phone_socket.wait_for_message("state"))["tab"]
     await pair.phone_socket.close()
 
     assert (await pair.phone.get("/tabs")).json() == [record]
@@ -69,7 +69,7 @@ async def test_a_closed_tab_is_deleted_by_the_periodic_write(
     pair = await connect_pair(sockets, relay, relay)
     await wait_for_stored_directories(database, pair.computer, [pair.tab["cwd"]])
 
-    await pair.agent_socket.send({"type": "tab_closed", "tabId": pair.tab_id})
+    await pair.agent_socket.send_message({"type": "tab_closed", "tabId": pair.tab_id})
 
     await wait_for_stored_directories(database, pair.computer, [])
 
@@ -77,7 +77,7 @@ async def test_a_closed_tab_is_deleted_by_the_periodic_write(
 async def test_muting_a_tab_reaches_the_phone(pair):
     await pair.phone.patch(f"/tabs/{pair.tab_id}", json={"isMuted": True})
 
-    assert (await pair.phone_socket.wait_for("state"))["tab"]["isMuted"]
+    assert (await pair.phone_socket.wait_for_message("state"))["tab"]["isMuted"]
 
 
 async def test_muting_a_tab_whose_computer_was_just_removed_writes_nothing(database):
@@ -109,7 +109,7 @@ async def test_a_write_from_an_earlier_connection_is_dropped(relay, phone, write
     computer_id = await connect_writer(writer, computer, TabReport(**create_tab()))
     await writer.record_connection(computer_id, "1.0.0", "/home/ada", [])
 
-    await writer.flush()
+    await writer.flush_writes()
 
     assert await list_stored_directories(database, computer) == []
 
@@ -120,6 +120,6 @@ async def test_a_removed_computer_does_not_fail_the_batch(relay, phone, writer, 
     await connect_writer(writer, kept, TabReport(**create_tab(cwd="/kept")))
     await phone.delete(f"/computers/{removed.computer_id}")
 
-    await writer.flush()
+    await writer.flush_writes()
 
     assert await list_stored_directories(database, kept) == ["/kept"]

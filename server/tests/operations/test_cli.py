@@ -16,7 +16,7 @@ from tests.support.relays import JWT_SECRET
 def get_error_line(database_url):
     """Runs a command that must fail, and returns its one line of output."""
 
-    async def run(*arguments, **variables):
+    async def run_command(*arguments, **variables):
         unset = {name.upper(): None for name in Settings.model_fields}
         environment = unset | {"JWT_SECRET": JWT_SECRET, "DATABASE_URL": database_url} | variables
         result = await asyncio.to_thread(CliRunner().invoke, main, arguments, env=environment)
@@ -24,7 +24,7 @@ def get_error_line(database_url):
         [line] = result.stderr.splitlines()
         return line
 
-    return run
+    return run_command
 
 
 @pytest.mark.parametrize(

@@ -8,7 +8,7 @@ from roamtab_relay.operations.schema import (
     has_pending_migrations,
     migrate_database,
 )
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_migrated_database
 
 
 async def test_migrations_produce_the_schema_of_the_models(database_url):
@@ -17,8 +17,7 @@ async def test_migrations_produce_the_schema_of_the_models(database_url):
 
 
 async def test_migrations_can_be_reverted_and_applied_again():
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(migrate_database, url)
+    async with create_migrated_database() as url:
         await asyncio.to_thread(command.downgrade, create_alembic_config(url), "base")
         assert await has_pending_migrations(url)
         await asyncio.to_thread(migrate_database, url)
@@ -26,8 +25,7 @@ async def test_migrations_can_be_reverted_and_applied_again():
 
 
 async def test_schema_of_a_newer_release_is_left_unchanged():
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(migrate_database, url)
+    async with create_migrated_database() as url:
         connection = await asyncpg.connect(url)
         await connection.execute("UPDATE alembic_version SET version_num = 'newer'")
 

@@ -6,9 +6,8 @@ from urllib.parse import urlsplit
 
 import pytest
 
-from roamtab_relay.operations.schema import migrate_database
 from tests.support.clients import PASSWORD, create_client, get_refusal, sign_up
-from tests.support.databases import create_temporary_database, execute_on_server
+from tests.support.databases import create_migrated_database, execute_on_server
 from tests.support.programs import reserve_port
 
 UNAVAILABLE = (503, "service_unavailable")
@@ -37,8 +36,7 @@ async def list_refusals(relay, phone):
 
 
 async def test_session_survives_a_database_restart(start_relay, exit_stack):
-    url = await exit_stack.enter_async_context(create_temporary_database())
-    await asyncio.to_thread(migrate_database, url)
+    url = await exit_stack.enter_async_context(create_migrated_database())
     relay = await start_relay(database_url=url)
     phone = await sign_up(relay)
     async with refuse_connections(url):

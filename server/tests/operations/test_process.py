@@ -6,7 +6,6 @@ import re
 import signal
 
 import pytest
-from websockets.asyncio.client import connect
 
 from roamtab_relay.operations.logs import describe_exception
 from tests.support.clients import (
@@ -22,27 +21,22 @@ from tests.support.relays import JWT_SECRET
 SERVICE_RESTART = 1012
 
 
-async def open_phone_socket(relay, phone):
-    socket = await connect(f"{relay.ws_url}?token={phone.access_token}", proxy=None)
-    await socket.send(json.dumps({"type": "hello", "protocolVersion": 1}))
-    await socket.recv()
-    return socket
-
-
-async def use_every_credential(relay, mailbox):
+async def use_every_credential(relay, mailbox, sockets):
     """Returns each secret that passed through the relay."""
 
-    async def post(path, **body):
+    async def post_json(path, **body):
         return (await relay.client.post(path, json=body)).raise_for_status()
 
     phone = await sign_up(relay)
-    await (await open_phone_socket(relay, phone)).close()
+    await (await sockets.connect_phone(relay, phone)).close()
     await relay.client.get("/unknown", params={"token": phone.access_token})
     await relay.client.post("/auth/signup", json={"email": "invalid", "password": PASSWORD})
-    refreshed = create_client(relay, await post("/auth/refresh", refreshToken=phone.refresh_token))
-    codes = (await post("/auth/device/code", computer=create_computer_identity())).json()
+    refreshed = create_client(
+        relay, await post_json("/auth/refresh", refreshToken=phone.refresh_token)
+    )
+    codes = (await post_json("/auth/device/code", computer=create_computer_identity())).json()
     await phone.post("/auth/device/approve", json={"userCode": codes["userCode"]})
-    await post("/auth/reset", email=phone.email)
+    await post_json("/auth/reset", email=phone.email)
     reset_code = await mailbox.take_code(phone.email)
     clients = [phone, refreshed, await log_in(relay, phone)]
     tokens = [token for client in clients for token in (client.access_token, client.refresh_token)]
@@ -52,11 +46,10 @@ async def use_every_credential(relay, mailbox):
 
 
 async def test_no_credential_reaches_the_log_or_the_database(
-    start_relay_process, mailbox, database_url
+    start_relay_process, mailbox, sockets, database_url
 ):
-    variables = {name.upper(): str(value) for name, value in mailbox.relay_settings.items()}
-    relay = await start_relay_process(LOG_LEVEL="debug", **variables)
-    reset_code, secrets = await use_every_credential(relay, mailbox)
+    relay = await start_relay_process(LOG_LEVEL="debug", **mailbox.relay_variables)
+    reset_code, secrets = await use_every_credential(relay, mailbox, sockets)
 
     log_text = relay.read_log()
     assert "sign_up" in [json.loads(line).get("route") for line in log_text.splitlines()]
@@ -76,19 +69,18 @@ def test_logged_exception_has_its_type_but_not_its_message():
     assert "typed text" not in str(description)
 
 
-async def test_sigterm_tells_sockets_to_reconnect(start_relay_process, phone):
+async def test_sigterm_tells_sockets_to_reconnect(start_relay_process, phone, sockets):
     relay = await start_relay_process()
-    socket = await open_phone_socket(relay, phone)
+    socket = await sockets.connect_phone(relay, phone)
     relay.process.send_signal(signal.SIGTERM)
-    await socket.wait_closed()
+    assert await socket.receive_until_closed() == ([], SERVICE_RESTART)
     await relay.process.wait()
-    assert socket.close_code == SERVICE_RESTART
     assert '"level": "error"' not in relay.read_log()
 
 
-async def test_sigterm_lets_a_running_request_finish(start_relay_process, phone):
+async def test_sigterm_lets_a_running_request_finish(start_relay_process, phone, sockets):
     relay = await start_relay_process()
-    socket = await open_phone_socket(relay, phone)
+    socket = await sockets.connect_phone(relay, phone)
     body = json.dumps({"email": phone.email, "password": PASSWORD}).encode()
     reader, writer = await asyncio.open_connection("127.0.0.1", relay.port)
     writer.write(
@@ -98,7 +90,7 @@ async def test_sigterm_lets_a_running_request_finish(start_relay_process, phone)
     # The interim response shows that the route has started.
     await reader.readuntil(b"100 Continue\r\n\r\n")
     relay.process.send_signal(signal.SIGTERM)
-    await socket.wait_closed()
+    await socket.receive_until_closed()
 
     writer.write(body)
     assert await reader.readline() == b"HTTP/1.1 200 OK\r\n"

@@ -1,18 +1,15 @@
-import asyncio
 
 import pytest
 
-from roamtab_relay.operations.schema import migrate_database
 from roamtab_relay.realtime import notifier
-from tests.support.databases import create_temporary_database
+from tests.support.databases import create_migrated_database
 from tests.support.fake_push_gateway import run_fake_push_gateway
 
 
 @pytest.fixture(scope="package")
 async def private_database_url():
     """Any relay on a database may claim an offline notification, so these tests have their own."""
-    async with create_temporary_database() as url:
-        await asyncio.to_thread(migrate_database, url)
+    async with create_migrated_database() as url:
         yield url
 
 
@@ -30,7 +27,7 @@ def redis_url_or_none(request):
 def start_relays(start_relay, gateway, private_database_url, redis_url_or_none):
     """Starts the phone's relay and the agent's, which are the same one without Redis."""
 
-    async def start():
+    async def start_servers():
         settings = {
             "database_url": private_database_url,
             "push_gateway_url": gateway.url,
@@ -39,7 +36,7 @@ def start_relays(start_relay, gateway, private_database_url, redis_url_or_none):
         first = await start_relay(**settings)
         return first, await start_relay(**settings) if redis_url_or_none else first
 
-    return start
+    return start_servers
 
 
 @pytest.fixture

@@ -17,12 +17,12 @@ async def relays(start_relays, monkeypatch):
 
 @pytest.fixture
 def connect_registered_pair(sockets, relays):
-    async def connect(**tab_overrides):
+    async def connect_and_register(**tab_overrides):
         pair = await connect_pair(sockets, *relays, **tab_overrides)
         await pair.phone.post("/push/token", json={"token": str(uuid4())})
         return pair
 
-    return connect
+    return connect_and_register
 
 
 @pytest.fixture
@@ -32,8 +32,8 @@ def list_pushes_after_barrier(connect_registered_pair, gateway):
     async def list_pushes(tab_id):
         barrier_pair = await connect_registered_pair()
         await barrier_pair.agent_socket.close()
-        await gateway.wait_for_tab(barrier_pair.tab_id)
-        return gateway.list_for_tab(tab_id)
+        await gateway.wait_for_tab_pushes(barrier_pair.tab_id)
+        return gateway.list_tab_pushes(tab_id)
 
     return list_pushes
 
@@ -45,7 +45,7 @@ async def test_a_computer_that_stays_offline_with_a_running_tab_is_notified_once
 
     await pair.agent_socket.close()
 
-    await gateway.wait_for_tab(pair.tab_id)
+    await gateway.wait_for_tab_pushes(pair.tab_id)
     [push] = await list_pushes_after_barrier(pair.tab_id)
     assert push["title"] == "Desk is offline"
 
@@ -53,11 +53,11 @@ async def test_a_computer_that_stays_offline_with_a_running_tab_is_notified_once
 async def test_each_absence_is_notified(connect_registered_pair, gateway, sockets):
     pair = await connect_registered_pair()
     await pair.agent_socket.close()
-    await gateway.wait_for_tab(pair.tab_id)
+    await gateway.wait_for_tab_pushes(pair.tab_id)
 
     await (await sockets.connect_agent(pair.agent_relay, pair.computer, pair.tab)).close()
 
-    assert len(await gateway.wait_for_tab(pair.tab_id, count=2)) == 2
+    assert len(await gateway.wait_for_tab_pushes(pair.tab_id, count=2)) == 2
 
 
 async def test_an_online_computer_is_not_notified(
@@ -83,7 +83,7 @@ async def test_a_computer_whose_running_tab_is_muted_is_not_notified(
 ):
     pair = await connect_registered_pair()
     await pair.phone.patch(f"/tabs/{pair.tab_id}", json={"isMuted": True})
-    await pair.phone_socket.wait_for("state")
+    await pair.phone_socket.wait_for_message("state")
 
     await pair.agent_socket.close()
 

@@ -18,7 +18,7 @@ async def list_earlier_pushes(pair, gateway):
     """Returns what the gateway got before the notification of a tab that starts to wait now."""
     barrier_tab = create_tab()
     await pair.agent_socket.request_attention(barrier_tab)
-    await gateway.wait_for_tab(barrier_tab["id"])
+    await gateway.wait_for_tab_pushes(barrier_tab["id"])
     return [push for push in gateway.notifications if push["data"]["tabId"] != barrier_tab["id"]]
 
 
@@ -27,7 +27,7 @@ async def test_a_phone_that_claims_gets_the_notification_on_its_socket(pair):
 
     await pair.phone_socket.claim_offer()
 
-    assert await pair.phone_socket.receive() == {
+    assert await pair.phone_socket.receive_message() == {
         "type": "notification",
         "kind": "waiting",
         "computerId": pair.computer.computer_id,
@@ -44,7 +44,9 @@ async def test_only_phones_that_did_not_claim_are_pushed(pair, gateway):
     await pair.agent_socket.request_attention(pair.tab)
     await pair.phone_socket.claim_offer()
 
-    assert [push["tokens"] for push in await gateway.wait_for_tab(pair.tab_id)] == [["suspended"]]
+    assert [push["tokens"] for push in await gateway.wait_for_tab_pushes(pair.tab_id)] == [
+        ["suspended"]
+    ]
 
 
 async def test_a_prompt_that_was_answered_meanwhile_is_not_pushed(pair, gateway):
@@ -63,7 +65,7 @@ class TestWithoutClaim:
 
         await pair.agent_socket.request_attention(pair.tab)
 
-        assert await gateway.wait_for_tab(pair.tab_id) == [
+        assert await gateway.wait_for_tab_pushes(pair.tab_id) == [
             {
                 "tokens": ["token"],
                 "platform": 1,
@@ -80,13 +82,13 @@ class TestWithoutClaim:
 
         await pair.agent_socket.request_attention(pair.tab)
 
-        [push] = await gateway.wait_for_tab(pair.tab_id)
+        [push] = await gateway.wait_for_tab_pushes(pair.tab_id)
         assert push["title"] == "等待你回复"
 
     async def test_a_late_claim_gets_nothing(self, pair, gateway):
         await register_token(pair.phone, "token")
         await pair.agent_socket.request_attention(pair.tab)
-        await gateway.wait_for_tab(pair.tab_id)
+        await gateway.wait_for_tab_pushes(pair.tab_id)
 
         await pair.phone_socket.claim_offer()
         await pair.drain_agent()
@@ -96,24 +98,24 @@ class TestWithoutClaim:
     async def test_a_prompt_is_notified_once_across_reconnects(self, pair, gateway, sockets):
         await register_token(pair.phone, "token")
         attention = await pair.agent_socket.request_attention(pair.tab)
-        await gateway.wait_for_tab(pair.tab_id)
+        await gateway.wait_for_tab_pushes(pair.tab_id)
         waiting_tab = pair.tab | {"state": "waiting"}
 
         pair.agent_socket = await sockets.connect_agent(
             pair.phone_relay, pair.computer, waiting_tab
         )
-        await pair.agent_socket.send(attention)
+        await pair.agent_socket.send_message(attention)
 
         assert len(await list_earlier_pushes(pair, gateway)) == 1
 
     async def test_the_next_prompt_of_a_tab_is_notified(self, pair, gateway):
         await register_token(pair.phone, "token")
         await pair.agent_socket.request_attention(pair.tab)
-        await gateway.wait_for_tab(pair.tab_id)
+        await gateway.wait_for_tab_pushes(pair.tab_id)
 
         await pair.agent_socket.request_attention(pair.tab)
 
-        assert len(await gateway.wait_for_tab(pair.tab_id, count=2)) == 2
+        assert len(await gateway.wait_for_tab_pushes(pair.tab_id, count=2)) == 2
 
     async def test_a_muted_tab_is_not_notified(self, pair, gateway):
         await register_token(pair.phone, "token")
@@ -130,7 +132,9 @@ class TestWithoutClaim:
 
         await pair.agent_socket.request_attention(pair.tab)
 
-        assert [push["tokens"] for push in await gateway.wait_for_tab(pair.tab_id)] == [["kept"]]
+        assert [push["tokens"] for push in await gateway.wait_for_tab_pushes(pair.tab_id)] == [
+            ["kept"]
+        ]
 
     async def test_a_device_that_signs_in_again_is_pushed_once(self, pair, gateway):
         await register_token(pair.phone, "token")
@@ -138,13 +142,13 @@ class TestWithoutClaim:
 
         await pair.agent_socket.request_attention(pair.tab)
 
-        assert len(await gateway.wait_for_tab(pair.tab_id)) == 1
+        assert len(await gateway.wait_for_tab_pushes(pair.tab_id)) == 1
 
     async def test_a_gateway_failure_is_not_retried_and_stops_nothing(self, pair, gateway):
         await register_token(pair.phone, "token")
         gateway.status_code = 500
 
         await pair.agent_socket.request_attention(pair.tab)
-        await gateway.wait_for_tab(pair.tab_id)
+        await gateway.wait_for_tab_pushes(pair.tab_id)
 
         assert len(await list_earlier_pushes(pair, gateway)) == 1

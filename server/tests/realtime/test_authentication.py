@@ -18,30 +18,30 @@ def create_expired_token(relay, client):
 @pytest.fixture
 async def socket(relay, phone, sockets):
     """Waits for the refreshed token of `phone`."""
-    return await sockets.open(relay, create_expired_token(relay, phone), is_refreshing=True)
+    return await sockets.open_socket(relay, create_expired_token(relay, phone), is_refreshing=True)
 
 
 async def send_token_and_hello(socket, access_token):
-    await socket.send({"type": "authenticate", "accessToken": access_token})
-    await socket.send(PHONE_HELLO)
+    await socket.send_message({"type": "authenticate", "accessToken": access_token})
+    await socket.send_message(PHONE_HELLO)
 
 
 async def test_a_valid_token_of_the_same_session_is_accepted(socket, phone):
     await send_token_and_hello(socket, phone.access_token)
 
-    assert await socket.receive() == {"type": "hello_ack", "accountId": phone.account_id}
+    assert await socket.receive_message() == {"type": "hello_ack", "accountId": phone.account_id}
 
 
 async def test_a_client_whose_clock_is_ahead_is_accepted(relay, phone, sockets):
-    socket = await sockets.open(relay, phone.access_token, is_refreshing=True)
+    socket = await sockets.open_socket(relay, phone.access_token, is_refreshing=True)
 
     await send_token_and_hello(socket, phone.access_token)
 
-    assert (await socket.receive())["type"] == "hello_ack"
+    assert (await socket.receive_message())["type"] == "hello_ack"
 
 
 async def test_an_expired_token_is_refused_without_is_refreshing(relay, phone, sockets):
-    socket = await sockets.open(relay, create_expired_token(relay, phone))
+    socket = await sockets.open_socket(relay, create_expired_token(relay, phone))
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -49,13 +49,15 @@ async def test_an_expired_token_is_refused_without_is_refreshing(relay, phone, s
 async def test_a_wrong_signature_is_refused_at_once(relay, phone, sockets):
     token = phone.access_token.rpartition(".")[0] + ".AAAA"
 
-    socket = await sockets.open(relay, token, is_refreshing=True)
+    socket = await sockets.open_socket(relay, token, is_refreshing=True)
 
     assert await socket.receive_until_closed() == ([], 4401)
 
 
 async def test_a_second_expired_token_is_refused(relay, socket, phone):
-    await socket.send({"type": "authenticate", "accessToken": create_expired_token(relay, phone)})
+    await socket.send_message(
+        {"type": "authenticate", "accessToken": create_expired_token(relay, phone)}
+    )
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -63,7 +65,7 @@ async def test_a_second_expired_token_is_refused(relay, socket, phone):
 async def test_another_sessions_token_is_refused(relay, socket, phone):
     other_phone = await log_in(relay, phone)
 
-    await socket.send({"type": "authenticate", "accessToken": other_phone.access_token})
+    await socket.send_message({"type": "authenticate", "accessToken": other_phone.access_token})
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -71,7 +73,7 @@ async def test_another_sessions_token_is_refused(relay, socket, phone):
 async def test_a_session_that_ended_meanwhile_is_refused(socket, phone):
     await phone.post("/auth/logout")
 
-    await socket.send({"type": "authenticate", "accessToken": phone.access_token})
+    await socket.send_message({"type": "authenticate", "accessToken": phone.access_token})
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -82,7 +84,7 @@ async def test_a_session_that_ended_meanwhile_is_refused(socket, phone):
     ids=ascii,
 )
 async def test_any_other_first_message_is_refused(socket, message):
-    await socket.send(message)
+    await socket.send_message(message)
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -90,7 +92,9 @@ async def test_any_other_first_message_is_refused(socket, message):
 async def test_a_socket_without_a_first_message_times_out(relay, phone, sockets, monkeypatch):
     monkeypatch.setattr(authentication, "AUTHENTICATE_TIMEOUT_SECONDS", 0)
 
-    socket = await sockets.open(relay, create_expired_token(relay, phone), is_refreshing=True)
+    socket = await sockets.open_socket(
+        relay, create_expired_token(relay, phone), is_refreshing=True
+    )
 
     [error], close_code = await socket.receive_until_closed()
     assert (error["code"], close_code) == ("invalid_message", 4408)
@@ -102,8 +106,10 @@ async def test_the_limit_on_expired_tokens_spares_the_valid_one(start_relay, soc
     session_id = verify_access_token(relay.settings, phone.access_token).session_id
     await exhaust_limit(relay, limits.REFRESHING_SOCKETS, session_id)
 
-    refused = await sockets.open(relay, create_expired_token(relay, phone), is_refreshing=True)
+    refused = await sockets.open_socket(
+        relay, create_expired_token(relay, phone), is_refreshing=True
+    )
     accepted = await sockets.connect_phone(relay, phone)
 
     assert (await refused.receive_until_closed())[1] == 4429
-    assert await accepted.drain() == []
+    assert await accepted.drain_messages() == []

@@ -31,14 +31,14 @@ async def flood_stalled_phone(pair, mebibyte_count):
     pair.phone_socket.stop_reading()
     frame = address_frame(peer_id, create_frame(FrameKind.DELTA, 1, LARGE_BODY))
     for _ in range(mebibyte_count):
-        await pair.agent_socket.send(frame)
+        await pair.agent_socket.send_message(frame)
     return peer_id
 
 
 async def test_a_phone_that_stops_reading_is_dropped_when_its_outbox_is_full(pair):
     peer_id = await flood_stalled_phone(pair, FLOOD_MEBIBYTES)
 
-    assert await pair.agent_socket.receive() == {"type": "peer_left", "peerId": peer_id}
+    assert await pair.agent_socket.receive_message() == {"type": "peer_left", "peerId": peer_id}
 
 
 async def test_a_phone_that_stops_reading_is_dropped_after_the_send_timeout(pair, monkeypatch):
@@ -47,7 +47,7 @@ async def test_a_phone_that_stops_reading_is_dropped_after_the_send_timeout(pair
 
     monkeypatch.setattr(connection, "SEND_TIMEOUT_SECONDS", 0.5)
 
-    assert await pair.agent_socket.receive() == {"type": "peer_left", "peerId": peer_id}
+    assert await pair.agent_socket.receive_message() == {"type": "peer_left", "peerId": peer_id}
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="TCP_USER_TIMEOUT is Linux's")
@@ -71,9 +71,9 @@ async def test_a_stalled_phone_does_not_block_another_phone(relay, pair, sockets
     pair.phone_socket = await sockets.connect_phone(relay, await log_in(relay, pair.phone))
     frame = create_frame(FrameKind.DELTA, 1)
 
-    await pair.agent_socket.send(address_frame(await pair.open_stream(1), frame))
+    await pair.agent_socket.send_message(address_frame(await pair.open_stream(1), frame))
 
-    assert await pair.phone_socket.receive() == frame
+    assert await pair.phone_socket.receive_message() == frame
 
 
 async def test_an_agent_that_stops_reading_goes_offline_and_the_phone_stays(pair):
@@ -81,9 +81,9 @@ async def test_an_agent_that_stops_reading_goes_offline_and_the_phone_stays(pair
     request = {"type": "input", "tabId": pair.tab_id, "data": "x" * len(LARGE_BODY)}
 
     for _ in range(FLOOD_MEBIBYTES):
-        await pair.phone_socket.send(request)
+        await pair.phone_socket.send_message(request)
 
-    assert (await pair.phone_socket.wait_for("error"))["code"] == "computer_offline"
+    assert (await pair.phone_socket.wait_for_message("error"))["code"] == "computer_offline"
 
 
 async def test_too_many_messages_close_the_socket(start_relay, sockets, monkeypatch):
@@ -93,7 +93,7 @@ async def test_too_many_messages_close_the_socket(start_relay, sockets, monkeypa
 
     # Connecting sent two messages, so the last of these completes the second batch.
     for _ in range(2 * limits.MESSAGES_PER_BATCH - 2):
-        await socket.send({"type": "ping"})
+        await socket.send_message({"type": "ping"})
 
     messages, close_code = await socket.receive_until_closed()
     assert (messages[-1]["code"], close_code) == ("rate_limited", 4429)
@@ -105,7 +105,7 @@ async def test_too_many_sockets_of_one_session_are_refused(start_relay, sockets,
     phone = await sign_up(relay)
     await sockets.connect_phone(relay, phone)
 
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
     [error], close_code = await socket.receive_until_closed()
     assert (error["code"], close_code) == ("rate_limited", 4429)
@@ -121,9 +121,11 @@ async def test_keystrokes_and_frames_run_no_database_query(pair):
 
     event.listen(Engine, "before_cursor_execute", record_statement)
     for _ in range(exchange_count):
-        await pair.forward({"type": "input", "tabId": pair.tab_id, "data": "x"})
-        await pair.agent_socket.send(address_frame(peer_id, create_frame(FrameKind.DELTA, 1)))
-        await pair.phone_socket.receive()
+        await pair.forward_request({"type": "input", "tabId": pair.tab_id, "data": "x"})
+        await pair.agent_socket.send_message(
+            address_frame(peer_id, create_frame(FrameKind.DELTA, 1))
+        )
+        await pair.phone_socket.receive_message()
     event.remove(Engine, "before_cursor_execute", record_statement)
 
     # The periodic checks may run meanwhile.

@@ -39,10 +39,10 @@ def test_a_changed_tab_costs_a_fraction_of_its_json():
 
 
 async def test_a_phone_that_asks_gets_compressed_messages(relay, phone, sockets):
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
-    await socket.send(PHONE_HELLO | {"shouldCompressMessages": True})
+    await socket.send_message(PHONE_HELLO | {"shouldCompressMessages": True})
 
-    frame = await socket.receive()
+    frame = await socket.receive_message()
     assert frame[0] == FrameKind.MESSAGE
     assert json.loads(inflate_messages([frame])[0])["type"] == "hello_ack"

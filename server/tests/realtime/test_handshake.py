@@ -12,11 +12,11 @@ async def test_a_phones_hello_is_answered_with_its_computers_and_their_tabs(rela
     computer = await sign_in_computer(relay, phone)
     tab = create_tab()
     await sockets.connect_agent(relay, computer, tab)
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
-    await socket.send(PHONE_HELLO)
+    await socket.send_message(PHONE_HELLO)
 
-    hello_ack, computers, tabs = await socket.drain()
+    hello_ack, computers, tabs = await socket.drain_messages()
     assert hello_ack == {"type": "hello_ack", "accountId": phone.account_id}
     assert [record["id"] for record in computers["computers"]] == [computer.computer_id]
     assert tabs["tabs"] == [tab | {"computerId": computer.computer_id, "isMuted": False}]
@@ -24,16 +24,16 @@ async def test_a_phones_hello_is_answered_with_its_computers_and_their_tabs(rela
 
 async def test_an_agents_hello_is_answered_with_its_computers_name(relay, phone, sockets):
     computer = await sign_in_computer(relay, phone, name="Studio")
-    socket = await sockets.open(relay, computer.access_token, is_agent=True)
+    socket = await sockets.open_socket(relay, computer.access_token, is_agent=True)
 
-    await socket.send(create_agent_hello())
+    await socket.send_message(create_agent_hello())
 
-    assert (await socket.wait_for("hello_ack"))["computerName"] == "Studio"
+    assert (await socket.wait_for_message("hello_ack"))["computerName"] == "Studio"
 
 
 @pytest.mark.parametrize("token", ["", "not-a-token", "%00%ff"])
 async def test_an_invalid_token_is_accepted_and_closed_with_4401(relay, sockets, token):
-    socket = await sockets.open(relay, token)
+    socket = await sockets.open_socket(relay, token)
 
     assert await socket.receive_until_closed() == ([], 4401)
 
@@ -46,34 +46,36 @@ async def test_another_protocol_version_names_what_to_update(
     relay, phone, sockets, version, expected_code
 ):
     computer = await sign_in_computer(relay, phone)
-    socket = await sockets.open(relay, computer.access_token, is_agent=True)
+    socket = await sockets.open_socket(relay, computer.access_token, is_agent=True)
 
-    await socket.send({"type": "hello", "protocolVersion": version, "tabs": "another shape"})
+    await socket.send_message(
+        {"type": "hello", "protocolVersion": version, "tabs": "another shape"}
+    )
 
     [error], close_code = await socket.receive_until_closed()
     assert (error["code"], close_code) == (expected_code, 4426)
 
 
 async def test_a_message_before_hello_is_refused(relay, phone, sockets):
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
-    await socket.send({"type": "ping"})
+    await socket.send_message({"type": "ping"})
 
-    assert (await socket.receive())["code"] == "invalid_message"
+    assert (await socket.receive_message())["code"] == "invalid_message"
 
 
 async def test_a_second_hello_is_refused(relay, phone, sockets):
     socket = await sockets.connect_phone(relay, phone)
 
-    await socket.send(PHONE_HELLO)
+    await socket.send_message(PHONE_HELLO)
 
-    assert (await socket.receive())["code"] == "invalid_message"
+    assert (await socket.receive_message())["code"] == "invalid_message"
 
 
 async def test_a_socket_without_hello_times_out(relay, phone, sockets, monkeypatch):
     monkeypatch.setattr(connection, "HELLO_TIMEOUT_SECONDS", 0)
 
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
     assert await socket.receive_until_closed() == ([], 4408)
 
@@ -88,9 +90,9 @@ async def test_a_malformed_message_gets_an_error_and_keeps_the_socket(
 ):
     socket = await sockets.connect_phone(relay, phone)
 
-    await socket.send(message)
+    await socket.send_message(message)
 
-    assert [error["code"] for error in await socket.drain()] == ["invalid_message"]
+    assert [error["code"] for error in await socket.drain_messages()] == ["invalid_message"]
 
 
 async def test_an_oversized_message_closes_the_socket_with_1009(relay, phone, sockets):
@@ -110,9 +112,9 @@ async def test_a_phones_new_socket_replaces_its_old_one(pair, sockets):
 
 
 async def test_hello_updates_the_phones_name(relay, phone, sockets):
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
-    await socket.send(PHONE_HELLO | {"deviceName": "Pixel"})
+    await socket.send_message(PHONE_HELLO | {"deviceName": "Pixel"})
 
     async def get_device_name():
         return (await phone.get("/sessions")).json()[0]["deviceName"]

@@ -79,7 +79,7 @@ def create_reply_cases(owner):
 async def peer_id(pair):
     """Gives `pair` a screen stream, an upload and a pending request."""
     await pair.open_upload(UPLOAD_STREAM_ID)
-    await pair.forward({"type": "close_tab", "tabId": pair.tab_id, "requestId": REQUEST_ID})
+    await pair.forward_request({"type": "close_tab", "tabId": pair.tab_id, "requestId": REQUEST_ID})
     return await pair.open_stream(SCREEN_STREAM_ID)
 
 
@@ -95,23 +95,25 @@ async def sibling(pair, sockets):
     tab = create_tab()
     socket = await sockets.connect_agent(pair.agent_relay, computer, tab)
     await pair.drain_phone()
-    await pair.phone_socket.send({"type": "close_tab", "tabId": tab["id"]})
-    return socket, (await socket.wait_for("from_phone"))["peerId"]
+    await pair.phone_socket.send_message({"type": "close_tab", "tabId": tab["id"]})
+    return socket, (await socket.wait_for_message("from_phone"))["peerId"]
 
 
 async def send_cases(socket, cases):
     """Returns the error code, or None, that each message type gets."""
     codes = {}
     for message_type, fields in cases.items():
-        await socket.send({"type": message_type} | fields)
-        errors = [message for message in await socket.drain() if message["type"] == "error"]
+        await socket.send_message({"type": message_type} | fields)
+        errors = [
+            message for message in await socket.drain_messages() if message["type"] == "error"
+        ]
         codes[message_type] = errors[0]["code"] if errors else None
     return codes
 
 
 async def test_every_phone_message_refuses_another_accounts_ids(pair, peer_id, foreign_pair):
     await pair.agent_socket.request_attention(pair.tab)
-    offer = await pair.phone_socket.wait_for("notification_offer")
+    offer = await pair.phone_socket.wait_for_message("notification_offer")
 
     cases = create_phone_cases(pair, offer["notificationId"])
     codes = await send_cases(foreign_pair.phone_socket, cases)
@@ -121,9 +123,11 @@ async def test_every_phone_message_refuses_another_accounts_ids(pair, peer_id, f
 
 
 async def test_an_upload_chunk_for_another_accounts_stream_is_refused(pair, peer_id, foreign_pair):
-    await foreign_pair.phone_socket.send(create_frame(FrameKind.UPLOAD_CHUNK, UPLOAD_STREAM_ID))
+    await foreign_pair.phone_socket.send_message(
+        create_frame(FrameKind.UPLOAD_CHUNK, UPLOAD_STREAM_ID)
+    )
 
-    assert (await foreign_pair.phone_socket.receive())["code"] == "not_found"
+    assert (await foreign_pair.phone_socket.receive_message())["code"] == "not_found"
     assert await pair.drain_agent() == []
 
 
@@ -132,8 +136,8 @@ async def test_no_agent_message_affects_another_account(pair, peer_id, foreign_p
     frame = address_frame(peer_id, create_frame(FrameKind.DELTA, SCREEN_STREAM_ID))
 
     await send_cases(foreign_pair.agent_socket, cases)
-    await foreign_pair.agent_socket.send(frame)
-    await foreign_pair.agent_socket.drain()
+    await foreign_pair.agent_socket.send_message(frame)
+    await foreign_pair.agent_socket.drain_messages()
 
     assert cases.keys() == list_types(AgentMessage) - TYPES_WITHOUT_IDENTIFIERS
     assert await pair.drain_phone() == []
@@ -142,9 +146,9 @@ async def test_no_agent_message_affects_another_account(pair, peer_id, foreign_p
 
 async def test_a_tab_id_from_another_account_routes_to_its_own_computer(pair, foreign_pair):
     await foreign_pair.agent_socket.report_tab(pair.tab)
-    await foreign_pair.phone_socket.wait_for("state")
+    await foreign_pair.phone_socket.wait_for_message("state")
 
-    await pair.phone_socket.send({"type": "input", "tabId": pair.tab_id, "data": "secret"})
+    await pair.phone_socket.send_message({"type": "input", "tabId": pair.tab_id, "data": "secret"})
 
     assert len(await pair.drain_agent()) == 1
     assert await foreign_pair.drain_agent() == []
@@ -169,9 +173,9 @@ async def test_a_computer_receives_no_report_of_another_computer(pair, sibling):
     socket, _ = sibling
 
     await pair.agent_socket.report_tab(create_waiting_tab(pair.tab))
-    await pair.phone_socket.wait_for("state")
+    await pair.phone_socket.wait_for_message("state")
 
-    assert await socket.drain() == []
+    assert await socket.drain_messages() == []
 
 
 async def test_a_computer_cannot_change_another_computers_tab(pair, peer_id, sibling):
@@ -185,11 +189,11 @@ async def test_a_computer_cannot_change_another_computers_tab(pair, peer_id, sib
 
 async def test_a_computer_cannot_take_over_a_tab_in_its_hello(pair, sockets):
     computer = await sign_in_computer(pair.agent_relay, pair.phone)
-    socket = await sockets.open(pair.agent_relay, computer.access_token, is_agent=True)
+    socket = await sockets.open_socket(pair.agent_relay, computer.access_token, is_agent=True)
 
-    await socket.send(create_agent_hello(pair.tab))
+    await socket.send_message(create_agent_hello(pair.tab))
 
-    assert (await socket.wait_for("error"))["tabId"] == pair.tab_id
+    assert (await socket.wait_for_message("error"))["tabId"] == pair.tab_id
     [tab] = (await pair.phone.get("/tabs")).json()
     assert tab["computerId"] == pair.computer.computer_id
 
@@ -199,8 +203,8 @@ async def test_a_computer_cannot_impersonate_another_in_a_reply(pair, peer_id, s
     cases = create_reply_cases(pair)
 
     for message_type, fields in cases.items():
-        await socket.reply(sibling_peer_id, {"type": message_type} | fields)
-    await socket.drain()
+        await socket.send_reply(sibling_peer_id, {"type": message_type} | fields)
+    await socket.drain_messages()
 
     assert cases.keys() == list_types(AgentReply)
     assert await pair.drain_phone() == []
@@ -210,8 +214,8 @@ async def test_a_computer_cannot_write_to_another_computers_stream(pair, peer_id
     socket, sibling_peer_id = sibling
 
     frame = create_frame(FrameKind.DELTA, SCREEN_STREAM_ID)
-    await socket.send(address_frame(sibling_peer_id, frame))
-    await socket.drain()
+    await socket.send_message(address_frame(sibling_peer_id, frame))
+    await socket.drain_messages()
 
     assert await pair.drain_phone() == []
 
@@ -219,7 +223,7 @@ async def test_a_computer_cannot_write_to_another_computers_stream(pair, peer_id
 async def test_a_computer_cannot_forge_a_list(pair, peer_id):
     frame = create_frame(FrameKind.LIST, SCREEN_STREAM_ID)
 
-    await pair.agent_socket.send(address_frame(peer_id, frame))
+    await pair.agent_socket.send_message(address_frame(peer_id, frame))
 
-    assert (await pair.agent_socket.receive())["code"] == "invalid_message"
+    assert (await pair.agent_socket.receive_message())["code"] == "invalid_message"
     assert await pair.drain_phone() == []

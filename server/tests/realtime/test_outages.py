@@ -38,7 +38,7 @@ async def cross_process_pair(start_relay, start_relay_process, redis_url, socket
 
 async def assert_frame_is_forwarded(pair):
     frame = create_frame(FrameKind.SNAPSHOT, 77)
-    await pair.agent_socket.send(address_frame(await pair.open_stream(77), frame))
+    await pair.agent_socket.send_message(address_frame(await pair.open_stream(77), frame))
     assert frame in await pair.drain_phone()
 
 
@@ -85,21 +85,23 @@ async def test_a_process_that_shuts_down_reports_its_computers_offline(
 
     agent_relay.process.terminate()
 
-    assert not (await pair.phone_socket.wait_for("computers"))["computers"][0]["online"]
+    assert not (await pair.phone_socket.wait_for_message("computers"))["computers"][0]["online"]
 
 
 async def test_sockets_survive_a_redis_restart(start_relay, redis_server, sockets):
     relays = [await start_relay(redis_url=redis_server.url) for _ in range(2)]
     pair = await connect_pair(sockets, *relays)
-    await redis_server.kill()
+    await redis_server.kill_process()
     await pair.phone_socket.wait_for_presence(online=False)
     await pair.agent_socket.report_tab(pair.tab | {"title": "changed meanwhile"})
-    await pair.agent_socket.drain()
+    await pair.agent_socket.drain_messages()
 
-    await redis_server.start()
+    await redis_server.start_process()
 
     await pair.phone_socket.wait_for_presence(online=True)
-    assert (await pair.phone_socket.wait_for("tabs"))["tabs"][0]["title"] == "changed meanwhile"
+    assert (await pair.phone_socket.wait_for_message("tabs"))["tabs"][0][
+        "title"
+    ] == "changed meanwhile"
     await assert_frame_is_forwarded(pair)
 
 
@@ -107,7 +109,7 @@ async def test_one_process_keeps_routing_while_redis_is_down(start_relay, redis_
     relay = await start_relay(redis_url=redis_server.url)
     pair = await connect_pair(sockets, relay, relay)
 
-    await redis_server.kill()
+    await redis_server.kill_process()
 
     pair.phone_socket = await sockets.connect_phone(relay, pair.phone)
     await assert_frame_is_forwarded(pair)
@@ -121,10 +123,10 @@ async def test_sockets_and_tab_writes_survive_a_postgresql_restart(
     relay = await start_relay(database_url=postgres_server.url)
     pair = await connect_pair(sockets, relay, relay)
 
-    await postgres_server.stop()
+    await postgres_server.stop_process()
     await pair.agent_socket.report_tab(pair.tab | {"cwd": "/during-the-outage"})
     await assert_frame_is_forwarded(pair)
-    await postgres_server.start()
+    await postgres_server.start_process()
 
     async def is_tab_written():
         return "/during-the-outage" in await dump_rows(postgres_server.url)
@@ -138,8 +140,8 @@ async def test_a_new_socket_is_told_to_retry_while_postgresql_is_down(
 ):
     relay = await start_relay(database_url=postgres_server.url)
     pair = await connect_pair(sockets, relay, relay)
-    await postgres_server.stop()
+    await postgres_server.stop_process()
 
-    socket = await sockets.open(relay, pair.phone.access_token)
+    socket = await sockets.open_socket(relay, pair.phone.access_token)
 
     assert await socket.receive_until_closed() == ([], 1013)

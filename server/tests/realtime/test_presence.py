@@ -14,7 +14,7 @@ async def test_a_computer_appears_online_when_its_agent_connects(relays, sockets
 
     await sockets.connect_agent(agent_relay, await sign_in_computer(agent_relay, phone))
 
-    message = await phone_socket.wait_for(
+    message = await phone_socket.wait_for_message(
         "computers", lambda message: message["computers"][0]["online"]
     )
     [computer] = message["computers"]
@@ -28,7 +28,7 @@ async def test_a_changed_tab_is_sent_as_a_whole_record(pair):
 
     record = tab | {"computerId": pair.computer.computer_id, "isMuted": False}
     expected = {"type": "state", "tabId": pair.tab_id, "state": "waiting", "tab": record}
-    assert await pair.phone_socket.receive() == expected
+    assert await pair.phone_socket.receive_message() == expected
 
 
 async def test_an_unchanged_report_is_not_sent(pair):
@@ -42,7 +42,7 @@ async def test_an_offline_tab_has_no_title_command_or_prompt(pair):
 
     await pair.agent_socket.close()
 
-    [tab] = (await pair.phone_socket.wait_for("tabs"))["tabs"]
+    [tab] = (await pair.phone_socket.wait_for_message("tabs"))["tabs"]
     assert (tab["title"], tab["launchCommand"], tab["prompt"]) == ("claude", None, None)
 
 
@@ -51,7 +51,7 @@ async def test_a_silent_agent_goes_offline(pair, monkeypatch):
 
     monkeypatch.setattr(agent_connection, "IDLE_TIMEOUT_SECONDS", 0)
 
-    [computer] = (await pair.phone_socket.wait_for("computers"))["computers"]
+    [computer] = (await pair.phone_socket.wait_for_message("computers"))["computers"]
     assert not computer["online"]
 
 
@@ -80,8 +80,8 @@ async def test_an_older_hello_that_completes_last_does_not_break_the_newer_socke
 
     monkeypatch.setattr(ComputerWriter, "record_connection", record_and_pause)
     computer = await sign_in_computer(relay, phone)
-    older_socket = await sockets.open(relay, computer.access_token, is_agent=True)
-    await older_socket.send(create_agent_hello())
+    older_socket = await sockets.open_socket(relay, computer.access_token, is_agent=True)
+    await older_socket.send_message(create_agent_hello())
     await barrier.wait()
     newer_socket = await sockets.connect_agent(relay, computer)
     await barrier.wait()
@@ -89,7 +89,7 @@ async def test_an_older_hello_that_completes_last_does_not_break_the_newer_socke
 
     await newer_socket.report_tab(create_tab())
 
-    assert await newer_socket.drain() == []
+    assert await newer_socket.drain_messages() == []
 
 
 async def test_a_replaced_agent_socket_makes_the_phone_resume(pair, sockets):
@@ -97,7 +97,7 @@ async def test_a_replaced_agent_socket_makes_the_phone_resume(pair, sockets):
 
     await sockets.connect_agent(pair.agent_relay, pair.computer, pair.tab)
 
-    assert (await pair.phone_socket.wait_for("stream_closed"))["reason"] == "timeout"
+    assert (await pair.phone_socket.wait_for_message("stream_closed"))["reason"] == "timeout"
 
 
 async def test_a_reconnected_agent_replaces_the_tab_list(pair, sockets):
@@ -105,21 +105,21 @@ async def test_a_reconnected_agent_replaces_the_tab_list(pair, sockets):
 
     await sockets.connect_agent(pair.agent_relay, pair.computer, new_tab)
 
-    tabs = (await pair.phone_socket.wait_for("tabs"))["tabs"]
+    tabs = (await pair.phone_socket.wait_for_message("tabs"))["tabs"]
     assert [tab["id"] for tab in tabs] == [new_tab["id"]]
 
 
 async def test_nul_and_lone_surrogates_in_a_report_are_replaced(pair):
     await pair.agent_socket.report_tab(pair.tab | {"title": "a\x00b\ud83d", "cwd": "/\udc00😀"})
 
-    tab = (await pair.phone_socket.wait_for("state"))["tab"]
+    tab = (await pair.phone_socket.wait_for_message("state"))["tab"]
     assert (tab["title"], tab["cwd"]) == ("a\ufffdb\ufffd", "/\ufffd😀")
 
 
 async def test_a_long_title_is_truncated(pair):
     await pair.agent_socket.report_tab(pair.tab | {"title": "x" * 10_000})
 
-    assert (await pair.phone_socket.wait_for("state"))["tab"]["title"] == "x" * 255
+    assert (await pair.phone_socket.wait_for_message("state"))["tab"]["title"] == "x" * 255
 
 
 async def test_a_tab_past_the_computers_limit_is_refused(relay, phone, sockets):
@@ -128,7 +128,7 @@ async def test_a_tab_past_the_computers_limit_is_refused(relay, phone, sockets):
 
     await socket.report_tab(create_tab())
 
-    assert [error["code"] for error in await socket.drain()] == ["limit_exceeded"]
+    assert [error["code"] for error in await socket.drain_messages()] == ["limit_exceeded"]
 
 
 async def test_a_tab_past_the_accounts_size_limit_is_refused(relay, phone, sockets, monkeypatch):
@@ -137,4 +137,4 @@ async def test_a_tab_past_the_accounts_size_limit_is_refused(relay, phone, socke
 
     await socket.report_tab(create_tab(launchCommand="x" * 4000))
 
-    assert [error["code"] for error in await socket.drain()] == ["limit_exceeded"]
+    assert [error["code"] for error in await socket.drain_messages()] == ["limit_exceeded"]

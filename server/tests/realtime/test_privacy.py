@@ -26,35 +26,36 @@ async def send_marker_in_every_field(pair):
     body = MARKER.encode()
     peer_id = await pair.open_stream(1)
     await pair.open_upload(2)
-    await pair.phone_socket.send(create_frame(FrameKind.UPLOAD_CHUNK, 2, body))
-    await pair.agent_socket.send(address_frame(peer_id, create_frame(FrameKind.DELTA, 1, body)))
-    await pair.forward({"type": "input", "tabId": pair.tab_id, "data": MARKER})
-    await pair.forward(
+    await pair.phone_socket.send_message(create_frame(FrameKind.UPLOAD_CHUNK, 2, body))
+    await pair.agent_socket.send_message(
+        address_frame(peer_id, create_frame(FrameKind.DELTA, 1, body))
+    )
+    await pair.forward_request({"type": "input", "tabId": pair.tab_id, "data": MARKER})
+    await pair.forward_request(
         {"type": "open_tab", "computerId": pair.computer.computer_id, "command": MARKER}
     )
-    await pair.agent_socket.reply(peer_id, {"type": "upload_saved", "path": MARKER})
+    await pair.agent_socket.send_reply(peer_id, {"type": "upload_saved", "path": MARKER})
     await pair.agent_socket.request_attention(
         pair.tab, question=MARKER, contextLines=[MARKER], options=[MARKER]
     )
     for socket in (pair.phone_socket, pair.agent_socket):
-        await socket.send(f"malformed {MARKER}")
-        await socket.send({"type": MARKER})
-        await socket.drain()
+        await socket.send_message(f"malformed {MARKER}")
+        await socket.send_message({"type": MARKER})
+        await socket.drain_messages()
 
 
 async def test_a_full_run_stores_and_logs_no_terminal_text_or_secret(
     start_relay_process, exit_stack, sockets, mailbox, database_url, redis_url
 ):
     gateway = await exit_stack.enter_async_context(run_fake_push_gateway())
-    variables = {name.upper(): str(value) for name, value in mailbox.relay_settings.items()}
-    variables |= {"REDIS_URL": redis_url, "PUSH_GATEWAY_URL": gateway.url, "LOG_LEVEL": "DEBUG"}
-    relays = [await start_relay_process(**variables) for _ in range(2)]
+    variables = {"REDIS_URL": redis_url, "PUSH_GATEWAY_URL": gateway.url, "LOG_LEVEL": "DEBUG"}
+    relays = [await start_relay_process(**variables, **mailbox.relay_variables) for _ in range(2)]
     pair = await connect_pair(sockets, *relays, title=MARKER, launchCommand=MARKER)
     await pair.phone.post("/push/token", json={"token": secrets.token_hex()})
 
     await send_marker_in_every_field(pair)
-    pushes = await gateway.wait_for_tab(pair.tab_id)
-    await sockets.open(relays[0], MARKER)
+    pushes = await gateway.wait_for_tab_pushes(pair.tab_id)
+    await sockets.open_socket(relays[0], MARKER)
     await relays[0].client.post("/auth/reset", json={"email": pair.phone.email})
     reset_code = await mailbox.take_code(pair.phone.email)
     redis_text = await dump_redis(redis_url)

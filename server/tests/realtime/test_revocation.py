@@ -37,7 +37,7 @@ async def test_a_removed_computers_tokens_stop_working(relay, phone, sockets):
 
     await phone.delete(f"/computers/{computer.computer_id}")
 
-    socket = await sockets.open(relay, computer.access_token)
+    socket = await sockets.open_socket(relay, computer.access_token)
     assert await socket.receive_until_closed() == ([], 4401)
     body = {"refreshToken": computer.refresh_token}
     assert (await relay.client.post("/auth/refresh", json=body)).status_code == 401
@@ -82,15 +82,15 @@ async def test_a_password_reset_closes_every_socket(relay, pair, mailbox):
 async def test_a_revoked_token_opens_no_socket(relay, phone, sockets):
     await phone.post("/auth/logout")
 
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
     assert await socket.receive_until_closed() == ([], 4401)
 
 
 async def test_a_socket_that_has_not_sent_hello_is_revoked_too(relay, phone, sockets):
-    socket = await sockets.open(relay, phone.access_token)
-    await socket.send({"type": "ping"})
-    await socket.wait_for("error")
+    socket = await sockets.open_socket(relay, phone.access_token)
+    await socket.send_message({"type": "ping"})
+    await socket.wait_for_message("error")
 
     await phone.post("/auth/logout")
 
@@ -105,7 +105,7 @@ async def test_a_sign_out_during_authentication_opens_no_socket(relay, phone, so
 
     monkeypatch.setattr(hub, "load_principal", load_and_sign_out)
 
-    socket = await sockets.open(relay, phone.access_token)
+    socket = await sockets.open_socket(relay, phone.access_token)
 
     assert await socket.receive_until_closed() == ([], 4401)
 

@@ -43,18 +43,18 @@ async def create_populated_account(relay, database):
     phone = await sign_up(relay)
     computer = await sign_in_computer(relay, phone)
 
-    async def post(path, /, **body):
+    async def post_json(path, /, **body):
         response = (await phone.post(path, json=body)).raise_for_status()
         return response.content and response.json()
 
     [session] = (await phone.get("/sessions")).json()
-    directory = await post("/saved-directories", label="Home", path="~")
+    directory = await post_json("/saved-directories", label="Home", path="~")
     push_token = uuid4().hex
-    await post("/push/token", token=push_token)
-    await post("/auth/reset", email=phone.email)
+    await post_json("/push/token", token=push_token)
+    await post_json("/auth/reset", email=phone.email)
     identity = create_computer_identity()
-    codes = await post("/auth/device/code", computer=identity)
-    await post("/auth/device/approve", userCode=codes["userCode"])
+    codes = await post_json("/auth/device/code", computer=identity)
+    await post_json("/auth/device/approve", userCode=codes["userCode"])
     return PopulatedAccount(
         phone=phone,
         computer=computer,

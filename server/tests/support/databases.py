@@ -1,3 +1,4 @@
+import asyncio
 import secrets
 from contextlib import asynccontextmanager
 from urllib.parse import urlsplit
@@ -5,6 +6,7 @@ from urllib.parse import urlsplit
 import asyncpg
 import pytest
 
+from roamtab_relay.operations.schema import migrate_database
 from roamtab_relay.settings import DatabaseSettings
 
 
@@ -36,6 +38,13 @@ async def create_temporary_database():
         yield get_database_url(name)
     finally:
         await execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_migrated_database():
+    async with create_temporary_database() as url:
+        await asyncio.to_thread(migrate_database, url)
+        yield url
 
 
 async def dump_rows(database_url):

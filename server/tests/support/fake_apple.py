@@ -37,7 +37,7 @@ class FakeApple:
         self._signing_key = generate_signing_key()
         self._subjects_by_code = {}
 
-    def authorize(self, signing_key=None, **claims):
+    def create_credential(self, signing_key=None, **claims):
         """Returns what the phone posts to /auth/apple. Keyword arguments override claims."""
         nonce, code = secrets.token_hex(), secrets.token_hex()
         claims = {

@@ -16,12 +16,12 @@ class FakePushGateway:
         self.status_code = 200
         self.notifications = []
 
-    def list_for_tab(self, tab_id):
+    def list_tab_pushes(self, tab_id):
         return [push for push in self.notifications if push["data"]["tabId"] == tab_id]
 
-    async def wait_for_tab(self, tab_id, count=1):
-        await wait_until(lambda: len(self.list_for_tab(tab_id)) >= count)
-        return self.list_for_tab(tab_id)
+    async def wait_for_tab_pushes(self, tab_id, count=1):
+        await wait_until(lambda: len(self.list_tab_pushes(tab_id)) >= count)
+        return self.list_tab_pushes(tab_id)
 
     async def handle_push(self, request: Request):
         notifications = (await request.json())["notifications"]

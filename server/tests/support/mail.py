@@ -15,6 +15,11 @@ class Mailbox:
         self.relay_settings = {}
         self.messages = []
 
+    @property
+    def relay_variables(self):
+        """`relay_settings` as environment variables."""
+        return {name.upper(): str(value) for name, value in self.relay_settings.items()}
+
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.SMTPUTF8))
         return "250 OK"

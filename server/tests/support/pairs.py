@@ -21,23 +21,23 @@ class Pair:
     def tab_id(self):
         return self.tab["id"]
 
-    async def forward(self, request):
+    async def forward_request(self, request):
         """Sends `request` from the phone, and returns the agent's `from_phone` message."""
-        await self.phone_socket.send(request)
-        return await self.agent_socket.wait_for("from_phone")
+        await self.phone_socket.send_message(request)
+        return await self.agent_socket.wait_for_message("from_phone")
 
     async def open_stream(self, stream_id):
         """Returns the phone's peer id."""
         request = {"type": "resume", "tabId": self.tab_id, "streamId": stream_id}
-        return (await self.forward(request))["peerId"]
+        return (await self.forward_request(request))["peerId"]
 
     async def open_upload(self, stream_id):
         request = {"type": "upload_begin", "tabId": self.tab_id, "byteCount": 4}
-        return (await self.forward(request | {"streamId": stream_id}))["peerId"]
+        return (await self.forward_request(request | {"streamId": stream_id}))["peerId"]
 
     async def drain_agent(self):
         """Returns what reached the agent before a request that the phone sends now."""
-        await self.phone_socket.send(
+        await self.phone_socket.send_message(
             {"type": "list_directory", "computerId": self.computer.computer_id, "path": "barrier"}
         )
         messages = await self.agent_socket.receive_until(
@@ -52,8 +52,8 @@ class Pair:
         messages = await self.phone_socket.receive_until(
             "state", lambda message: message["tabId"] == barrier_tab["id"]
         )
-        await self.agent_socket.send({"type": "tab_closed", "tabId": barrier_tab["id"]})
-        await self.phone_socket.wait_for("tab_closed")
+        await self.agent_socket.send_message({"type": "tab_closed", "tabId": barrier_tab["id"]})
+        await self.phone_socket.wait_for_message("tab_closed")
         return messages[:-1]
 
 

@@ -31,25 +31,25 @@ class PostgresServer:
         self._process = None
         self.url = f"postgresql://roamtab@127.0.0.1:{self._port}/postgres"
 
-    async def initialize(self):
+    async def create_cluster(self):
         if USER_NAME:
             shutil.chown(self._directory, USER_NAME)
         options = ("--auth=trust", "--username=roamtab", "--encoding=UTF8", "--no-locale")
-        process = await self._spawn("initdb", *options, "--no-sync")
+        process = await self._spawn_program("initdb", *options, "--no-sync")
         assert await process.wait() == 0, "initdb failed"
 
-    async def start(self):
+    async def start_process(self):
         options = ("-h", "127.0.0.1", "-p", str(self._port), "-k", self._directory, "-F")
-        self._process = await self._spawn("postgres", *options)
+        self._process = await self._spawn_program("postgres", *options)
         await wait_until(self._is_ready)
 
-    async def stop(self):
+    async def stop_process(self):
         """A fast shutdown, which aborts open connections."""
         if self._process.returncode is None:
             self._process.send_signal(signal.SIGINT)
             await self._process.wait()
 
-    def _spawn(self, name, *options):
+    def _spawn_program(self, name, *options):
         return asyncio.create_subprocess_exec(
             *(find_server_program(name), "-D", self._directory, *options),
             cwd=self._directory,
@@ -71,9 +71,9 @@ class PostgresServer:
 async def run_postgres_server():
     with TemporaryDirectory(prefix="roamtab-postgres-") as directory:
         server = PostgresServer(directory)
-        await server.initialize()
-        await server.start()
+        await server.create_cluster()
+        await server.start_process()
         try:
             yield server
         finally:
-            await server.stop()
+            await server.stop_process()

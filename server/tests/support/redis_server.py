@@ -15,7 +15,7 @@ class RedisServer:
         self._process = None
         self.url = f"redis://127.0.0.1:{self._port}"
 
-    async def start(self):
+    async def start_process(self):
         self._process = await asyncio.create_subprocess_exec(
             *(self._command, "--bind", "127.0.0.1", "--port", str(self._port), "--save", ""),
             *("--dbfilename", f"roamtab-test-{self._port}.rdb"),
@@ -24,7 +24,7 @@ class RedisServer:
         )
         await wait_until(lambda: is_port_open(self._port))
 
-    async def kill(self):
+    async def kill_process(self):
         if self._process.returncode is None:
             self._process.kill()
             await self._process.wait()
@@ -33,8 +33,8 @@ class RedisServer:
 @asynccontextmanager
 async def run_redis_server():
     server = RedisServer()
-    await server.start()
+    await server.start_process()
     try:
         yield server
     finally:
-        await server.kill()
+        await server.kill_process()

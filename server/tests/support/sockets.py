@@ -8,7 +8,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from uuid import uuid4
 
-from websockets.asyncio.client import connect
+from websockets.asyncio.client import ClientConnection, connect
 from websockets.exceptions import ConnectionClosed
 
 from roamtab_relay.realtime.frames import HEADER, FrameKind
@@ -65,14 +65,14 @@ def address_frame(peer_id, frame):
 class Socket:
     """Control messages and list frames are received as dicts, and other frames as bytes."""
 
-    connection: object
+    connection: ClientConnection
     is_agent: bool
 
-    async def send(self, message):
+    async def send_message(self, message):
         is_encoded = isinstance(message, str | bytes)
         await self.connection.send(message if is_encoded else json.dumps(message))
 
-    async def receive(self):
+    async def receive_message(self):
         async with asyncio.timeout(TIMEOUT_SECONDS):
             data = await self.connection.recv()
         if isinstance(data, str):
@@ -85,17 +85,17 @@ class Socket:
         """Returns every message up to and including the first match."""
         messages = []
         while True:
-            message = await self.receive()
+            message = await self.receive_message()
             messages.append(message)
             if isinstance(message, dict) and message["type"] == message_type and predicate(message):
                 return messages
 
-    async def wait_for(self, message_type, predicate=lambda message: True):
+    async def wait_for_message(self, message_type, predicate=lambda message: True):
         return (await self.receive_until(message_type, predicate))[-1]
 
-    async def drain(self):
+    async def drain_messages(self):
         """Returns what the relay queued for this socket up to now, using a ping as the barrier."""
-        await self.send({"type": "ping"})
+        await self.send_message({"type": "ping"})
         return (await self.receive_until("pong"))[:-1]
 
     async def receive_until_closed(self):
@@ -103,33 +103,33 @@ class Socket:
         messages = []
         try:
             while True:
-                messages.append(await self.receive())
+                messages.append(await self.receive_message())
         except ConnectionClosed:
             return messages, self.connection.close_code
 
     async def wait_for_presence(self, *, online):
         """Waits for a list in which the account's only computer has this presence."""
-        await self.wait_for(
+        await self.wait_for_message(
             "computers", lambda message: [c["online"] for c in message["computers"]] == [online]
         )
 
-    async def reply(self, peer_id, message):
-        await self.send({"type": "to_phone", "peerId": peer_id, "message": message})
+    async def send_reply(self, peer_id, message):
+        await self.send_message({"type": "to_phone", "peerId": peer_id, "message": message})
 
     async def report_tab(self, tab):
-        await self.send({"type": "tab_report", "tab": tab})
+        await self.send_message({"type": "tab_report", "tab": tab})
 
     async def request_attention(self, tab, **prompt_overrides):
         """Reports `tab` as waiting on a new prompt, and returns the `attention` message."""
         tab = create_waiting_tab(tab, **prompt_overrides)
         attention = {"type": "attention", "tabId": tab["id"], "promptId": tab["prompt"]["id"]}
         await self.report_tab(tab)
-        await self.send(attention)
+        await self.send_message(attention)
         return attention
 
     async def claim_offer(self):
-        offer = await self.wait_for("notification_offer")
-        await self.send(offer | {"type": "notification_claim"})
+        offer = await self.wait_for_message("notification_offer")
+        await self.send_message(offer | {"type": "notification_claim"})
 
     async def close(self):
         await self.connection.close()
@@ -143,7 +143,7 @@ async def keep_agent_alive(socket):
     with suppress(ConnectionClosed):
         while True:
             await asyncio.sleep(KEEP_ALIVE_INTERVAL_SECONDS)
-            await socket.send(address_frame(0, create_frame(FrameKind.DELTA, 0)))
+            await socket.send_message(address_frame(0, create_frame(FrameKind.DELTA, 0)))
 
 
 class SocketFactory:
@@ -151,7 +151,7 @@ class SocketFactory:
         self._sockets = []
         self._keep_alive_tasks = []
 
-    async def open(self, relay, token, *, is_agent=False, is_refreshing=False):
+    async def open_socket(self, relay, token, *, is_agent=False, is_refreshing=False):
         connection = await connect(
             f"{relay.ws_url}?token={token}" + ("&isRefreshing=true" if is_refreshing else ""),
             compression=None,
@@ -166,19 +166,19 @@ class SocketFactory:
 
     async def connect_phone(self, relay, phone):
         """Returns a socket whose `hello_ack` and initial lists have been read."""
-        socket = await self.open(relay, phone.access_token)
-        await socket.send(PHONE_HELLO)
-        await socket.drain()
+        socket = await self.open_socket(relay, phone.access_token)
+        await socket.send_message(PHONE_HELLO)
+        await socket.drain_messages()
         return socket
 
     async def connect_agent(self, relay, computer, *tabs):
-        socket = await self.open(relay, computer.access_token, is_agent=True)
-        await socket.send(create_agent_hello(*tabs))
-        await socket.wait_for("hello_ack")
+        socket = await self.open_socket(relay, computer.access_token, is_agent=True)
+        await socket.send_message(create_agent_hello(*tabs))
+        await socket.wait_for_message("hello_ack")
         self._keep_alive_tasks.append(asyncio.create_task(keep_agent_alive(socket)))
         return socket
 
-    def abort_all(self):
+    def abort_sockets(self):
         for task in self._keep_alive_tasks:
             task.cancel()
         for socket in self._sockets:
