@@ -6,7 +6,7 @@ import time
 from dataclasses import dataclass
 
 from limits import parse_many
-from limits.aio.storage import MemoryStorage, RedisStorage, Storage
+from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
 from redis.asyncio import BlockingConnectionPool
@@ -24,14 +24,17 @@ class RateLimit:
     name: str
     rates: str
     """In the notation of the limits package, such as "10/minute; 100/day"."""
-    should_fail_open: bool = False
-    """Whether to allow every use while Redis is down. Never for a limit on guesses."""
+    has_local_fallback: bool = False
+    """Whether each process counts alone while Redis is down. Never for a limit on guesses."""
 
 
 class RateLimiter:
     def __init__(self, settings: Settings) -> None:
         self._pool = create_redis_pool(str(settings.redis_url)) if settings.redis_url else None
-        self._shards = [FixedWindowRateLimiter(storage) for storage in create_storages(self._pool)]
+        self._redis_counter = create_redis_counter(self._pool) if self._pool else None
+        self._local_counters = [
+            FixedWindowRateLimiter(MemoryStorage()) for _ in range(MEMORY_SHARD_COUNT)
+        ]
         self._multiplier = settings.rate_limit_multiplier
         self._hash_key = f"rate-limit {settings.jwt_secret.get_secret_value()}".encode()
 
@@ -40,25 +43,28 @@ class RateLimiter:
             await self._pool.aclose()
 
     async def is_storage_reachable(self) -> bool:
-        return await self._shards[0].storage.check()
+        return self._redis_counter is None or await self._redis_counter.storage.check()
 
     async def enforce_limit(self, limit: RateLimit, key: object) -> None:
         """Counts one use of `limit` by `key`, and raises `rate_limited` past any of its rates."""
-        try:
-            await self._count_use(limit, key)
-        except StorageError:
-            if not limit.should_fail_open:
-                raise
-
-    async def _count_use(self, limit: RateLimit, key: object) -> None:
         # A keyed hash, so that no e-mail or network address can be recovered from Redis.
         digest = hmac.digest(self._hash_key, str(key).encode(), "sha256")
-        shard = self._shards[digest[0] % len(self._shards)]
+        local_counter = self._local_counters[digest[0] % MEMORY_SHARD_COUNT]
+        try:
+            await self._count_use(self._redis_counter or local_counter, limit, digest)
+        except StorageError:
+            if not limit.has_local_fallback:
+                raise
+            await self._count_use(local_counter, limit, digest)
+
+    async def _count_use(
+        self, counter: FixedWindowRateLimiter, limit: RateLimit, digest: bytes
+    ) -> None:
         identifiers = (limit.name, digest.hex())
         for base_rate in parse_many(limit.rates):
             rate = type(base_rate)(base_rate.amount * self._multiplier, base_rate.multiples)
-            if not await shard.hit(rate, *identifiers):
-                window = await shard.get_window_stats(rate, *identifiers)
+            if not await counter.hit(rate, *identifiers):
+                window = await counter.get_window_stats(rate, *identifiers)
                 delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
                 raise ApiError(ErrorCode.RATE_LIMITED, headers={"Retry-After": str(delay_seconds)})
 
@@ -73,13 +79,11 @@ def create_redis_pool(redis_url: str) -> BlockingConnectionPool:
     )
 
 
-def create_storages(pool: BlockingConnectionPool | None) -> list[Storage]:
-    if pool is None:
-        return [MemoryStorage() for _ in range(MEMORY_SHARD_COUNT)]
+def create_redis_counter(pool: BlockingConnectionPool) -> FixedWindowRateLimiter:
     storage = RedisStorage(
         "async+redis://",
         implementation="redispy",
         wrap_exceptions=True,
         connection_pool=pool,  # type: ignore[arg-type]
     )
-    return [storage]
+    return FixedWindowRateLimiter(storage)

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roamtab_relay.accounts import schemas
@@ -57,7 +57,7 @@ async def list_phone_sessions(
     is_current = (LoginSession.id == phone.session_id).label("is_current")
     rows = await database.execute(
         select(LoginSession.id, LoginSession.device_name, LoginSession.last_seen_at, is_current)
-        .where(match_phone_sessions(phone.account_id))
+        .where(sessions.match_phone_sessions(phone.account_id))
         .order_by(is_current.desc(), LoginSession.last_seen_at.desc())
     )
     return [schemas.PhoneSession.model_validate(row) for row in rows]
@@ -70,12 +70,8 @@ async def end_phone_session(
         database,
         context.session_events,
         RevokeReason.SIGNED_OUT,
-        match_phone_sessions(account_id),
+        sessions.match_phone_sessions(account_id),
         LoginSession.id == session_id,
     )
     if ended_count == 0:
         raise ApiError(ErrorCode.NOT_FOUND)
-
-
-def match_phone_sessions(account_id: UUID) -> ColumnElement[bool]:
-    return (LoginSession.account_id == account_id) & LoginSession.computer_id.is_(None)

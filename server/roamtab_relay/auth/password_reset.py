@@ -64,9 +64,7 @@ async def reset_password(
 
     account.password_hash = password_hash
     ended_ids = await sessions.delete_sessions(database, account.id)
-    response = await sessions.open_phone_session(
-        database, context.settings, account.id, request.device_name
-    )
+    response = await sessions.open_phone_session(database, context, account.id, request.device_name)
     await context.session_events.revoke_sessions(account.id, ended_ids, RevokeReason.PASSWORD_RESET)
     return response
 

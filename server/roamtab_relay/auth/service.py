@@ -26,9 +26,7 @@ async def sign_up(
     )
     if account_id is None:
         raise ApiError(ErrorCode.EMAIL_TAKEN)
-    return await sessions.open_phone_session(
-        database, context.settings, account_id, request.device_name
-    )
+    return await sessions.open_phone_session(database, context, account_id, request.device_name)
 
 
 async def log_in(
@@ -51,9 +49,7 @@ async def log_in(
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     if request.computer:
         return await sessions.open_computer_session(database, context, account_id, request.computer)
-    return await sessions.open_phone_session(
-        database, context.settings, account_id, request.device_name
-    )
+    return await sessions.open_phone_session(database, context, account_id, request.device_name)
 
 
 async def log_in_with_apple(
@@ -77,6 +73,4 @@ async def log_in_with_apple(
             "An account with this e-mail address already exists. Sign in with its password.",
         )
     account.encrypted_apple_grant = identity.encrypted_grant
-    return await sessions.open_phone_session(
-        database, context.settings, account.id, request.device_name
-    )
+    return await sessions.open_phone_session(database, context, account.id, request.device_name)

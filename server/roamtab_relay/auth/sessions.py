@@ -23,6 +23,7 @@ from roamtab_relay.settings import Settings
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 LAST_SEEN_RESOLUTION = timedelta(minutes=5)
 MAX_SUPERSEDED_TOKEN_COUNT = 8
+MAX_PHONE_SESSIONS_PER_ACCOUNT = 100
 
 IS_SESSION_LIVE = LoginSession.last_seen_at > func.now() - SESSION_IDLE_LIFETIME
 
@@ -92,12 +93,24 @@ async def lock_session(database: AsyncSession, session_id: UUID) -> None:
 
 
 async def open_phone_session(
-    database: AsyncSession, settings: Settings, account_id: UUID, device_name: str | None
+    database: AsyncSession, context: RelayContext, account_id: UUID, device_name: str | None
 ) -> TokenResponse:
-    """Commits the transaction."""
+    """Commits. The caller has locked the account.
+
+    Past the limit, the least recently seen session ends: a refusal could lock the owner out.
+    """
+    excess_ids = (
+        select(LoginSession.id)
+        .where(match_phone_sessions(account_id))
+        .order_by(LoginSession.last_seen_at.desc())
+        .offset(MAX_PHONE_SESSIONS_PER_ACCOUNT - 1)
+    )
+    ended_ids = await delete_sessions(database, account_id, LoginSession.id.in_(excess_ids))
     session = LoginSession(account_id=account_id, device_name=device_name or None)
-    response = await add_session(database, settings, session)
+    response = await add_session(database, context.settings, session)
     await database.commit()
+    if ended_ids:
+        await context.session_events.revoke_sessions(account_id, ended_ids, RevokeReason.SIGNED_OUT)
     return response
 
 
@@ -181,6 +194,10 @@ async def delete_sessions(
     """For a larger transaction, whose owner revokes the returned ids after the commit."""
     statement = delete(LoginSession).where(LoginSession.account_id == account_id, *conditions)
     return list(await database.scalars(statement.returning(LoginSession.id)))
+
+
+def match_phone_sessions(account_id: UUID) -> ColumnElement[bool]:
+    return (LoginSession.account_id == account_id) & LoginSession.computer_id.is_(None)
 
 
 async def add_session(

@@ -31,6 +31,7 @@ from roamtab_relay.realtime.phone_connection import PhoneConnection
 from roamtab_relay.realtime.redis_bus import RedisBus
 from roamtab_relay.realtime.registry import RoomRegistry
 from roamtab_relay.realtime.room import Room
+from roamtab_relay.realtime.throttle import ByteThrottle
 from roamtab_relay.session_events import RevokeReason
 from roamtab_relay.settings import Settings
 from roamtab_relay.tasks import BackgroundTasks
@@ -86,7 +87,7 @@ class Hub:
     @asynccontextmanager
     async def register_socket(
         self, claims: AccessClaims, outbox: Outbox
-    ) -> AsyncIterator[Connection]:
+    ) -> AsyncIterator[tuple[Connection, ByteThrottle]]:
         """Registers a socket during the block. Raises `unauthorized` if its session has ended."""
         async with self.rooms.open_room(claims.account_id) as room:
             connection = self._create_connection(
@@ -94,7 +95,7 @@ class Hub:
             )
             room.add_connection(connection)
             try:
-                yield connection
+                yield connection, room.throttle
             finally:
                 room.remove_connection(connection.address)
                 await connection.announce_disconnection()

@@ -10,17 +10,18 @@ MESSAGES_PER_BATCH = 100
 # A large message counts once more for each of these.
 BYTES_PER_MESSAGE = 32 * 1024
 
-# While Redis is down, signed-in clients keep working within one process.
-SOCKETS = RateLimit("sockets-by-session", "120/minute", should_fail_open=True)
+SOCKETS = RateLimit("sockets-by-session", "120/minute", has_local_fallback=True)
 # Counted apart, so that whoever holds an expired token cannot use up the session's `SOCKETS`.
-REFRESHING_SOCKETS = RateLimit("refreshing-sockets-by-session", "20/minute", should_fail_open=True)
+REFRESHING_SOCKETS = RateLimit(
+    "refreshing-sockets-by-session", "20/minute", has_local_fallback=True
+)
 PHONE_MESSAGE_BATCHES = RateLimit(
-    "phone-message-batches", "100 per 10 seconds", should_fail_open=True
+    "phone-message-batches", "100 per 10 seconds", has_local_fallback=True
 )
 AGENT_MESSAGE_BATCHES = RateLimit(
-    "agent-message-batches", "500 per 10 seconds", should_fail_open=True
+    "agent-message-batches", "500 per 10 seconds", has_local_fallback=True
 )
-NOTIFICATIONS = RateLimit("notifications-by-computer", "120/minute", should_fail_open=True)
+NOTIFICATIONS = RateLimit("notifications-by-computer", "120/minute", has_local_fallback=True)
 
 
 async def is_within_limit(rate_limiter: RateLimiter, limit: RateLimit, key: object) -> bool:

@@ -17,6 +17,7 @@ from roamtab_relay.realtime.notifier import Notifier
 from roamtab_relay.realtime.phone_connection import PhoneConnection
 from roamtab_relay.realtime.presence import Presence
 from roamtab_relay.realtime.routing import EventRouter
+from roamtab_relay.realtime.throttle import ByteThrottle
 from roamtab_relay.tasks import BackgroundTasks
 
 
@@ -31,6 +32,7 @@ class Room:
     ) -> None:
         self.inventory = Inventory()
         self.router = EventRouter(account_id, bus, self.apply_event)
+        self.throttle = ByteThrottle()
         self.revocation_count = 0
         self._bus = bus
         self._create_database_session = create_database_session

@@ -20,6 +20,7 @@ from roamtab_relay.realtime.dependencies import RealtimeHub
 from roamtab_relay.realtime.errors import CloseCode, SocketError
 from roamtab_relay.realtime.hub import Hub
 from roamtab_relay.realtime.outbox import Outbox
+from roamtab_relay.realtime.throttle import ByteThrottle
 
 CLOSE_TIMEOUT_SECONDS = 1
 
@@ -55,11 +56,11 @@ async def serve_socket(
 async def run_connection(
     websocket: WebSocket, outbox: Outbox, rate_limiter: RateLimiter, hub: Hub, claims: AccessClaims
 ) -> None:
-    async with hub.register_socket(claims, outbox) as connection:
+    async with hub.register_socket(claims, outbox) as (connection, throttle):
         gauge = metrics.OPEN_SOCKETS.labels(
             "agent" if connection.principal.computer_id else "phone"
         )
-        reader = asyncio.create_task(read_messages(websocket, connection, rate_limiter))
+        reader = asyncio.create_task(read_messages(websocket, connection, rate_limiter, throttle))
         try:
             with gauge.track_inprogress():
                 await asyncio.shield(outbox.close_code)
@@ -68,7 +69,7 @@ async def run_connection(
 
 
 async def read_messages(
-    websocket: WebSocket, connection: Connection, rate_limiter: RateLimiter
+    websocket: WebSocket, connection: Connection, rate_limiter: RateLimiter, throttle: ByteThrottle
 ) -> None:
     outbox = connection.outbox
     principal = connection.principal
@@ -77,9 +78,12 @@ async def read_messages(
     with close_on_failure(outbox):
         while True:
             event = await websocket.receive()
+            payload: str | bytes = event.get("bytes") or event.get("text") or ""
+            byte_count = len(payload if isinstance(payload, bytes) else payload.encode())
+            if delay_seconds := throttle.reserve_bytes(byte_count):
+                await asyncio.sleep(delay_seconds)
             if event["type"] == "websocket.disconnect" or outbox.is_closed:
                 break
-            payload: str | bytes = event.get("bytes") or event.get("text") or ""
             try:
                 if isinstance(payload, bytes):
                     connection.handle_binary(payload)
@@ -89,7 +93,7 @@ async def read_messages(
                     await connection.handle_text(payload)
             except SocketError as error:
                 send_error(outbox, error)
-            message_count += 1 + len(payload) // limits.BYTES_PER_MESSAGE
+            message_count += 1 + byte_count // limits.BYTES_PER_MESSAGE
             while message_count >= limits.MESSAGES_PER_BATCH:
                 message_count -= limits.MESSAGES_PER_BATCH
                 await limits.enforce_limit(rate_limiter, limit, principal.session_id)

@@ -1,4 +1,3 @@
-
 import pytest
 
 from roamtab_relay.realtime import notifier

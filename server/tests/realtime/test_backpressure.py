@@ -1,5 +1,6 @@
 """A client that floods or stops reading costs bounded memory and delays nobody else."""
 
+import dataclasses
 import sys
 
 import pytest
@@ -8,10 +9,11 @@ from sqlalchemy.engine import Engine
 
 from roamtab_relay import server
 from roamtab_relay.rate_limits import RateLimit
-from roamtab_relay.realtime import connection, limits, outbox
+from roamtab_relay.realtime import connection, limits, outbox, throttle
 from roamtab_relay.realtime.frames import FrameKind
 from tests.support.clients import log_in, sign_up
 from tests.support.pairs import connect_pair
+from tests.support.programs import reserve_port
 from tests.support.sockets import address_frame, create_frame
 from tests.support.waiting import wait_until
 
@@ -19,6 +21,11 @@ LARGE_BODY = bytes(1024 * 1024)
 # More than the kernel's socket buffers on loopback hold.
 SOCKET_BUFFER_MEBIBYTES = 48
 FLOOD_MEBIBYTES = SOCKET_BUFFER_MEBIBYTES + outbox.MAX_QUEUED_BYTES // len(LARGE_BODY)
+
+
+@pytest.fixture(autouse=True)
+def disable_throttle(monkeypatch):
+    monkeypatch.setattr(throttle, "MAX_BYTES_PER_SECOND", 2**40)
 
 
 @pytest.fixture
@@ -109,6 +116,17 @@ async def test_too_many_sockets_of_one_session_are_refused(start_relay, sockets,
 
     [error], close_code = await socket.receive_until_closed()
     assert (error["code"], close_code) == ("rate_limited", 4429)
+
+
+async def test_limits_apply_while_redis_is_down(start_relay, phone, sockets, monkeypatch):
+    monkeypatch.setattr(limits, "SOCKETS", dataclasses.replace(limits.SOCKETS, rates="1/hour"))
+    redis_url = f"redis://127.0.0.1:{reserve_port()}"
+    relay = await start_relay(rate_limit_multiplier=1, redis_url=redis_url)
+    await sockets.connect_phone(relay, phone)
+
+    socket = await sockets.open_socket(relay, phone.access_token)
+
+    assert (await socket.receive_until_closed())[1] == 4429
 
 
 async def test_keystrokes_and_frames_run_no_database_query(pair):
