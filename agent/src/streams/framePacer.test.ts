@@ -61,6 +61,21 @@ test.each([
   expect(getLastIntervalMs(phone)).toBe(190);
 });
 
+test('the last screen of a flood is sent 10 ms after its output stops', () => {
+  const { emulator, resume, play } = createTab();
+  const phone = resume();
+  play({ count: 300, intervalMs: 1 }, getFlood);
+  jest.advanceTimersByTime(10);
+  expect(phone.screen).toEqual(emulator.getScreen());
+});
+
+test('a flood that never pauses is sent about five times a second', () => {
+  const { resume, play } = createTab();
+  const phone = resume();
+  play({ count: 200, intervalMs: 5 }, getFlood);
+  expect(getLastIntervalMs(phone)).toBe(185);
+});
+
 test('text that appears beside a held spinner does not wait for it', () => {
   const { resume, play } = createTab();
   const phone = resume();

@@ -9,6 +9,9 @@ const INPUT_RESPONSE_TIMEOUT_MS = 250;
 const INPUT_BURST_INTERVAL_MS = 50;
 /** A change that comes this long after the last frame is urgent. */
 const IDLE_MS = 250;
+/** Output that has run for `MIN_FLOOD_MS` without a pause of `FLOOD_END_PAUSE_MS` is a flood. */
+const MIN_FLOOD_MS = 250;
+const FLOOD_END_PAUSE_MS = 10;
 const TEXT_INTERVAL_MS = 100;
 /** Leaves time before `MAX_HOLD_MS` for a synchronized update to end. */
 const REDRAW_HOLD_MS = 185;
@@ -33,6 +36,7 @@ export class FramePacer {
   private timerDueMs = Infinity;
   private pendingSinceMs: number | null = null;
   private lastChangeMs = -Infinity;
+  private continuousSinceMs = -Infinity;
   private lastFrameMs = -Infinity;
   private lastInputMs = -Infinity;
   private synchronizedSinceMs: number | null = null;
@@ -55,6 +59,9 @@ export class FramePacer {
   recordChange(isSynchronizedOutput: boolean): void {
     const nowMs = performance.now();
     this.pendingSinceMs ??= nowMs;
+    if (nowMs - this.lastChangeMs >= FLOOD_END_PAUSE_MS) {
+      this.continuousSinceMs = nowMs;
+    }
     this.lastChangeMs = nowMs;
     this.synchronizedSinceMs = isSynchronizedOutput ? (this.synchronizedSinceMs ?? nowMs) : null;
     const isEcho = this.isEchoExpected && !isSynchronizedOutput && this.source.isEcho();
@@ -77,10 +84,17 @@ export class FramePacer {
   private getDueMs(pendingSinceMs: number): number {
     const dueMs =
       this.getUrgentDueMs(pendingSinceMs) ??
-      Math.min(this.textCheckMs, pendingSinceMs + REDRAW_HOLD_MS);
+      Math.min(this.textCheckMs, this.getRedrawDueMs(pendingSinceMs));
     const synchronizedUntilMs =
       (this.synchronizedSinceMs ?? -Infinity) + SYNCHRONIZED_OUTPUT_TIMEOUT_MS;
     return Math.min(Math.max(dueMs, synchronizedUntilMs), pendingSinceMs + MAX_HOLD_MS);
+  }
+
+  /** The last screen of a flood is the one that the user waits for, so it is not held. */
+  private getRedrawDueMs(pendingSinceMs: number): number {
+    const isFlood = this.lastChangeMs - this.continuousSinceMs >= MIN_FLOOD_MS;
+    const floodEndMs = isFlood ? this.lastChangeMs + FLOOD_END_PAUSE_MS : Infinity;
+    return Math.min(pendingSinceMs + REDRAW_HOLD_MS, floodEndMs);
   }
 
   /** Returns null unless the pending change follows input or idle time. */
@@ -117,7 +131,7 @@ export class FramePacer {
       const isHeld =
         kind === 'redraw' &&
         this.getUrgentDueMs(pendingSinceMs) === null &&
-        nowMs < pendingSinceMs + REDRAW_HOLD_MS;
+        nowMs < this.getRedrawDueMs(pendingSinceMs);
       if (!isHeld) {
         this.finishChange(kind, nowMs);
         return;
