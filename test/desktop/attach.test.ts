@@ -170,6 +170,17 @@ describe('while attached', () => {
     expect(await desktop.listTabs()).toMatchObject([{ windowCount: 2, cols: 60 }]);
   });
 
+  test('a window smaller than its tab shows the part that fits, until it is typed in', async () => {
+    const smallWindow = await desktop.openAttachedWindow('exec roamtab', { cols: 20, rows: 5 });
+    const largeWindow = await desktop.openAttachedWindow('exec roamtab attach');
+
+    largeWindow.typeText(String.raw`clear; printf '%030d\n' 1 2` + '\r');
+    await smallWindow.waitForText(`${'0'.repeat(20)}\n${'0'.repeat(20)}\n${TAB_PROMPT}`);
+    smallWindow.typeText('stty size\r');
+
+    await smallWindow.waitForText('\n5 20');
+  });
+
   test('a stalled window holds up nobody, and catches up when it reads again', async () => {
     const stalledWindow = await desktop.openAttachedWindow();
     const otherWindow = await desktop.openAttachedWindow('exec roamtab attach');

@@ -1,6 +1,6 @@
 import type { TabReport } from '@roamtab/protocol';
 
-import type { Size } from '../daemon/messages';
+import type { GridSize } from '../platform/shell/shellProcess';
 import { RequestError } from '../requestError';
 import { sendRequest } from './daemonClient';
 import { connectOrStartDaemon } from './startDaemon';
@@ -17,7 +17,7 @@ export function getCurrentDirectory(): string {
 export async function openTab(
   cwd: string,
   launchCommand: string | null,
-  size: Size | undefined,
+  size: GridSize | undefined,
 ): Promise<TabReport> {
   const channel = await connectOrStartDaemon();
   return sendRequest(channel, { type: 'open', cwd, launchCommand, env: process.env, size });

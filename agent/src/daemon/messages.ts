@@ -41,7 +41,6 @@ export const windowMessageSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export type Size = z.infer<typeof sizeSchema>;
 export type LocalRequest = z.infer<typeof requestSchema>;
 export type CommandRequest = LocalRequest | z.infer<typeof stopRequestSchema>;
 export type CommandMessage =

@@ -1,60 +1,66 @@
-import type { Screen } from '@roamtab/protocol';
+import { type Screen, Timer } from '@roamtab/protocol';
 
+import { clampSize, type SerializeOptions } from '../emulator';
+import type { GridSize } from '../platform/shell/shellProcess';
 import type { Tab } from '../tabs/tab';
 import type { Channel } from './channel';
-import { type DaemonMessage, type Size, windowMessageSchema } from './messages';
+import { type DaemonMessage, windowMessageSchema } from './messages';
+import { countScrolledLines, WindowMirror } from './windowMirror';
 import { WindowWriter } from './windowWriter';
 
 const CTRL_C = 0x03;
+const MIRROR_INTERVAL_MS = 50;
 
 /** The screen that each tab had when a window last left it. */
 const lastShownScreens = new WeakMap<Tab, Screen>();
 
-function countMissedLines(tab: Tab): number {
-  const shownScreen = lastShownScreens.get(tab);
-  const screen = tab.emulator.getScreen();
-  return shownScreen?.historyEpoch === screen.historyEpoch
-    ? Math.max(screen.historyEndIndex - shownScreen.historyEndIndex, 0)
-    : 0;
-}
-
 /** Connects one attached window to its tab, until either closes. */
 export class WindowSession {
   readonly writer: WindowWriter;
-  /** The tab's size when the window last showed a correct screen. */
-  private drawnSize: Size;
+  /** Null while the window has the tab's size, and so gets the program's own output. */
+  private mirror: WindowMirror | null = null;
+  private readonly mirrorTimer = new Timer(() => this.redrawScreen());
 
   constructor(
     channel: Channel<DaemonMessage>,
     readonly tab: Tab,
-    private windowSize: Size,
+    private windowSize: GridSize,
     isReturning: boolean,
   ) {
     const { emulator } = tab;
-    this.writer = new WindowWriter(channel, emulator);
+    this.writer = new WindowWriter(channel, options => this.serializeSnapshot(options));
     const removeListeners = (): void => {
-      emulator.off('change', this.redrawAfterResize);
+      emulator.off('change', this.updateMirror);
+      this.mirrorTimer.cancelTimer();
       this.writer.dispose();
       channel.removeAllListeners('bytes').removeAllListeners('message');
     };
     let isTabClosed = false;
     const window = tab.attachWindow({
       size: windowSize,
-      onOutput: output => this.writer.writeOutput(output),
+      onOutput: output => {
+        if (!this.mirror) {
+          this.writer.writeOutput(output);
+        }
+      },
       onClose: () => {
         isTabClosed = true;
+        if (this.mirror) {
+          this.redrawScreen();
+        }
         this.writer.flushOutput();
         removeListeners();
         channel.sendMessage({ type: 'tab_closed' });
         channel.socket.resume().end();
       },
     });
-    this.drawnSize = this.getTabSize();
     this.writer.redrawWindow({
       includesScrollback: !isReturning,
-      missedLineCount: isReturning ? countMissedLines(tab) : 0,
+      missedLineCount: isReturning
+        ? countScrolledLines(lastShownScreens.get(tab), emulator.getScreen())
+        : 0,
     });
-    emulator.on('change', this.redrawAfterResize);
+    emulator.on('change', this.updateMirror);
 
     channel.on('bytes', bytes => {
       if (bytes.includes(CTRL_C)) {
@@ -70,12 +76,10 @@ export class WindowSession {
       if (message?.type === 'colors') {
         emulator.setColors(message.colors);
       } else if (message?.type === 'resize') {
-        // A terminal reflows its own text when it is resized, so that alone needs no redraw.
-        if (isSameSize(this.drawnSize, this.windowSize)) {
-          this.drawnSize = message.size;
-        }
+        // A terminal reflows its own text, so it needs no redraw if the tab follows its size.
         this.windowSize = message.size;
         window.setSize(message.size);
+        this.updateMirror();
       }
     });
     channel.on('close', () => {
@@ -96,20 +100,29 @@ export class WindowSession {
     this.writer.showNotice(text, isCursorAtTop ? Math.max(rows - rowCount, 0) : 0);
   }
 
-  private getTabSize(): Size {
-    return { cols: this.tab.emulator.cols, rows: this.tab.emulator.rows };
+  private serializeSnapshot(options: SerializeOptions): string {
+    return this.mirror
+      ? this.mirror.serializeFrame(this.windowSize, options)
+      : this.tab.emulator.serializeForWindow(options);
   }
 
-  /** A phone or another window took the size, or gave it back. */
-  private readonly redrawAfterResize = (): void => {
-    const tabSize = this.getTabSize();
-    if (!isSameSize(tabSize, this.drawnSize)) {
-      this.drawnSize = tabSize;
-      this.writer.redrawWindow({ includesScrollback: false });
+  private redrawScreen(): void {
+    this.writer.redrawWindow({ includesScrollback: false });
+  }
+
+  /** Mirrors the screen while a phone or another window has set a different size. */
+  private readonly updateMirror = (): void => {
+    const { emulator } = this.tab;
+    const { cols, rows } = clampSize(this.windowSize);
+    if (cols !== emulator.cols || rows !== emulator.rows) {
+      this.mirror ??= new WindowMirror(emulator);
+      if (!this.mirrorTimer.isRunning) {
+        this.mirrorTimer.startTimer(MIRROR_INTERVAL_MS);
+      }
+    } else if (this.mirror) {
+      this.mirror = null;
+      this.mirrorTimer.cancelTimer();
+      this.redrawScreen();
     }
   };
-}
-
-function isSameSize(left: Size, right: Size): boolean {
-  return left.cols === right.cols && left.rows === right.rows;
 }

@@ -13,9 +13,9 @@ function createWriter(scrollbackText = 'scrollback') {
     socket.writableNeedDrain = socket.writableLength >= CHUNK.length;
     writtenTexts.push(bytes.toString());
   };
-  const serializeForWindow = ({ includesScrollback }) =>
+  const serializeSnapshot = ({ includesScrollback }) =>
     includesScrollback ? scrollbackText : 'screen';
-  const writer = new WindowWriter({ socket, sendBytes }, { serializeForWindow });
+  const writer = new WindowWriter({ socket, sendBytes }, serializeSnapshot);
   return {
     writer,
     socket,
@@ -108,4 +108,36 @@ test('the screen is redrawn after a notice', () => {
   jest.runAllTimers();
 
   expect(writtenTexts).toEqual([expect.stringContaining('Signed out'), 'screen']);
+});
+
+describe('the reads of a flood', () => {
+  const output = 'x'.repeat(4096);
+
+  test('are sent together', () => {
+    const { writer, writtenTexts } = createWriter();
+
+    writer.writeOutput(output);
+    writer.writeOutput(output);
+    jest.runAllTimers();
+
+    expect(writtenTexts).toEqual([output + output]);
+  });
+
+  test('do not delay the short output that follows them', () => {
+    const { writer, writtenTexts } = createWriter();
+
+    writer.writeOutput(output);
+    writer.writeOutput('$ ');
+
+    expect(writtenTexts).toEqual([`${output}$ `]);
+  });
+
+  test('reach the window when the tab closes', () => {
+    const { writer, writtenTexts } = createWriter();
+
+    writer.writeOutput(output);
+    writer.flushOutput();
+
+    expect(writtenTexts).toEqual([output]);
+  });
 });

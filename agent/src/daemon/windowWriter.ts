@@ -1,6 +1,6 @@
 import { Timer } from '@roamtab/protocol';
 
-import type { Emulator, SerializeOptions } from '../emulator';
+import type { SerializeOptions } from '../emulator';
 import type { Channel } from './channel';
 import type { DaemonMessage } from './messages';
 
@@ -8,6 +8,10 @@ import type { DaemonMessage } from './messages';
 export const MAX_BACKLOG_LENGTH = 512 * 1024;
 /** Serializing the scrollback is slow, so it waits until a flood has ended. */
 const SCROLLBACK_REDRAW_DELAY_MS = 1000;
+/** A PTY delivers a flood in reads of a few KiB. Sent one by one, each would wake two processes. */
+const MIN_BATCHED_OUTPUT_LENGTH = 1024;
+const MAX_BATCH_LENGTH = 32 * 1024;
+const BATCH_DELAY_MS = 2;
 const NOTICE_DURATION_MS = 10_000;
 
 /**
@@ -19,6 +23,8 @@ export class WindowWriter {
   private readonly backlog: string[] = [];
   private backlogLength = 0;
   private isSkipping = false;
+  private batch = '';
+  private readonly batchTimer = new Timer(() => this.queueBatch());
   private readonly scrollbackTimer = new Timer(() =>
     this.redrawWindow({ includesScrollback: true }),
   );
@@ -26,7 +32,7 @@ export class WindowWriter {
 
   constructor(
     private readonly channel: Channel<DaemonMessage>,
-    private readonly emulator: Pick<Emulator, 'serializeForWindow'>,
+    private readonly serializeSnapshot: (options: SerializeOptions) => string,
   ) {
     channel.socket.on('drain', this.handleDrain);
   }
@@ -35,17 +41,17 @@ export class WindowWriter {
     if (this.isSkipping) {
       return;
     }
-    this.backlog.push(output);
-    this.backlogLength += output.length;
-    this.sendBacklog();
-    if (this.backlogLength > MAX_BACKLOG_LENGTH) {
-      this.dropBacklog();
+    this.batch += output;
+    if (output.length < MIN_BATCHED_OUTPUT_LENGTH || this.batch.length >= MAX_BATCH_LENGTH) {
+      this.queueBatch();
+    } else if (!this.batchTimer.isRunning) {
+      this.batchTimer.startTimer(BATCH_DELAY_MS);
     }
   }
 
   redrawWindow(options: SerializeOptions): void {
     if (!this.isSkipping) {
-      this.writeOutput(this.emulator.serializeForWindow(options));
+      this.writeOutput(this.serializeSnapshot(options));
     }
   }
 
@@ -54,6 +60,8 @@ export class WindowWriter {
     if (this.backlog.length > 0) {
       this.backlog.length = 0;
       this.backlogLength = 0;
+      this.batch = '';
+      this.batchTimer.cancelTimer();
       this.isSkipping = true;
       this.scrollbackTimer.cancelTimer();
     }
@@ -75,8 +83,8 @@ export class WindowWriter {
   flushOutput(): void {
     const lastOutput =
       this.isSkipping || this.scrollbackTimer.isRunning
-        ? this.emulator.serializeForWindow({ includesScrollback: true })
-        : this.backlog.join('');
+        ? this.serializeSnapshot({ includesScrollback: true })
+        : this.backlog.join('') + this.batch;
     this.channel.sendBytes(Buffer.from(lastOutput));
   }
 
@@ -84,6 +92,18 @@ export class WindowWriter {
     this.channel.socket.off('drain', this.handleDrain);
     this.scrollbackTimer.cancelTimer();
     this.noticeTimer.cancelTimer();
+    this.batchTimer.cancelTimer();
+  }
+
+  private queueBatch(): void {
+    this.batchTimer.cancelTimer();
+    this.backlog.push(this.batch);
+    this.backlogLength += this.batch.length;
+    this.batch = '';
+    this.sendBacklog();
+    if (this.backlogLength > MAX_BACKLOG_LENGTH) {
+      this.dropBacklog();
+    }
   }
 
   private sendBacklog(): void {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { HistoryPage, Screen } from '@roamtab/protocol';
 import type { Terminal } from '@xterm/headless';
+import type { GridSize } from '../platform/shell/shellProcess';
 import { clampSize } from './clampSize';
 import { createTerminal } from './createTerminal';
 import { ModeTracker, type TerminalModes } from './modeTracker';
@@ -8,6 +9,7 @@ import { observeProgramReports, type ProgramStatus } from './programReports';
 import { removeQueries, SequenceAligner } from './queryFilter';
 import { QueryResponder, type TerminalColors } from './queryResponder';
 import { ScreenReader } from './screenReader';
+import { ViewportSerializer } from './viewportSerializer';
 import { type SerializeOptions, WindowSerializer } from './windowSerializer';
 import { XtermInternals } from './xtermInternals';
 
@@ -40,6 +42,7 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
   private readonly queryResponder: QueryResponder;
   private readonly screenReader: ScreenReader;
   private readonly windowSerializer: WindowSerializer;
+  private readonly viewportSerializer: ViewportSerializer;
   private readonly sequenceAligner = new SequenceAligner();
   private pendingReplies = '';
   /** Emitted after parsing, so that a listener sees a consistent terminal and its errors propagate. */
@@ -54,6 +57,7 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
     this.modeTracker = new ModeTracker(this.terminal, this.internals);
     this.screenReader = new ScreenReader(this.terminal, this.internals);
     this.windowSerializer = new WindowSerializer(this.terminal, this.internals, this.modeTracker);
+    this.viewportSerializer = new ViewportSerializer(this.terminal, this.internals);
     this.queryResponder = new QueryResponder(this.terminal, this.modeTracker, reply => {
       this.pendingReplies += reply;
     });
@@ -125,6 +129,17 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
    */
   serializeForWindow(options: SerializeOptions): string {
     return this.windowSerializer.serializeState(options) + (this.title && this.serializeTitle());
+  }
+
+  /** Returns the output that shows the title and as much of the screen as fits `windowSize`. */
+  serializeViewport(windowSize: GridSize, scrollbackLineCount: number): string {
+    const viewport = this.viewportSerializer.serializeViewport(windowSize, scrollbackLineCount);
+    return viewport + (this.title && this.serializeTitle());
+  }
+
+  /** Returns the output that makes a window in its default modes encode input as this terminal does. */
+  serializeInputModes(): string {
+    return `${this.windowSerializer.serializeInputModes()}\x1b[=${this.getModes().kittyFlags}u`;
   }
 
   dispose(): void {

@@ -16,7 +16,7 @@ const ATTRIBUTES_VISIBLE_ON_BLANK =
   Attribute.underline | Attribute.strikethrough | Attribute.inverse;
 const UNSENDABLE_CHARACTER_PATTERN = /[\x00-\x1f\p{Surrogate}]/gu;
 
-export function readStyle(cell: IBufferCell, internals: XtermInternals): CellStyle {
+function readStyle(cell: IBufferCell, internals: XtermInternals): CellStyle {
   if (cell.isAttributeDefault()) {
     return DEFAULT_STYLE;
   }
@@ -53,7 +53,11 @@ function normalizeBlankStyle(style: CellStyle, precedingStyle: CellStyle): CellS
     : { ...DEFAULT_STYLE, background: style.background };
 }
 
-function readCellText(cell: IBufferCell): string {
+/** Editing can leave half of a wide cell in the last column, which reads as a blank. */
+export function readCellText(cell: IBufferCell, isLastColumn: boolean): string {
+  if (isLastColumn && cell.getWidth() === 2) {
+    return ' ';
+  }
   const text = cell.getChars();
   if (text.length === 1 && text >= ' ' && text < '\ud800') {
     return text;
@@ -86,9 +90,7 @@ export function readRow(line: IBufferLine, cols: number, internals: XtermInterna
   let column = 0;
   while (column < columnCount) {
     cell = line.getCell(column, cell)!;
-    // Editing can leave half of a wide cell behind, which reads as a blank.
-    const isCutOff = cell.getWidth() === 2 && column === columnCount - 1;
-    const text = isCutOff ? ' ' : readCellText(cell);
+    const text = readCellText(cell, column === columnCount - 1);
     const cellWidth = cell.getWidth() === 2 && text !== ' ' ? 2 : 1;
     const cellStyle = readStyle(cell, internals);
     if (text === ' ') {

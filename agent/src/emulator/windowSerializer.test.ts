@@ -50,6 +50,28 @@ describe('attaching a window', () => {
     expect(getState(window)).toEqual(getState(tab));
   });
 
+  test.each([
+    ['blinking text', '\x1b[0;5mx'],
+    ['an overline', '\x1b[0;53mx'],
+    ['a curly underline', '\x1b[0;4:3mx'],
+    ["an underline's palette colour", '\x1b[0;4;58:5:196mx'],
+    ["an underline's RGB colour", '\x1b[0;4:2;58:2::1:2:3mx'],
+    ["the cursor's shape", '\x1b[3 q'],
+  ])('restores %s', (_name, output) => {
+    expect(createEmulator(output).serializeForWindow({ includesScrollback: false })).toContain(
+      output,
+    );
+  });
+
+  test.each([
+    ['a link', '\x1b]8;;https://a.test/\x07\x1b[4mx'],
+    ['an underline whose colour was reset', '\x1b[4;58:5:1m\x1b[59mx'],
+  ])('keeps the underline of %s plain', (_name, output) => {
+    expect(createEmulator(output).serializeForWindow({ includesScrollback: false })).toContain(
+      '\x1b[0;4m',
+    );
+  });
+
   test('keeps soft wraps soft', () => {
     const { rows } = attachWindow(createEmulator(`${'x'.repeat(30)}\r\ny`)).getScreen();
     expect(rows.slice(0, 3).map(row => row.isWrapped)).toEqual([false, true, false]);

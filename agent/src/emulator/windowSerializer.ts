@@ -1,15 +1,13 @@
-import { DEFAULT_STYLE } from '@roamtab/protocol';
 import type { IBuffer, Terminal } from '@xterm/headless';
+import { serializeLine, serializeStyle, serializeTrimmedLine } from './lineSerializer';
 import type { ModeTracker } from './modeTracker';
-import { readRow, readStyle } from './rowReader';
-import { serializeRow, serializeStyleChange } from './rowSerializer';
 import { WINDOW_RESET_SEQUENCE } from './windowReset';
 import type { CursorPosition, XtermInternals } from './xtermInternals';
 
 const MOUSE_TRACKING_MODES = { none: null, x10: 9, vt200: 1000, drag: 1002, any: 1003 };
 const MOUSE_ENCODING_MODES = { DEFAULT: null, SGR: 1006, SGR_PIXELS: 1016 };
 /** In two parts, because tmux moves a screen that is erased at once into its scrollback. */
-const HOME_AND_ERASE = '\x1b[1;2H\x1b[J\x1b[H\x1b[K';
+export const HOME_AND_ERASE = '\x1b[1;2H\x1b[J\x1b[H\x1b[K';
 
 export interface SerializeOptions {
   /** True for a window that shows something else; false to redraw one that shows this tab. */
@@ -18,12 +16,18 @@ export interface SerializeOptions {
   missedLineCount?: number;
 }
 
-function moveCursor({ row, col }: CursorPosition): string {
+export function moveCursor({ row, col }: CursorPosition): string {
   return `\x1b[${row + 1};${col + 1}H`;
 }
 
+function joinSequences(sequences: (string | false | 0 | null)[]): string {
+  return sequences.filter(Boolean).join('');
+}
+
 function serializeKittyStack([baseFlags, ...pushedFlags]: readonly number[]): string {
-  return (baseFlags ? `\x1b[=${baseFlags}u` : '') + pushedFlags.map(f => `\x1b[>${f}u`).join('');
+  return (
+    (baseFlags ? `\x1b[=${baseFlags}u` : '') + pushedFlags.map(flags => `\x1b[>${flags}u`).join('')
+  );
 }
 
 /** Produces the output that brings a window of the same size into the emulator's state. */
@@ -53,14 +57,32 @@ export class WindowSerializer {
         serializeKittyStack(kittyStacks.alternate),
       );
     }
-    const style = readStyle(this.internals.getCurrentAttributes(), this.internals);
     parts.push(
       `${moveCursor(this.internals.getSavedCursor('active'))}\x1b7`,
       this.serializeCursor(),
-      this.serializeModes(),
-      serializeStyleChange(DEFAULT_STYLE, style),
+      this.serializeInputModes(),
+      this.serializeOutputModes(),
+      serializeStyle(this.internals.getCurrentAttributes(), this.internals),
     );
     return parts.join('');
+  }
+
+  /** The modes that decide what a window sends, except the kitty flags, which each screen stacks. */
+  serializeInputModes(): string {
+    const { modes } = this.terminal;
+    const { modifyOtherKeysLevel } = this.modeTracker;
+    const privateModes = [
+      modes.applicationCursorKeysMode && 1,
+      modes.sendFocusMode && 1004,
+      modes.bracketedPasteMode && 2004,
+      MOUSE_TRACKING_MODES[modes.mouseTrackingMode],
+      MOUSE_ENCODING_MODES[this.internals.getMouseEncoding()],
+    ];
+    return joinSequences([
+      ...privateModes.map(mode => mode && `\x1b[?${mode}h`),
+      modes.applicationKeypadMode && '\x1b=',
+      modifyOtherKeysLevel > 0 && `\x1b[>4;${modifyOtherKeysLevel}m`,
+    ]);
   }
 
   /** Prints lines from the cursor down. Soft wraps stay soft, so that the window can reflow them. */
@@ -72,10 +94,13 @@ export class WindowSerializer {
     for (let index = startIndex; index < endIndex; index += 1) {
       const isLast = index === endIndex - 1;
       const isContinued = !isLast && buffer.getLine(index + 1)!.isWrapped;
-      const row = readRow(buffer.getLine(index)!, cols, this.internals);
+      const line = buffer.getLine(index)!;
       // Wrapping with a blank first keeps the next row's background colour out of the new line.
-      const lineEnd = isContinued ? ' \r' : '\r\n';
-      parts.push(serializeRow(row, isContinued ? cols : 0), isLast ? '' : lineEnd);
+      parts.push(
+        isContinued
+          ? `${serializeLine(line, cols, this.internals)} \r`
+          : serializeTrimmedLine(line, cols, this.internals) + (isLast ? '' : '\r\n'),
+      );
     }
     return parts.join('');
   }
@@ -92,32 +117,20 @@ export class WindowSerializer {
       return prefix + moveCursor({ row, col: buffer.cursorX });
     }
     // Only printing in the last column leaves a wrap pending.
-    const cursorRow = readRow(buffer.getLine(buffer.baseY + buffer.cursorY)!, cols, this.internals);
-    return prefix + moveCursor({ row, col: 0 }) + serializeRow(cursorRow, cols);
+    const cursorLine = buffer.getLine(buffer.baseY + buffer.cursorY)!;
+    return prefix + moveCursor({ row, col: 0 }) + serializeLine(cursorLine, cols, this.internals);
   }
 
-  private serializeModes(): string {
+  private serializeOutputModes(): string {
     const { modes } = this.terminal;
-    const { cursorStyle, modifyOtherKeysLevel } = this.modeTracker;
-    const privateModes = [
-      modes.applicationCursorKeysMode && 1,
-      modes.reverseWraparoundMode && 45,
-      modes.sendFocusMode && 1004,
-      modes.bracketedPasteMode && 2004,
-      MOUSE_TRACKING_MODES[modes.mouseTrackingMode],
-      MOUSE_ENCODING_MODES[this.internals.getMouseEncoding()],
-    ];
-    return [
-      ...privateModes.map(mode => mode && `\x1b[?${mode}h`),
+    const { cursorStyle } = this.modeTracker;
+    return joinSequences([
+      modes.reverseWraparoundMode && '\x1b[?45h',
       !modes.wraparoundMode && '\x1b[?7l',
       !this.internals.isCursorVisible() && '\x1b[?25l',
-      modes.applicationKeypadMode && '\x1b=',
       this.internals.isLineDrawing() && '\x1b(0',
       modes.insertMode && '\x1b[4h',
       cursorStyle > 0 && `\x1b[${cursorStyle} q`,
-      modifyOtherKeysLevel > 0 && `\x1b[>4;${modifyOtherKeysLevel}m`,
-    ]
-      .filter(Boolean)
-      .join('');
+    ]);
   }
 }

@@ -11,6 +11,9 @@ const SPACE = 0x20;
 const FIRST_SURROGATE = 0xd800;
 const UNDERLINE_FOREGROUND_FLAG = 0x10000000;
 const EXTENDED_BACKGROUND_FLAG = 0x10000000;
+const UNDERLINE_SHAPE_SHIFT = 26;
+const COLOR_MODE_MASK = 0x3000000;
+const COLOR_VALUE_MASK = 0xffffff;
 
 /** Control sequences that xterm runs once per count, which may be 2^31: IL, DL, SU, SD, CHT, CBT, REP. */
 const REPEATED_SEQUENCE_FINALS = ['L', 'M', 'S', 'T', 'I', 'Z', 'b'];
@@ -25,7 +28,7 @@ const ASCII_PROPERTIES = 2;
 interface PrivateAttributes {
   fg: number;
   bg: number;
-  extended: { urlId: number };
+  extended: { urlId: number; _ext: number };
 }
 
 type PrintHandler = (codePoints: Uint32Array, start: number, end: number) => void;
@@ -82,6 +85,18 @@ interface PrivateCore {
 export interface CursorPosition {
   readonly row: number;
   readonly col: number;
+}
+
+interface Underline {
+  /** The subparameter of SGR 4, such as 3 for curly. */
+  shape: number;
+  /** 0xRRGGBB if `isRgb`, else a palette index; null for the colour of the text. */
+  color: number | null;
+  isRgb: boolean;
+}
+
+function getWords(line: IBufferLine): Uint32Array {
+  return (line as unknown as { _line: PrivateLine })._line._data;
 }
 
 export class XtermInternals {
@@ -163,12 +178,36 @@ export class XtermInternals {
     return ((cell as unknown as PrivateAttributes).fg & UNDERLINE_FOREGROUND_FLAG) !== 0;
   }
 
+  getUnderline(cell: IBufferCell): Underline {
+    const { bg, extended } = cell as unknown as PrivateAttributes;
+    const bits = bg & EXTENDED_BACKGROUND_FLAG ? extended._ext : 0;
+    const color = bits & COLOR_VALUE_MASK;
+    const isRgb = (bits & COLOR_MODE_MASK) === COLOR_MODE_MASK;
+    // SGR 59, which restores the default colour, sets every bit of the colour.
+    const isDefault = (bits & COLOR_MODE_MASK) === 0 || (isRgb && color === COLOR_VALUE_MASK);
+    return { shape: (bits >> UNDERLINE_SHAPE_SHIFT) & 7, color: isDefault ? null : color, isRgb };
+  }
+
+  /** The first `columnCount` columns of `line`, less the blanks without attributes at their end. */
+  countUsedColumns(line: IBufferLine, columnCount: number): number {
+    const words = getWords(line);
+    let offset = columnCount * WORDS_PER_CELL;
+    while (
+      offset > 0 &&
+      (words[offset - 3]! | SPACE) === (NARROW_CONTENT | SPACE) &&
+      (words[offset - 2]! | words[offset - 1]!) === 0
+    ) {
+      offset -= WORDS_PER_CELL;
+    }
+    return offset / WORDS_PER_CELL;
+  }
+
   /**
    * Returns the line's live cell storage. Its identity follows the line as it scrolls, and equal
    * contents mean equal cells. Returns null if the line has clusters or links, which are stored apart.
    */
   getCellWords(line: IBufferLine): Uint32Array | null {
-    const words = (line as unknown as { _line: PrivateLine })._line._data;
+    const words = getWords(line);
     for (let index = 0; index < words.length; index += WORDS_PER_CELL) {
       if (words[index]! & COMBINED_CONTENT_FLAG || words[index + 2]! & EXTENDED_BACKGROUND_FLAG) {
         return null;
@@ -187,7 +226,7 @@ export class XtermInternals {
     endColumn: number,
     isBlankOnly: boolean,
   ): string {
-    const words = (line as unknown as { _line: PrivateLine })._line._data;
+    const words = getWords(line);
     const fg = words[column * WORDS_PER_CELL + 1]!;
     const bg = words[column * WORDS_PER_CELL + 2]!;
     const maxCode = isBlankOnly ? SPACE : FIRST_SURROGATE - 1;

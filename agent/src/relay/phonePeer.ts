@@ -11,10 +11,10 @@ import {
   zSocketErrorCode,
 } from '@roamtab/protocol';
 
-import type { Size } from '../daemon/messages';
 import { listDirectory } from '../directories/listDirectory';
 import { type DirectoryContext, resolveDirectory } from '../directories/resolveDirectory';
 import { logError } from '../log';
+import type { GridSize } from '../platform/shell/shellProcess';
 import { RequestError } from '../requestError';
 import { PeerStreams } from '../streams';
 import type { TabRegistry } from '../tabs/tabRegistry';
@@ -32,7 +32,7 @@ export interface PhonePeerOptions {
 /** The reply to a request: its own message, `done`, or none. */
 type Outcome = AgentReply | 'done' | void;
 
-function getRequestedSize({ cols, rows }: Partial<Size>): Size | undefined {
+function getRequestedSize({ cols, rows }: Partial<GridSize>): GridSize | undefined {
   return cols && rows ? { cols, rows } : undefined;
 }
 
