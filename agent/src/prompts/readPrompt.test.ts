@@ -203,6 +203,15 @@ it.each([
   });
 });
 
+it('takes the command line above a list without a heading for context, not for the question', () => {
+  const commandLine = 'me@host:~$ ./deploy.sh';
+
+  expect(readScreenPrompt([commandLine, '1) test', '2) live', 'Pick a target: '])).toMatchObject({
+    question: 'Pick a target:',
+    contextLines: [commandLine],
+  });
+});
+
 describe('a y/n question', () => {
   it.each([
     ['Do you want to continue? [Y/n] ', 'y'],
@@ -215,6 +224,8 @@ describe('a y/n question', () => {
     ['(1/2) Stage this hunk [y,n,q,a,d,j,J,g,/,e,?]? ', 'y'],
     ['zsh: sure you want to delete all 2 files in /tmp [yn]? ', 'y'],
     ['是否继续？[Y/n] ', 'y'],
+    ["/bin/cp: overwrite 'a.txt'? ", 'y'],
+    ["rm: 是否删除普通文件 'a.txt'？", 'y'],
     ['Are you sure you want to continue connecting (yes/no/[fingerprint])? ', 'yes'],
     ["Add file to the chat? (Y)es/(N)o/(D)on't ask again [Yes]: ", 'yes'],
   ])('%j takes %j for yes', (question, reply) => {
@@ -264,6 +275,7 @@ it.each([
   ],
   ['an answered y/n question', ['Continue? [y/N] y']],
   ['a y/n question with the cursor below it', ['Continue? [y/N] ', '']],
+  ['an open question after a program name', ['setup: which region? ']],
   ['a path that holds y/n', ['Copying to /tmp/y/n']],
 ])('finds no options in %s', (_name, lines) => {
   expect(readScreenPrompt(lines)).toBeNull();

@@ -53,10 +53,16 @@ function readMenuPrompt(text: ScreenText, menu: Menu): ScreenPrompt | null {
 
 /** The question that the screen ends with, or null unless its options are certain. */
 export function readPrompt(text: ScreenText): ScreenPrompt | null {
-  let prompt = readTypedPrompt(text);
-  for (const findMenu of MENU_FINDERS) {
-    const menu = prompt ? null : findMenu(text);
-    prompt ??= menu && readMenuPrompt(text, menu);
+  const typedPrompt = readTypedPrompt(text);
+  if (typedPrompt) {
+    return typedPrompt;
   }
-  return prompt;
+  for (const findMenu of MENU_FINDERS) {
+    const menu = findMenu(text);
+    const prompt = menu && readMenuPrompt(text, menu);
+    if (prompt) {
+      return prompt;
+    }
+  }
+  return null;
 }

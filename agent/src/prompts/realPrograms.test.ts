@@ -16,6 +16,7 @@ import { formatCommandLine } from '../platform/commandLine';
 const DEMO_COMMAND_LINE = formatCommandLine([...DEMO_TOOL_COMMAND, '--fast']);
 const PHONE_SIZE = { cols: 36, rows: 30 };
 
+const describeOnLinux = process.platform === 'linux' ? describe : describe.skip;
 const tabs = useRealTabs();
 
 function runScript(name, source) {
@@ -76,14 +77,17 @@ describe('a y/n question', () => {
   );
 });
 
-it('shows the question of rm -i, whose replies the screen does not name, without options', async () => {
-  writeFileSync(join(tabs.home, 'notes.txt'), 'text');
-  const tab = tabs.openTab({ launchCommand: 'rm -i notes.txt' });
+describeOnLinux('rm -i', () => {
+  it('removes the file after Yes', async () => {
+    writeFileSync(join(tabs.home, 'notes.txt'), 'text');
+    const tab = tabs.openTab({ launchCommand: 'rm -i notes.txt' });
+    const prompt = await waitForPrompt(tab);
+    expect(prompt.options).toEqual(['Yes', 'No']);
 
-  const prompt = await waitForPrompt(tab);
+    await sendAnswer(tab, prompt, 0);
 
-  expect(prompt).toMatchObject({ question: expect.stringContaining('notes.txt'), options: [] });
-  expect(existsSync(join(tabs.home, 'notes.txt'))).toBe(true);
+    await waitOnTab(tab, () => !existsSync(join(tabs.home, 'notes.txt')));
+  });
 });
 
 describeWithProgram('git')('git add -p', () => {
@@ -191,7 +195,7 @@ describeWithProgram('less')('a pager', () => {
   });
 });
 
-(process.platform === 'linux' ? describe : describe.skip)('a line that looks like a prompt', () => {
+describeOnLinux('a line that looks like a prompt', () => {
   it('has no marker until a process reads the terminal', async () => {
     const tab = runScript('build.sh', "sleep 100 & echo $! >pid; printf 'Compiling: '; wait; read");
     await waitForText(tab, 'Compiling:');

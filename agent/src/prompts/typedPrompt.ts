@@ -12,9 +12,16 @@ const YES_NO_PATTERN =
 const UNANSWERED_PATTERN = /(?:[\])?:>？：]|\/no?)\s*$/i;
 const CHOICE_PATTERN =
   /^#\? $|\b(?:answer|choice|choose|select|option|number|pick|which|1-\d).*[?:>\])] ?$/i;
+/** With `-i`, these POSIX utilities ask for a confirmation without naming its replies. */
+const UTILITY_CONFIRMATION_PATTERN = /^(?:\/\S*\/)?(?:rm|cp|mv|ln): .*(?:\? |？ ?)$/;
+/** A shell's prompt symbol, followed by the command that was typed there. */
+const COMMAND_LINE_PATTERN = /(?<!\d)[$%#❯] \S.*[^?:？：]$/;
 
 /** The word that a question such as `Continue? [y/N]` takes for yes, or null for other text. */
 function findYesReply(question: string): string | null {
+  if (UTILITY_CONFIRMATION_PATTERN.test(question)) {
+    return 'y';
+  }
   const hint = question
     .slice(-MAX_HINT_LENGTH)
     .replace(/\((\w)\)(?=\w)/g, '$1')
@@ -79,9 +86,11 @@ function readChoicePrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   }
   const inputLabel = text.textBeforeCursor.trim();
   const dialog = readDialog(text, list.items[0]?.line ?? line);
+  // A list without a heading follows the command that printed it.
+  const hasHeading = dialog !== null && !COMMAND_LINE_PATTERN.test(dialog.question);
   return {
-    question: dialog?.question ?? inputLabel,
-    contextLines: dialog?.contextLines ?? [],
+    question: hasHeading ? dialog.question : inputLabel,
+    contextLines: hasHeading ? dialog.contextLines : (dialog?.fullText.split('\n') ?? []),
     fullText: `${dialog?.fullText ?? ''}\n${inputLabel}`,
     options: list.items.map(item => item.label),
     control: { kind: 'typed', replies: list.items.map((_item, index) => String(index + 1)) },
