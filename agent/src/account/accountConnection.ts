@@ -1,15 +1,18 @@
 import { EventEmitter } from 'node:events';
 
-import type { ConnectionStatus } from '@roamtab/protocol';
+import { type ConnectionStatus, Timer } from '@roamtab/protocol';
 
 import type { AccountStatus, RelayStatus } from '../daemon/messages';
 import { logError, logEvent } from '../log';
 import type { AgentPaths } from '../platform/agentPaths';
-import { RelayLink } from '../relay/relayLink';
+import type { RelayLink } from '../relay/relayLink';
 import type { TabRegistry } from '../tabs/tabRegistry';
 import { type Account, readAccount, writeAccount } from './accountFile';
 import { restoreSession } from './accountSession';
 import { describeSignOut, getStoredAccountStatus } from './accountStatus';
+
+/** Loading the WebSocket and TLS modules blocks the process, so the first tab opens before that. */
+const LINK_DELAY_MS = 250;
 
 const RELAY_STATUSES: Record<ConnectionStatus, RelayStatus> = {
   idle: 'connecting',
@@ -27,6 +30,7 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
   private link: RelayLink | null = null;
   /** Tells a replaced session, whose refresh may still be in flight, from the current one. */
   private sessionIndex = 0;
+  private readonly linkTimer = new Timer(() => void this.openLink());
 
   constructor(
     private readonly paths: AgentPaths,
@@ -35,9 +39,9 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
     super();
   }
 
-  async loadAccount(): Promise<void> {
+  loadAccount(): void {
     this.account = readAccount(this.paths);
-    await this.openLink();
+    this.linkTimer.startTimer(LINK_DELAY_MS);
   }
 
   /** Stores `account` and returns the one that it replaces. */
@@ -52,19 +56,17 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
 
   getStatus(): AccountStatus {
     const status = getStoredAccountStatus(this.account);
-    if (!this.link) {
+    if (!status.account) {
       return status;
     }
-    const connection = RELAY_STATUSES[this.link.state.status];
-    return {
-      ...status,
-      connection,
-      reason: connection === 'outdated' ? this.link.versionErrorMessage : null,
-    };
+    const connection = RELAY_STATUSES[this.link?.state.status ?? 'idle'];
+    const reason = connection === 'outdated' ? this.link?.versionErrorMessage : null;
+    return { ...status, connection, reason: reason ?? null };
   }
 
   closeLink(): void {
     this.sessionIndex += 1;
+    this.linkTimer.cancelTimer();
     this.link?.closeLink();
     this.link = null;
   }
@@ -74,6 +76,7 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
     if (!account?.tokens) {
       return;
     }
+    const { RelayLink } = await import('../relay/relayLink');
     const session = await restoreSession(account, tokens => {
       if (sessionIndex !== this.sessionIndex) {
         return;

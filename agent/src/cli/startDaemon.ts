@@ -10,7 +10,7 @@ import { RequestError } from '../requestError';
 import { connectToDaemon, type DaemonChannel } from './daemonClient';
 
 const START_TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 10;
+const POLL_INTERVAL_MS = 5;
 const MAX_LOG_BYTE_COUNT = 1024 * 1024;
 
 function spawnDaemon(): ChildProcess {

@@ -37,9 +37,9 @@ export class Agent {
     this.tabs.on('closed', () => this.updateSleepInhibitor());
   }
 
-  async loadConfiguration(): Promise<void> {
+  loadConfiguration(): void {
     this.loadSettings();
-    await this.connection.loadAccount();
+    this.connection.loadAccount();
   }
 
   closeTabs(): void {

@@ -16,7 +16,7 @@ const echoInput = socket => socket.pipe(socket);
 async function startListener() {
   const server = createServer();
   servers.push(server);
-  return listenExclusively(server, paths, { onConnection: echoInput, onListening: async () => {} });
+  return listenExclusively(server, paths, { onConnection: echoInput, onListening: () => {} });
 }
 
 beforeEach(() => {

@@ -11,8 +11,8 @@ import { connectSocket } from './connectSocket';
 import { addListenerProof } from './listenerProof';
 
 interface ListenerCallbacks {
-  /** Starts before the first connection is accepted. */
-  onListening(): Promise<void>;
+  /** Runs before the first connection is accepted. */
+  onListening(): void;
   onConnection(socket: Socket): void;
 }
 
@@ -45,7 +45,7 @@ export async function listenExclusively(
       paths.socketDirectory ? onConnection : addListenerProof(paths, onConnection),
     );
     await once(server.listen(paths.socketPath), 'listening');
-    await onListening();
+    onListening();
     if (paths.socketDirectory) {
       await chmod(paths.socketPath, 0o600);
     }
