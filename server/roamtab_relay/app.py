@@ -94,7 +94,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
             httpx.AsyncClient(timeout=OUTGOING_REQUEST_TIMEOUT_SECONDS)
         )
         app.state.hub = await stack.enter_async_context(
-            run_hub(settings, create_database_session, rate_limiter, http_client)
+            run_hub(settings, engine, create_database_session, rate_limiter, http_client)
         )
         app.state.context = RelayContext(
             settings, create_database_session, rate_limiter, app.state.hub, http_client

@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -90,11 +91,10 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 
 @asynccontextmanager
-async def open_read_session(create_database_session: SessionFactory) -> AsyncIterator[AsyncSession]:
-    """For a single query, which a transaction would cost two more round trips."""
-    async with create_database_session() as database:
-        await database.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-        yield database
+async def open_read_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """For a single query, without a transaction's two round trips or an ORM session's cost."""
+    async with engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
 def match_ids(column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:

@@ -20,8 +20,9 @@ from roamtab_relay.settings import Settings
 logger = structlog.get_logger(__name__)
 
 MAX_MESSAGE_BYTES = 4 * 1024 * 1024
-# A silent peer is dropped within the sum of these, inside the 30 s for showing it as offline.
-PING_INTERVAL_SECONDS = 10
+# These find a phone that is gone; an agent has its own idle timeout. Pings are most of what an
+# idle socket costs, so they are only frequent enough for a reverse proxy's 60 s timeout.
+PING_INTERVAL_SECONDS = 30
 PING_TIMEOUT_SECONDS = 10
 # Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first.
 KEEP_ALIVE_SECONDS = 75

@@ -22,7 +22,7 @@ async def get_current_session(
     claims = verify_access_token(context.settings, credentials.credentials)
     # Before the query, so that neither a flood nor a slow Redis holds a database connection.
     await context.rate_limiter.enforce_limit(limits.REQUESTS_BY_SESSION, claims.session_id)
-    return await load_principal(database, claims)
+    return await load_principal(await database.connection(), claims)
 
 
 CurrentSession = Annotated[Principal, Depends(get_current_session)]

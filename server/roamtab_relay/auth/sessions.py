@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from roamtab_relay.accounts.models import Account
 from roamtab_relay.auth import tokens
@@ -43,10 +43,9 @@ class Principal:
     device_name: str | None
 
 
-async def load_principal(database: AsyncSession, claims: tokens.AccessClaims) -> Principal:
+async def load_principal(database: AsyncConnection, claims: tokens.AccessClaims) -> Principal:
     """Raises `unauthorized` if the session has ended."""
-    connection = await database.connection()
-    row = (await connection.execute(SELECT_PRINCIPAL, vars(claims))).one_or_none()
+    row = (await database.execute(SELECT_PRINCIPAL, vars(claims))).one_or_none()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
     return Principal(*row)

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Uuid, all_, bindparam, exists, func, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from roamtab_relay.auth.models import LoginSession
 from roamtab_relay.computers.models import StoredComputer, StoredTab
@@ -32,8 +32,9 @@ MAX_OFFLINE_CLAIMS = 1000
 
 KNOWN_COMPUTER_IDS = bindparam("known_computer_ids", type_=ARRAY(Uuid()))
 IS_TAB_NEEDED = StoredTab.is_muted | (StoredTab.computer_id != all_(KNOWN_COMPUTER_IDS))
+TAB_COLUMNS = [getattr(StoredTab, name).label(f"tab_{name}") for name in STORED_TAB_FIELDS]
 SELECT_STORED_STATE = (
-    select(StoredComputer, StoredTab)
+    select(StoredComputer, StoredTab.is_muted, *TAB_COLUMNS)
     .outerjoin(StoredTab, (StoredTab.computer_id == StoredComputer.id) & IS_TAB_NEEDED)
     .where(StoredComputer.account_id == bindparam("account_id"))
     .order_by(StoredTab.created_at)
@@ -47,35 +48,40 @@ class StoredState:
     muted_tab_ids: set[UUID]
 
 
-def get_stored_fields(tab: TabReport | StoredTab) -> dict[str, Any]:
+def get_stored_fields(tab: TabReport) -> dict[str, Any]:
     return {name: getattr(tab, name) for name in STORED_TAB_FIELDS}
 
 
-def redact_tab(tab: TabReport | StoredTab) -> TabReport:
+def create_offline_tab(stored_fields: dict[str, Any]) -> TabReport:
+    title = stored_fields["program_name"]
+    return TabReport(**stored_fields, title=title, launch_command=None, prompt=None)
+
+
+def redact_tab(tab: TabReport) -> TabReport:
     """Returns the tab as it is shown while its computer is offline."""
-    fields = get_stored_fields(tab)
-    return TabReport(**fields, title=tab.program_name, launch_command=None, prompt=None)
+    return create_offline_tab(get_stored_fields(tab))
 
 
-def create_computer_record(computer: StoredComputer | Row[Any], *, online: bool) -> Computer:
+def create_computer_record(computer: Row[*tuple[Any, ...]], *, online: bool) -> Computer:
     fields = {name: getattr(computer, name) for name in Computer.model_fields.keys() - {"online"}}
     return Computer(**fields, online=online)
 
 
 async def load_stored_state(
-    database: AsyncSession, account_id: UUID, known_computer_ids: Collection[UUID]
+    connection: AsyncConnection, account_id: UUID, known_computer_ids: Collection[UUID]
 ) -> StoredState:
     """The caller has the tabs of `known_computer_ids`, so only their muted ones are read."""
     parameters = {"account_id": account_id, "known_computer_ids": list(known_computer_ids)}
-    rows = await database.execute(SELECT_STORED_STATE, parameters)
+    rows = await connection.execute(SELECT_STORED_STATE, parameters)
     state = StoredState({}, defaultdict(list), set())
-    for computer, tab in rows:
-        if computer.id not in state.computers:
-            state.computers[computer.id] = create_computer_record(computer, online=False)
-        if tab:
-            state.tabs_by_computer_id[computer.id].append(redact_tab(tab))
-            if tab.is_muted:
-                state.muted_tab_ids.add(tab.id)
+    for row in rows:
+        if row.id not in state.computers:
+            state.computers[row.id] = create_computer_record(row, online=False)
+        if row.tab_id:
+            fields = {name: getattr(row, f"tab_{name}") for name in STORED_TAB_FIELDS}
+            state.tabs_by_computer_id[row.id].append(create_offline_tab(fields))
+            if row.is_muted:
+                state.muted_tab_ids.add(row.tab_id)
     return state
 
 

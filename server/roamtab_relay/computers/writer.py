@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, all_, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from roamtab_relay.computers.models import StoredComputer, StoredTab
 from roamtab_relay.computers.schemas import Computer, TabReport
@@ -18,7 +18,7 @@ from roamtab_relay.computers.storage import (
     create_computer_record,
     get_stored_fields,
 )
-from roamtab_relay.database import SessionFactory, match_ids
+from roamtab_relay.database import match_ids
 from roamtab_relay.failures import log_and_suppress
 
 RECORD_CONNECTION = (
@@ -47,8 +47,8 @@ class PendingWrite:
 
 
 class ComputerWriter:
-    def __init__(self, create_database_session: SessionFactory) -> None:
-        self._create_database_session = create_database_session
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
         self._connection_times: dict[UUID, datetime] = {}
         self._pending_writes: dict[UUID, PendingWrite] = {}
         self._flush_lock = asyncio.Lock()
@@ -59,8 +59,7 @@ class ComputerWriter:
         """Returns the computer and the time of this connection, or None if it was removed."""
         key = {"computer_id": computer_id}
         values = {"agent_version": agent_version, "home_directory": home_directory}
-        async with self._create_database_session() as database, database.begin():
-            connection = await database.connection()
+        async with self._engine.begin() as connection:
             computer = (await connection.execute(RECORD_CONNECTION, key | values)).one_or_none()
             if computer is None:
                 return None
@@ -101,8 +100,8 @@ class ComputerWriter:
             if not writes:
                 return
             try:
-                async with self._create_database_session() as database, database.begin():
-                    await apply_writes(database, writes)
+                async with self._engine.begin() as connection:
+                    await apply_writes(connection, writes)
             except BaseException:
                 self._restore_writes(writes)
                 raise
@@ -118,16 +117,15 @@ class ComputerWriter:
                 write.tabs = failed_write.tabs | write.tabs
 
 
-async def apply_writes(database: AsyncSession, writes: dict[UUID, PendingWrite]) -> None:
+async def apply_writes(connection: AsyncConnection, writes: dict[UUID, PendingWrite]) -> None:
     """Skips computers that were removed, or that have connected again since."""
-    rows = await database.execute(
+    rows = await connection.execute(
         select(StoredComputer.id, StoredComputer.connected_at)
         .where(match_ids(StoredComputer.id, writes))
         .order_by(StoredComputer.id)
         .with_for_update(key_share=True)
     )
     computer_ids = [row.id for row in rows if row.connected_at == writes[row.id].connected_at]
-    connection = await database.connection()
     await connection.execute(
         update(StoredComputer)
         .where(match_ids(StoredComputer.id, computer_ids))

@@ -33,7 +33,7 @@ from roamtab_relay.realtime.outbox import Outbox
 from roamtab_relay.realtime.routing import EventRouter
 from roamtab_relay.session_events import RevokeReason
 
-# An agent pings every 10 s. WebSocket pings alone miss a dead peer while data waits to be sent.
+# An agent pings every 10 s. With the check's interval, a lost computer is offline within 30 s.
 IDLE_TIMEOUT_SECONDS = 25
 
 

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import httpx
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from roamtab_relay.auth.sessions import (
     Principal,
@@ -16,7 +17,7 @@ from roamtab_relay.auth.sessions import (
 )
 from roamtab_relay.auth.tokens import AccessClaims
 from roamtab_relay.computers.writer import ComputerWriter
-from roamtab_relay.database import SessionFactory, open_read_session
+from roamtab_relay.database import SessionFactory, open_read_connection
 from roamtab_relay.push.gateway import PushGateway
 from roamtab_relay.rate_limits import RateLimiter
 from roamtab_relay.realtime import events
@@ -36,7 +37,8 @@ from roamtab_relay.session_events import RevokeReason
 from roamtab_relay.settings import Settings
 from roamtab_relay.tasks import BackgroundTasks
 
-TIMEOUT_CHECK_INTERVAL_SECONDS = 1.0
+# Each check visits every socket.
+TIMEOUT_CHECK_INTERVAL_SECONDS = 3.0
 SESSION_CHECK_INTERVAL_SECONDS = 15.0
 OFFLINE_CHECK_INTERVAL_SECONDS = 5.0
 TAB_WRITE_INTERVAL_SECONDS = 5.0
@@ -49,14 +51,16 @@ class Hub:
     def __init__(
         self,
         bus: Bus,
+        engine: AsyncEngine,
         create_database_session: SessionFactory,
         rate_limiter: RateLimiter,
         gateway: PushGateway,
     ) -> None:
         self._bus = bus
+        self._engine = engine
         self._create_database_session = create_database_session
         self._tasks = BackgroundTasks()
-        self._writer = ComputerWriter(create_database_session)
+        self._writer = ComputerWriter(engine)
         self._notifier = Notifier(create_database_session, rate_limiter, gateway, self._tasks)
         self._socket_counter = itertools.count()
         self.rooms = RoomRegistry(bus, self._create_room)
@@ -104,15 +108,13 @@ class Hub:
         """Queries again after a revocation during the query, which found no socket to close."""
         while True:
             revocation_count = room.revocation_count
-            async with open_read_session(self._create_database_session) as database:
+            async with open_read_connection(self._engine) as database:
                 principal = await load_principal(database, claims)
             if room.revocation_count == revocation_count:
                 return principal
 
     def _create_room(self, account_id: UUID) -> Room:
-        return Room(
-            account_id, self._bus, self._create_database_session, self._notifier, self._tasks
-        )
+        return Room(account_id, self._bus, self._engine, self._notifier, self._tasks)
 
     def _create_connection(
         self, room: Room, principal: Principal, outbox: Outbox
@@ -159,13 +161,14 @@ class Hub:
 @asynccontextmanager
 async def run_hub(
     settings: Settings,
+    engine: AsyncEngine,
     create_database_session: SessionFactory,
     rate_limiter: RateLimiter,
     http_client: httpx.AsyncClient,
 ) -> AsyncIterator[Hub]:
     bus = RedisBus(str(settings.redis_url)) if settings.redis_url else Bus()
     gateway = PushGateway(settings, create_database_session, http_client)
-    hub = Hub(bus, create_database_session, rate_limiter, gateway)
+    hub = Hub(bus, engine, create_database_session, rate_limiter, gateway)
     await hub.start_tasks()
     try:
         yield hub

@@ -4,8 +4,10 @@ import asyncio
 from collections.abc import Iterator
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncEngine
+
 from roamtab_relay.computers.storage import load_stored_state
-from roamtab_relay.database import SessionFactory, open_read_session
+from roamtab_relay.database import open_read_connection
 from roamtab_relay.realtime import events
 from roamtab_relay.realtime.agent_connection import AgentConnection
 from roamtab_relay.realtime.bus import Bus
@@ -26,7 +28,7 @@ class Room:
         self,
         account_id: UUID,
         bus: Bus,
-        create_database_session: SessionFactory,
+        engine: AsyncEngine,
         notifier: Notifier,
         tasks: BackgroundTasks,
     ) -> None:
@@ -35,7 +37,7 @@ class Room:
         self.throttle = ByteThrottle()
         self.revocation_count = 0
         self._bus = bus
-        self._create_database_session = create_database_session
+        self._engine = engine
         self._notifier = notifier
         self._tasks = tasks
         self._phones: dict[Address, PhoneConnection] = {}
@@ -135,6 +137,6 @@ class Room:
 
     async def _read_stored_state(self) -> None:
         known_ids = list(self.inventory.computers)
-        async with open_read_session(self._create_database_session) as database:
+        async with open_read_connection(self._engine) as database:
             state = await load_stored_state(database, self.router.account_id, known_ids)
         self._presence.merge_stored_state(state, known_ids)

@@ -7,7 +7,7 @@ from roamtab_relay.computers.models import StoredTab
 from roamtab_relay.computers.schemas import Tab, TabReport
 from roamtab_relay.computers.storage import save_tab_mute
 from roamtab_relay.computers.writer import ComputerWriter
-from roamtab_relay.database import create_engine, create_session_factory
+from roamtab_relay.database import create_engine
 from roamtab_relay.realtime import hub
 from tests.support.clients import sign_in_computer
 from tests.support.pairs import connect_pair
@@ -30,7 +30,7 @@ async def wait_for_stored_directories(database, computer, expected):
 @pytest.fixture
 async def writer(database_url):
     engine = create_engine(database_url)
-    yield ComputerWriter(create_session_factory(engine))
+    yield ComputerWriter(engine)
     await engine.dispose()
 
 
