@@ -13,8 +13,6 @@ export class FakePushGateway implements PushGateway {
   /** The user's answer while `permission` is `undetermined`. */
   permissionAnswer: 'granted' | 'denied' = 'granted';
   deviceToken: string | null = 'fa4e'.repeat(16);
-  /** True behaves like Android, false like iOS. */
-  supportsBackgroundConnection = true;
   isBackgroundConnectionStarted = false;
   notifications: ShownNotification[] = [];
   readonly events = createNanoEvents<{
@@ -63,9 +61,8 @@ export class FakePushGateway implements PushGateway {
     );
   }
 
-  async startBackgroundConnection(): Promise<boolean> {
-    this.isBackgroundConnectionStarted = this.supportsBackgroundConnection;
-    return this.isBackgroundConnectionStarted;
+  async startBackgroundConnection(): Promise<void> {
+    this.isBackgroundConnectionStarted = true;
   }
 
   async stopBackgroundConnection(): Promise<void> {

@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { COMPUTER_ID } from '../../test/fakeRelay/records';
-import { PHONE_SIZE, renderApp, setWindowSize } from '../../test/support/renderApp';
-
-const TABLET_SIZE = { width: 1180, height: 820 };
+import { PHONE_SIZE, renderApp, setWindowSize, TABLET_SIZE } from '../../test/support/renderApp';
 
 async function lockAndUnlock({ device, setPhase }) {
   device.biometrics.result = 'pending';

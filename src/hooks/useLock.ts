@@ -1,6 +1,5 @@
 import i18next from 'i18next';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../services/services';
 import { createLockStore, type LockState } from '../store/lockStore';
@@ -19,12 +18,6 @@ export function useLock(): LockState {
     }),
   );
   const lock = useStore(store);
-  useEffect(() => {
-    if (lock.isLocked) {
-      // An open keyboard cancels Android's prompt.
-      Keyboard.dismiss();
-    }
-  }, [lock.isLocked]);
   // The system's photo picker stays usable over the lock, and an upload types into the terminal.
   const isHidden = lock.isLocked || lock.isCovered;
   useEffect(() => uploads.setPaused(isHidden), [uploads, isHidden]);

@@ -83,8 +83,8 @@ export interface PushGateway {
   }): Promise<void>;
   /** Removes the notifications of one tab, or all of them if `tabId` is null. */
   dismissNotifications(tabId: string | null): Promise<void>;
-  /** Resolves true if the socket now survives in the background. Call it in the foreground. */
-  startBackgroundConnection(notice: { title: string; body: string }): Promise<boolean>;
+  /** Keeps the socket open in the background, where the platform can. Call it in the foreground. */
+  startBackgroundConnection(notice: { title: string; body: string }): Promise<void>;
   stopBackgroundConnection(): Promise<void>;
 }
 

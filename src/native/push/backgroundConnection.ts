@@ -18,7 +18,7 @@ export function createBackgroundConnection(): BackgroundConnection {
   return {
     async startBackgroundConnection({ title, body }) {
       if (Platform.OS !== 'android') {
-        return false;
+        return;
       }
       try {
         const channelId = await notifee.createChannel({
@@ -33,10 +33,8 @@ export function createBackgroundConnection(): BackgroundConnection {
           body,
           android: { channelId, smallIcon: SMALL_ICON_NAME, asForegroundService: true },
         });
-        return true;
       } catch {
         // Android refuses to start the service once the app has left the foreground.
-        return false;
       }
     },
 
