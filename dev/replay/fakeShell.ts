@@ -15,7 +15,6 @@ export class FakeShell implements ShellProcess {
   input = '';
   onInput: (data: string) => void = () => {};
   emitOutput: (data: string) => void = () => {};
-  emitExit: (exitCode: number) => void = () => {};
   private programCount = 0;
 
   startProgram(name: string): void {
@@ -31,9 +30,7 @@ export class FakeShell implements ShellProcess {
     this.emitOutput = listener;
   }
 
-  onExit(listener: (exitCode: number) => void): void {
-    this.emitExit = listener;
-  }
+  onExit(): void {}
 
   tryWrite(bytes: Buffer): number {
     this.input += bytes.toString();

@@ -28,7 +28,7 @@ const RELAY_STATUSES: Record<ConnectionStatus, RelayStatus> = {
 export class AccountConnection extends EventEmitter<{ revoked: [notice: string] }> {
   private account: Account | null = null;
   private link: RelayLink | null = null;
-  /** Tells a replaced session, whose refresh may still be in flight, from the current one. */
+  /** Distinguishes a replaced session, whose refresh may still be pending, from the current one. */
   private sessionIndex = 0;
   private readonly linkTimer = new Timer(() => void this.openLink());
 
@@ -114,7 +114,7 @@ export class AccountConnection extends EventEmitter<{ revoked: [notice: string] 
     try {
       writeAccount(this.paths, this.account);
     } catch (error) {
-      // A full disk must not cost the connection: the account in memory stays valid.
+      // A full disk must not end the connection: the account in memory stays valid.
       logError('Saving the account failed', error);
     }
   }

@@ -5,11 +5,9 @@ import {
   readSettings,
   type Settings,
 } from '../account/settings';
-import { isDirectory } from '../directories/resolveDirectory';
 import { logEvent } from '../log';
 import type { AgentPaths } from '../platform/agentPaths';
 import { getSleepInhibitorCommand } from '../platform/sleepInhibitorCommand';
-import { RequestError } from '../requestError';
 import { TabRegistry } from '../tabs/tabRegistry';
 import { AGENT_VERSION } from '../version';
 import type { Channel } from './channel';
@@ -67,9 +65,6 @@ export class Agent {
       case 'list':
         return this.listTabs();
       case 'open':
-        if (!(await isDirectory(request.cwd))) {
-          throw new RequestError('directory_not_found', `Folder not found: ${request.cwd}`);
-        }
         return this.tabs.openTab(request).toReport();
       case 'close':
         this.tabs.closeTab(request.tabId);

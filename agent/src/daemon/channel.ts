@@ -25,7 +25,7 @@ export class Channel<Outgoing> extends EventEmitter<ChannelEvents> {
     super();
     socket.on('data', chunk => this.parseFrames(chunk));
     socket.on('close', () => this.emit('close'));
-    // 'close' follows every error, and a peer that vanished is no different from one that left.
+    // 'close' follows every error, and a reset connection is handled like a closed one.
     socket.on('error', () => {});
   }
 

@@ -180,7 +180,7 @@ describe('program reports', () => {
   });
 });
 
-describe('hostile output', () => {
+describe('malformed or extreme output', () => {
   test('the terminal works after random bytes', () => {
     const emulator = new Emulator(80, 24);
     for (let index = 0; index < 250; index += 1) {
@@ -210,7 +210,10 @@ describe('hostile output', () => {
   });
 
   test('the oldest links are forgotten once they fill the table', () => {
-    const links = Array.from({ length: 1000 }, (_, i) => `https://a.test/${i}/${'x'.repeat(2000)}`);
+    const links = Array.from(
+      { length: 1000 },
+      (_, index) => `https://a.test/${index}/${'x'.repeat(2000)}`,
+    );
     const emulator = createEmulator(links.map(link => `${printLink(link, 'x')}\r\n`).join(''));
     const getLink = index => emulator.getHistoryPage(index, 1).rows[0].spans[0].style.link;
     expect([getLink(0), getLink(990)]).toEqual([null, links[990]]);

@@ -153,7 +153,7 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
 
   /**
    * A window's title stack holds its own title. A program that was running at the attach or the
-   * detach would pop that, or bury it.
+   * detach would pop that entry, or push another over it.
    */
   private replaceTitleStackUse(output: string): string {
     return output.replace(TITLE_STACK_PATTERN, (_sequence, operation) =>

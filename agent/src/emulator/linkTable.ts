@@ -5,7 +5,7 @@ const MAX_TOTAL_LENGTH = 1_000_000;
 const ENTRY_OVERHEAD_LENGTH = 50;
 const NO_LINK_ID = 0;
 
-/** Numbers OSC 8 targets. Past its size limit, it forgets the least recently printed ones. */
+/** Numbers OSC 8 targets. Past its size limit, it evicts the least recently printed ones. */
 export class LinkTable {
   private readonly idByLink = new Map<string, number>();
   private readonly linkById = new Map<number, string>();

@@ -58,7 +58,7 @@ export class SizeArbiter {
   }
 
   setPhoneSize(peerId: number, size: GridSize): void {
-    // A phone that only looks has the lowest precedence.
+    // A phone that has sent no input has the lowest precedence.
     this.phones = this.phones.has(peerId)
       ? this.phones.set(peerId, size)
       : new Map([[peerId, size], ...this.phones]);

@@ -27,15 +27,14 @@ export interface TabEvents {
   report: [report: TabReport];
   /** The tab waits and the desktop is idle. Follows the prompt's report, once per prompt. */
   attention: [promptId: string];
-  /** `exitCode` is null if the tab was closed, not ended by its shell. */
-  closed: [exitCode: number | null];
+  closed: [];
 }
 
 export interface WindowOptions {
   size: GridSize;
   /** Whole escape sequences, without queries. */
   onOutput(data: string): void;
-  onClose(exitCode: number | null): void;
+  onClose(): void;
 }
 
 /** A desktop terminal window's connection to a tab. */
@@ -93,7 +92,7 @@ export class Tab extends EventEmitter<TabEvents> {
         emulator.write(data);
       }
     });
-    shell.onExit(exitCode => this.dispose(exitCode));
+    shell.onExit(() => this.dispose());
   }
 
   /** The current prompt's id, if `attention` was emitted for it. */
@@ -187,7 +186,7 @@ export class Tab extends EventEmitter<TabEvents> {
 
   closeTab(): void {
     this.shell.terminateProcess();
-    this.dispose(null);
+    this.dispose();
   }
 
   private applySize(): void {
@@ -218,7 +217,7 @@ export class Tab extends EventEmitter<TabEvents> {
     }
   }
 
-  private dispose(exitCode: number | null): void {
+  private dispose(): void {
     if (this.isClosed) {
       return;
     }
@@ -226,7 +225,7 @@ export class Tab extends EventEmitter<TabEvents> {
     for (const part of [this.monitor, this.input, this.reports, this.attention, this.publisher]) {
       part.dispose();
     }
-    this.emit('closed', exitCode);
+    this.emit('closed');
     this.emulator.dispose();
   }
 }

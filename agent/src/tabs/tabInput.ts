@@ -95,7 +95,7 @@ export class TabInput {
         `optionIndex is ${optionIndex}, but the prompt has ${prompt.options.length} options`,
       );
     }
-    // Uses up the id, so that a second answer is refused while this one is under way.
+    // Invalidates the prompt id, so that a second answer is refused while this one is under way.
     this.recordUserInput();
     await writeAnswer(this.createAnswerTarget(), prompt, optionIndex);
   }

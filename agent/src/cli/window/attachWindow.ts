@@ -57,7 +57,7 @@ async function passBytes(
   channel: DaemonChannel,
   { tabId, input = '', isReturning = false }: AttachTarget,
 ): Promise<AttachResult> {
-  const ending = new Promise<AttachResult['cause'] | 'connection_lost'>(resolve => {
+  const channelEnd = new Promise<AttachResult['cause'] | 'connection_lost'>(resolve => {
     channel.on('message', message => {
       if ((message as DaemonMessage).type === 'tab_closed') {
         resolve('tab_closed');
@@ -81,7 +81,7 @@ async function passBytes(
   const menuKeyPress = new Promise<'menu_key'>(resolve => {
     stopForwarding = forwardInput(channel, menuKey, () => resolve('menu_key'));
   });
-  const cause = await Promise.race([ending, menuKeyPress]);
+  const cause = await Promise.race([channelEnd, menuKeyPress]);
   stopForwarding();
   if (cause === 'connection_lost') {
     throw createConnectionLostError();

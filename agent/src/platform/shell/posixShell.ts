@@ -51,8 +51,8 @@ export class PosixShell implements ShellProcess {
     this.pty.onData(listener);
   }
 
-  onExit(listener: (exitCode: number) => void): void {
-    this.pty.onExit(({ exitCode, signal }) => listener(signal ? 128 + signal : exitCode));
+  onExit(listener: () => void): void {
+    this.pty.onExit(listener);
   }
 
   /** `IPty.write` queues without a limit, and spins at 100% CPU while the program does not read. */

@@ -31,7 +31,7 @@ export interface PtyInput {
 /** A shell in a PTY. */
 export interface ShellProcess extends ProcessProbe, PtyInput {
   onOutput(listener: (data: string) => void): void;
-  onExit(listener: (exitCode: number) => void): void;
+  onExit(listener: () => void): void;
   /** True if the kernel buffers input until Enter; null if that is unknown. */
   readIsCanonical(): Promise<boolean | null>;
   resizePty(size: GridSize): void;

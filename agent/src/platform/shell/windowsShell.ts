@@ -21,8 +21,8 @@ export class WindowsShell implements ShellProcess {
     this.pty.onData(listener);
   }
 
-  onExit(listener: (exitCode: number) => void): void {
-    this.pty.onExit(({ exitCode }) => listener(exitCode));
+  onExit(listener: () => void): void {
+    this.pty.onExit(listener);
   }
 
   /** ConPTY drains its input pipe whether or not the program reads. */
