@@ -5,7 +5,8 @@ import { encodeInput } from './encodeInput';
 const DEFAULT_MODES = { cols: 80, rows: 24, kittyFlags: 0, mouseTracking: 'none' };
 const PASTE = { isBracketedPaste: true };
 
-const encode = (kind, data, modes = {}) => encodeInput(kind, data, { ...DEFAULT_MODES, ...modes });
+const encodeWithModes = (kind, data, modes = {}) =>
+  encodeInput(kind, data, { ...DEFAULT_MODES, ...modes });
 
 it.each([
   ['key', 'newline', {}, '\x1b\r'],
@@ -27,18 +28,20 @@ it.each([
   ['scroll', '-1', { mouseTracking: 'vt200', cols: 400 }, '\x1b[M`\x7f,'],
   ['scroll', '-2', {}, ''],
 ])('encodes %s %j with modes %j as %j', (kind, data, modes, expected) => {
-  expect(encode(kind, data, modes)).toBe(expected);
+  expect(encodeWithModes(kind, data, modes)).toBe(expected);
 });
 
 it.each([
   ['key', 'constructor'],
   ['scroll', 'up'],
 ])('refuses %s %j', (kind, data) => {
-  expect(() => encode(kind, data)).toThrow(expect.objectContaining({ code: 'invalid_message' }));
+  expect(() => encodeWithModes(kind, data)).toThrow(
+    expect.objectContaining({ code: 'invalid_message' }),
+  );
 });
 
 it('limits the lines of one scroll', () => {
-  expect(encode('scroll', '9'.repeat(400), { isAlternate: true })).toHaveLength(500 * 3);
+  expect(encodeWithModes('scroll', '9'.repeat(400), { isAlternate: true })).toHaveLength(500 * 3);
 });
 
 it('lets no text end a paste early', () => {
@@ -46,7 +49,7 @@ it('lets no text end a paste early', () => {
 
   fc.assert(
     fc.property(text, parts => {
-      expect(encode('paste', `a${parts.join('')}`, PASTE)).toMatch(
+      expect(encodeWithModes('paste', `a${parts.join('')}`, PASTE)).toMatch(
         /^\x1b\[200~\P{Cc}+\x1b\[201~$/u,
       );
     }),

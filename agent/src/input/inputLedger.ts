@@ -36,7 +36,7 @@ export class InputLedger {
       : (this.runByPeerId.get(peerId) ?? { senderId: undefined, nextIndex: 0 });
     // No index matches until this input has been written.
     this.runByPeerId.set(peerId, { ...run, nextIndex: NaN });
-    if (inputIndex !== run.nextIndex || this.isOvertaken(run)) {
+    if (inputIndex !== run.nextIndex || this.isOutOfOrder(run)) {
       throw new RequestError('input_gap', 'Some earlier input was lost. Check the screen.');
     }
     this.writeOnce(inputId, write);
@@ -51,7 +51,7 @@ export class InputLedger {
   }
 
   /** A phone's abandoned socket can deliver input after its next one has, through another relay process. */
-  private isOvertaken({ senderId, nextIndex }: Run): boolean {
+  private isOutOfOrder({ senderId, nextIndex }: Run): boolean {
     return senderId != null && nextIndex <= (this.lastIndexBySenderId.get(senderId) ?? -1);
   }
 

@@ -62,7 +62,7 @@ describe("the phone's Enter", () => {
     expect(written).toBe('ls\x03');
   });
 
-  it('holds up neither the desktop nor replies', () => {
+  it('delays neither the desktop nor replies', () => {
     writer.writeFromPhone('ls', true);
     writer.writeFromPhone('\r', false);
 
@@ -89,7 +89,7 @@ describe('while the program does not read', () => {
     expect(written).toBe(`${paste}\x1b[0n`);
   });
 
-  it('lets ^C end the paste and drop its rest', () => {
+  it('lets ^C end the paste and discard its remainder', () => {
     writer.writeFromPhone('\x03', false);
 
     resumeReading();

@@ -42,7 +42,7 @@ export class InputWriter {
     this.releaseHeldInputs();
   }
 
-  /** Overtakes a held Enter. Resolves once the PTY has accepted all of `data`. */
+  /** Is written before a held Enter. Resolves once the PTY has accepted all of `data`. */
   writeNow(data: string | Uint8Array): Promise<void> {
     if (data.length === 1 && Buffer.from(data).toString() === INTERRUPT) {
       this.discardPendingInput();

@@ -9,7 +9,7 @@ import { logEvent } from '../log';
  * Screen streams limit their own unacknowledged bytes, so only a relay that has stopped reading
  * fills this. Reconnecting loses nothing: `hello` carries the tabs, and phones resume.
  */
-export const MAX_BUFFERED_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_BUFFERED_BYTE_COUNT = 16 * 1024 * 1024;
 /** Above the relay's limit of 4 MiB, which applies before it wraps a phone's message. */
 const MAX_MESSAGE_BYTE_COUNT = 16 * 1024 * 1024;
 const ABNORMAL_CLOSE_CODE = 1006;

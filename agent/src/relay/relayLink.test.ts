@@ -29,29 +29,30 @@ class FakeRelaySocket {
       socket.on('message', (data, isBinary) => {
         if (isBinary) {
           this.frames.push(decodePeerFrame(data));
-        } else if (
-          this.messages.push(zAgentMessage.parse(JSON.parse(data))) &&
-          this.messages.at(-1).type === 'hello'
-        ) {
-          this.send({ type: 'hello_ack', accountId: randomUUID(), computerName: 'Studio' });
+          return;
+        }
+        const message = zAgentMessage.parse(JSON.parse(data));
+        this.messages.push(message);
+        if (message.type === 'hello') {
+          this.sendMessage({ type: 'hello_ack', accountId: randomUUID(), computerName: 'Studio' });
         }
       });
     });
   }
 
-  send(message) {
+  sendMessage(message) {
     this.socket.send(JSON.stringify(message));
   }
 
-  waitForMessage(type, matches = () => true) {
+  waitForMessage(type, isMatch = () => true) {
     return waitUntil(type, () =>
-      this.messages.find(message => message.type === type && matches(message)),
+      this.messages.find(message => message.type === type && isMatch(message)),
     );
   }
 
   async sendRequest(request) {
     const requestId = this.messages.length;
-    this.send({ type: 'from_phone', peerId: PEER_ID, message: { ...request, requestId } });
+    this.sendMessage({ type: 'from_phone', peerId: PEER_ID, message: { ...request, requestId } });
     return (await this.waitForMessage('to_phone', ({ message }) => message.requestId === requestId))
       .message;
   }
@@ -145,7 +146,7 @@ describe('requests', () => {
   test("resume applies the phone's size and sends a snapshot to that phone", async () => {
     const tab = openTab();
 
-    relay.send({
+    relay.sendMessage({
       type: 'from_phone',
       peerId: PEER_ID,
       message: { type: 'resume', tabId: tab.id, streamId: 7, cols: 40, rows: 20 },
@@ -194,7 +195,7 @@ describe('faults', () => {
   test('malformed messages are ignored, and their text is not logged', async () => {
     relay.socket.send('secret is not JSON');
     relay.socket.send(Buffer.from([1, 2]));
-    relay.send({ type: 'from_phone', peerId: 1, message: { type: 'secret' } });
+    relay.sendMessage({ type: 'from_phone', peerId: 1, message: { type: 'secret' } });
 
     const reply = await relay.sendRequest({
       type: 'list_directory',
@@ -207,7 +208,7 @@ describe('faults', () => {
   });
 
   test.each([
-    ['the phone leaves', () => relay.send({ type: 'peer_left', peerId: PEER_ID })],
+    ['the phone leaves', () => relay.sendMessage({ type: 'peer_left', peerId: PEER_ID })],
     ['the socket drops', () => relay.socket.terminate()],
   ])('a partial upload is removed when %s', async (_event, causeEvent) => {
     await relay.sendRequest({
@@ -249,14 +250,14 @@ describe('faults', () => {
   });
 
   test('revoked is passed on with its reason', async () => {
-    relay.send({ type: 'revoked', reason: 'account_deleted' });
+    relay.sendMessage({ type: 'revoked', reason: 'account_deleted' });
 
     await waitUntil('the revocation', () => onRevoked.mock.calls.length > 0);
     expect(onRevoked).toHaveBeenCalledWith('account_deleted');
   });
 
   test("another protocol version keeps the relay's explanation", async () => {
-    relay.send({ type: 'error', code: 'update_client', message: 'Update Roamtab.' });
+    relay.sendMessage({ type: 'error', code: 'update_client', message: 'Update Roamtab.' });
     relay.socket.close(4426);
 
     await waitUntil('the refusal', () => link.state.status === 'incompatible');

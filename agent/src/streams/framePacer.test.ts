@@ -8,15 +8,15 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('output after idle time is sent at once', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 1, intervalMs: 2 }, () => 'done');
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 1, intervalMs: 2 }, () => 'done');
   expect(getFirstText(phone)).toBe('done');
 });
 
 test('the echo of a key is sent without a timer', () => {
-  const { emulator, publisher, resume } = createTab();
-  const phone = resume();
+  const { emulator, publisher, resumeStream } = createTab();
+  const phone = resumeStream();
   publisher.recordInput();
   emulator.write('a');
   expect(getFirstText(phone)).toBe('a');
@@ -27,27 +27,27 @@ test.each([
   ['changes another row', 'a\x1b7\r\nb\x1b8'],
   ['is synchronized', '\x1b[?2026ha'],
 ])('a reaction to a key that %s waits for the rest of the redraw', (_name, output) => {
-  const { emulator, publisher, resume } = createTab();
-  const phone = resume();
+  const { emulator, publisher, resumeStream } = createTab();
+  const phone = resumeStream();
   publisher.recordInput();
   emulator.write(output);
   expect(phone.frames).toHaveLength(1);
 });
 
 test('the reaction to input during a flood is sent at once', () => {
-  const { publisher, resume, play } = createTab();
-  const phone = resume();
-  play({ count: 50, intervalMs: 1 }, getFlood);
+  const { publisher, resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 50, intervalMs: 1 }, getFlood);
   publisher.recordInput();
-  play({ count: 1, intervalMs: 2 }, () => '\x1bc^C');
-  play({ count: 1, intervalMs: 2 }, () => ' $');
+  playOutput({ count: 1, intervalMs: 2 }, () => '\x1bc^C');
+  playOutput({ count: 1, intervalMs: 2 }, () => ' $');
   expect(getFirstText(phone)).toBe('^C $');
 });
 
 test('streaming text is sent ten times a second', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 100, intervalMs: 10 }, () => 'a');
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 100, intervalMs: 10 }, () => 'a');
   expect(getLastIntervalMs(phone)).toBe(100);
 });
 
@@ -55,32 +55,32 @@ test.each([
   ['a spinner', getSpinner],
   ['a flood', getFlood],
 ])('%s is sent about five times a second', (_name, getOutput) => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 100, intervalMs: 10 }, getOutput);
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 100, intervalMs: 10 }, getOutput);
   expect(getLastIntervalMs(phone)).toBe(190);
 });
 
 test('the last screen of a flood is sent 10 ms after its output stops', () => {
-  const { emulator, resume, play } = createTab();
-  const phone = resume();
-  play({ count: 300, intervalMs: 1 }, getFlood);
+  const { emulator, resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 300, intervalMs: 1 }, getFlood);
   jest.advanceTimersByTime(10);
   expect(phone.screen).toEqual(emulator.getScreen());
 });
 
 test('a flood that never pauses is sent about five times a second', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 200, intervalMs: 5 }, getFlood);
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 200, intervalMs: 5 }, getFlood);
   expect(getLastIntervalMs(phone)).toBe(185);
 });
 
 test('text that appears beside a held spinner does not wait for it', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 12, intervalMs: 10 }, getSpinner);
-  play({ count: 1, intervalMs: 50 }, () => ' on it');
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 12, intervalMs: 10 }, getSpinner);
+  playOutput({ count: 1, intervalMs: 50 }, () => ' on it');
   expect(getFirstText(phone)).toMatch(/on it$/);
 });
 
@@ -92,8 +92,8 @@ test('a changed screen is never held longer than 200 ms', () => {
     fc.boolean(),
   );
   const property = fc.property(fc.array(event, { maxLength: 30, size: 'max' }), events => {
-    const { emulator, publisher, streams, resume, acknowledge } = createTab();
-    const phone = resume();
+    const { emulator, publisher, streams, resumeStream, acknowledgeFrames } = createTab();
+    const phone = resumeStream();
     events.forEach(([getOutput, mode, delayMs, isInput], index) => {
       if (isInput) {
         publisher.recordInput();
@@ -102,7 +102,7 @@ test('a changed screen is never held longer than 200 ms', () => {
       const { seq } = emulator.getScreen();
       setTimeout(() => expect(phone.screen.seq).toBeGreaterThanOrEqual(seq), 200);
       jest.advanceTimersByTime(delayMs);
-      acknowledge();
+      acknowledgeFrames();
     });
     jest.advanceTimersByTime(200);
     streams.closeAllStreams();
@@ -111,23 +111,23 @@ test('a changed screen is never held longer than 200 ms', () => {
 });
 
 test('a synchronized update is sent only once it is complete', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 1, intervalMs: 100 }, () => '\x1b[?2026hhalf');
-  play({ count: 1, intervalMs: 2 }, () => ' whole\x1b[?2026l');
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 1, intervalMs: 100 }, () => '\x1b[?2026hhalf');
+  playOutput({ count: 1, intervalMs: 2 }, () => ' whole\x1b[?2026l');
   expect([phone.frames.length, getFirstText(phone)]).toEqual([2, 'half whole']);
 });
 
 test('output that leaves the screen unchanged sends nothing', () => {
-  const { resume, play } = createTab();
-  const phone = resume();
-  play({ count: 10, intervalMs: 100 }, index => `\x1b]0;title ${index}\x07`);
+  const { resumeStream, playOutput } = createTab();
+  const phone = resumeStream();
+  playOutput({ count: 10, intervalMs: 100 }, index => `\x1b]0;title ${index}\x07`);
   expect(phone.frames).toHaveLength(1);
 });
 
 test('a tab without viewers has no timers', () => {
-  const { emulator, streams, resume } = createTab();
-  resume();
+  const { emulator, streams, resumeStream } = createTab();
+  resumeStream();
   emulator.write('pending');
   streams.closeAllStreams();
   emulator.write('more');

@@ -19,16 +19,16 @@ test("applying the frames always reproduces the agent's screen and scrollback", 
     fc.record({ isResumed: fc.constant(true) }),
   );
   const property = fc.property(fc.array(step, { maxLength: 20, size: 'max' }), steps => {
-    const { emulator, streams, resume, acknowledge } = createTab(24, 6);
-    let phone = resume();
+    const { emulator, streams, resumeStream, acknowledgeFrames } = createTab(24, 6);
+    let phone = resumeStream();
     for (const { output, size, isResumed } of steps) {
       if (size) {
         emulator.resize(...size);
       }
       emulator.write(output ?? '');
-      phone = isResumed ? resume({ screen: phone.screen }) : phone;
+      phone = isResumed ? resumeStream({ screen: phone.screen }) : phone;
       jest.advanceTimersByTime(200);
-      acknowledge();
+      acknowledgeFrames();
       expect(phone.screen).toEqual(emulator.getScreen());
       for (const page of phone.pages.splice(0)) {
         expect(page).toEqual(emulator.getHistoryPage(page.startIndex, page.rows.length));
@@ -41,9 +41,9 @@ test("applying the frames always reproduces the agent's screen and scrollback", 
 
 describe('resume', () => {
   test('a new viewer gets the current screen at once, as one snapshot', () => {
-    const { emulator, resume } = createTab();
+    const { emulator, resumeStream } = createTab();
     emulator.write(getFlood(0).repeat(100));
-    const phone = resume();
+    const phone = resumeStream();
     expect(phone.frames).toMatchObject([{ kind: FrameKind.snapshot, frameIndex: 0 }]);
     expect(phone.screen).toEqual(emulator.getScreen());
   });
@@ -52,24 +52,24 @@ describe('resume', () => {
     ['the current screen', ''],
     ['an earlier screen', 'more'],
   ])('a viewer that has %s gets a delta', (_name, output) => {
-    const { emulator, streams, resume } = createTab();
-    const { screen } = resume();
+    const { emulator, streams, resumeStream } = createTab();
+    const { screen } = resumeStream();
     streams.closeStream(0);
     emulator.write(output);
-    const phone = resume({ screen });
+    const phone = resumeStream({ screen });
     expect([phone.frames[0].kind, getFirstText(phone)]).toEqual([FrameKind.delta, output]);
   });
 
   test('a viewer with an unknown seq gets a snapshot', () => {
-    const { emulator, resume } = createTab();
-    const phone = resume({ screen: { ...emulator.getScreen(), seq: 99 } });
+    const { emulator, resumeStream } = createTab();
+    const phone = resumeStream({ screen: { ...emulator.getScreen(), seq: 99 } });
     expect(phone.frames[0].kind).toBe(FrameKind.snapshot);
   });
 
   test("it replaces the phone's earlier stream of the tab without leaving the tab", () => {
-    const { streams, resume, onViewerLeft } = createTab();
-    resume({ streamId: 1 });
-    resume({ streamId: 2 });
+    const { streams, resumeStream, onViewerLeft } = createTab();
+    resumeStream({ streamId: 1 });
+    resumeStream({ streamId: 2 });
     expect(() => streams.answerPing({ streamId: 1 })).toThrow('Stream 1 is not open');
     expect(onViewerLeft).not.toHaveBeenCalled();
   });
@@ -78,10 +78,10 @@ describe('resume', () => {
 describe('a viewer that stops acknowledging', () => {
   function stallViewer() {
     const tab = createTab();
-    const stalledPhone = tab.resume();
+    const stalledPhone = tab.resumeStream();
     const otherPeer = connectPeer(tab.publisher);
-    const otherPhone = otherPeer.resume();
-    tab.play({ count: 100, intervalMs: 200 }, getFlood, otherPeer.acknowledge);
+    const otherPhone = otherPeer.resumeStream();
+    tab.playOutput({ count: 100, intervalMs: 200 }, getFlood, otherPeer.acknowledgeFrames);
     return { ...tab, stalledPhone, otherPhone };
   }
 
@@ -95,9 +95,9 @@ describe('a viewer that stops acknowledging', () => {
   });
 
   test('skips to the latest screen when it acknowledges', () => {
-    const { emulator, stalledPhone, acknowledge } = stallViewer();
+    const { emulator, stalledPhone, acknowledgeFrames } = stallViewer();
     const frameCount = stalledPhone.frames.length;
-    acknowledge();
+    acknowledgeFrames();
     expect(stalledPhone.frames).toHaveLength(frameCount + 1);
     expect(stalledPhone.screen).toEqual(emulator.getScreen());
   });
@@ -105,9 +105,9 @@ describe('a viewer that stops acknowledging', () => {
 
 describe('history', () => {
   function requestHistory(request) {
-    const { emulator, streams, resume } = createTab(80, 1);
+    const { emulator, streams, resumeStream } = createTab(80, 1);
     emulator.write('a\r\nb\r\nc\r\n');
-    const phone = resume();
+    const phone = resumeStream();
     streams.requestHistory({ streamId: 0, startIndex: 1, lineCount: 5, ...request });
     return phone.pages[0];
   }
@@ -121,24 +121,24 @@ describe('history', () => {
   });
 
   test('rows that scroll off the screen need no request', () => {
-    const { emulator, resume, play } = createTab(80, 2);
+    const { emulator, resumeStream, playOutput } = createTab(80, 2);
     emulator.write('a\r\nb');
-    const phone = resume();
-    play({ count: 1, intervalMs: 2 }, () => ' changed\r\n\r\n');
+    const phone = resumeStream();
+    playOutput({ count: 1, intervalMs: 2 }, () => ' changed\r\n\r\n');
     expect(phone.pages.map(page => page.rows.map(getRowText))).toEqual([['a']]);
   });
 });
 
 describe('liveness', () => {
   test('a ping reports the next frame index', () => {
-    const { streams, resume } = createTab();
-    resume({ streamId: 3 });
+    const { streams, resumeStream } = createTab();
+    resumeStream({ streamId: 3 });
     expect(streams.answerPing({ streamId: 3 })).toMatchObject({ nextFrameIndex: 1 });
   });
 
   test('a stream closes 30 s after its last message', () => {
-    const { streams, resume, sendStreamClosed, onViewerLeft } = createTab();
-    resume();
+    const { streams, resumeStream, sendStreamClosed, onViewerLeft } = createTab();
+    resumeStream();
     jest.advanceTimersByTime(20_000);
     streams.answerPing({ streamId: 0 });
     jest.advanceTimersByTime(29_999);
@@ -149,8 +149,8 @@ describe('liveness', () => {
   });
 
   test('closing the tab sends its last screen and closes the stream', () => {
-    const { emulator, publisher, resume, sendStreamClosed } = createTab();
-    const phone = resume();
+    const { emulator, publisher, resumeStream, sendStreamClosed } = createTab();
+    const phone = resumeStream();
     emulator.write('logout');
     publisher.dispose();
     expect(getFirstText(phone)).toBe('logout');

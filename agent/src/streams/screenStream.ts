@@ -13,7 +13,7 @@ import type { ScreenPublisher, ScreenViewer } from './screenPublisher';
 /** More than the pages of a whole scrollback. Past it, the oldest request is dropped. */
 const MAX_PENDING_HISTORY_REQUEST_COUNT = 128;
 
-export type HistoryRequest = Pick<HistoryMessage, 'epoch' | 'startIndex' | 'lineCount'>;
+type HistoryRequest = Pick<HistoryMessage, 'epoch' | 'startIndex' | 'lineCount'>;
 
 export interface ScreenStreamOptions {
   readonly publisher: ScreenPublisher;

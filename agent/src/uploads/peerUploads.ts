@@ -3,7 +3,7 @@ import { type Frame, Timer } from '@roamtab/protocol';
 import { RequestError } from '../requestError';
 import { Upload } from './upload';
 
-/** The app sends one image at a time. */
+/** The app ends each upload before it begins the next. */
 const MAX_UPLOAD_COUNT = 16;
 const IDLE_TIMEOUT_MS = 60_000;
 

@@ -19,7 +19,7 @@ export const PARTIAL_EXTENSION = '.part';
 const EXTENSIONS = { jpeg: '.jpg', png: '.png', webp: '.webp', heic: null };
 
 /**
- * One image on its way to disk, under a name that the phone does not influence.
+ * One image that is being written to disk, under a name that the phone does not influence.
  * Writes are synchronous, so chunks stay in order and none waits in memory.
  */
 export class Upload {

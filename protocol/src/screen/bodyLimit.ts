@@ -17,7 +17,7 @@ function getMaxByteCount(row: Row): number {
   );
 }
 
-function toPlainRow(row: Row): Row {
+function convertToPlainRow(row: Row): Row {
   const spans: Span[] = [];
   for (const span of row.spans) {
     const text = span.isCluster ? String.fromCodePoint(span.text.codePointAt(0)!) : span.text;
@@ -32,5 +32,5 @@ function toPlainRow(row: Row): Row {
  */
 export function fitRowsInBody(rows: readonly Row[]): readonly Row[] {
   const maxByteCount = rows.reduce((sum, row) => sum + getMaxByteCount(row), MAX_HEADER_BYTE_COUNT);
-  return maxByteCount <= MAX_BODY_BYTE_COUNT ? rows : rows.map(toPlainRow);
+  return maxByteCount <= MAX_BODY_BYTE_COUNT ? rows : rows.map(convertToPlainRow);
 }

@@ -53,7 +53,9 @@ export class RowMatcher {
   private findOffsetOfText(row: Row, index: number, currentOffset: number): number | null {
     this.indexesByText ??= this.indexPreviousRows();
     const offsets = (this.indexesByText.get(getRowText(row)) ?? []).map(match => match - index);
-    offsets.sort((a, b) => Math.abs(a - currentOffset) - Math.abs(b - currentOffset));
+    offsets.sort(
+      (first, second) => Math.abs(first - currentOffset) - Math.abs(second - currentOffset),
+    );
     return offsets[0] ?? null;
   }
 

@@ -66,7 +66,7 @@ export class InputSender {
     );
   }
 
-  /** Starts the numbering afresh, for a tab that the user has just opened. */
+  /** Starts a new run, for a tab that the user has just opened. */
   startRun(tabId: string): void {
     this.tabIdsInRun.delete(tabId);
   }

@@ -6,7 +6,7 @@ export interface ScreenSource {
   getScreen(): Screen | null;
   /** `index` is an absolute line index. Undefined until that line has been fetched. */
   getHistoryRow(index: number): Row | undefined;
-  /** Fetches the missing lines from `startIndex` up to `endIndex`, in place of the range asked for before. */
+  /** Fetches the missing lines from `startIndex` up to `endIndex`, instead of the previously requested range. */
   requestHistory(startIndex: number, endIndex: number): void;
   /** Fires on each new screen and history page. */
   subscribe(listener: () => void): Unsubscribe;

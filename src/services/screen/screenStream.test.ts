@@ -17,22 +17,22 @@ async function openStream() {
   const stream = new ScreenStream(client, TAB_ID);
   stream.openStream();
   const answerResume = () => new FakeScreenStream(fakeRelay.getLastMessage('resume').streamId);
-  async function deliver(frame) {
+  async function deliverFrame(frame) {
     fakeRelay.sendFrame(frame);
     await jest.advanceTimersByTimeAsync(0);
   }
   const script = answerResume();
-  await deliver(script.createSnapshot(firstScreen));
-  return { stream, fakeRelay, script, deliver, answerResume };
+  await deliverFrame(script.createSnapshot(firstScreen));
+  return { stream, fakeRelay, script, deliverFrame, answerResume };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a delta is applied to the snapshot', async () => {
-  const { stream, script, deliver } = await openStream();
+  const { stream, script, deliverFrame } = await openStream();
 
-  await deliver(script.createDelta(firstScreen, secondScreen));
+  await deliverFrame(script.createDelta(firstScreen, secondScreen));
 
   expect(stream.store.getState()).toEqual({ screen: secondScreen, isCurrent: true });
 });
@@ -44,12 +44,12 @@ test('opening a tab fetches no history before the current screen needs it', asyn
 });
 
 test('the screen is stale from a dropped socket until the first frame after the resume', async () => {
-  const { stream, fakeRelay, deliver, answerResume } = await openStream();
+  const { stream, fakeRelay, deliverFrame, answerResume } = await openStream();
 
   fakeRelay.dropSocket();
   await jest.advanceTimersByTimeAsync(1000);
   expect(stream.store.getState().isCurrent).toBe(false);
-  await deliver(answerResume().createDelta(firstScreen, secondScreen));
+  await deliverFrame(answerResume().createDelta(firstScreen, secondScreen));
 
   expect(stream.store.getState()).toEqual({ screen: secondScreen, isCurrent: true });
 });
@@ -80,7 +80,7 @@ describe('while small frames arrive every 4 s for 36 s', () => {
     const opened = await openStream();
     for (let index = 0; index < 9; index++) {
       await jest.advanceTimersByTimeAsync(4000);
-      await opened.deliver(opened.script.createDelta(firstScreen, firstScreen));
+      await opened.deliverFrame(opened.script.createDelta(firstScreen, firstScreen));
     }
     return opened;
   }
@@ -91,7 +91,7 @@ describe('while small frames arrive every 4 s for 36 s', () => {
     expect([...fakeRelay.getMessages('ping'), ...fakeRelay.getMessages('stream_ping')]).toEqual([]);
   });
 
-  test("acks forestall the agent's silence timeout", async () => {
+  test("acks prevent the agent's silence timeout", async () => {
     const { fakeRelay } = await streamFrames();
 
     expect(fakeRelay.getMessages('ack').map(ack => ack.frameIndex)).toEqual([3, 6, 9]);
@@ -107,12 +107,12 @@ describe('while small frames arrive every 4 s for 36 s', () => {
 });
 
 test('a lost history request is repeated while frames arrive', async () => {
-  const { stream, fakeRelay, script, deliver } = await openStream();
+  const { stream, fakeRelay, script, deliverFrame } = await openStream();
   stream.requestHistory(4900, 5000);
 
   for (let index = 0; index < 2; index++) {
     await jest.advanceTimersByTimeAsync(6000);
-    await deliver(script.createDelta(firstScreen, firstScreen));
+    await deliverFrame(script.createDelta(firstScreen, firstScreen));
   }
 
   expect(fakeRelay.getMessages('history')).toHaveLength(2);
@@ -131,10 +131,10 @@ test('reopening resumes from the last seq on a new stream', async () => {
 });
 
 test('a frame after a gap is not applied, and the stream resumes', async () => {
-  const { stream, fakeRelay, script, deliver } = await openStream();
+  const { stream, fakeRelay, script, deliverFrame } = await openStream();
   script.createDelta(firstScreen, firstScreen);
 
-  await deliver(script.createDelta(firstScreen, secondScreen));
+  await deliverFrame(script.createDelta(firstScreen, secondScreen));
 
   expect(stream.getScreen()).toEqual(firstScreen);
   expect(fakeRelay.getMessages('resume')).toHaveLength(2);
@@ -160,31 +160,31 @@ test('a stream that stops answering is no longer current', async () => {
 });
 
 test('a repeated oversized frame backs off and leaves the socket open', async () => {
-  const { fakeRelay, script, deliver, answerResume } = await openStream();
+  const { fakeRelay, script, deliverFrame, answerResume } = await openStream();
   const oversizedBody = 'x'.repeat(MAX_BODY_BYTE_COUNT + 1);
 
-  await deliver(script.createFrame(FrameKind.delta, oversizedBody));
-  await deliver(answerResume().createFrame(FrameKind.snapshot, oversizedBody));
+  await deliverFrame(script.createFrame(FrameKind.delta, oversizedBody));
+  await deliverFrame(answerResume().createFrame(FrameKind.snapshot, oversizedBody));
 
   expect(fakeRelay.getMessages('resume')).toHaveLength(2);
   expect(fakeRelay.getMessages('hello')).toHaveLength(1);
 });
 
 test('a large frame is acknowledged', async () => {
-  const { fakeRelay, script, deliver } = await openStream();
+  const { fakeRelay, script, deliverFrame } = await openStream();
   const rowTexts = Array.from({ length: 200 }, () => randomBytes(20).toString('hex'));
 
-  await deliver(script.createDelta(firstScreen, createScreen(rowTexts, { seq: 2 })));
+  await deliverFrame(script.createDelta(firstScreen, createScreen(rowTexts, { seq: 2 })));
 
   expect(fakeRelay.getLastMessage('ack').frameIndex).toBe(1);
 });
 
 test('requested history is fetched page by page, newest first', async () => {
-  const { stream, fakeRelay, script, deliver } = await openStream();
+  const { stream, fakeRelay, script, deliverFrame } = await openStream();
   const rows = Array.from({ length: 500 }, (_, offset) => createRow(`line ${4500 + offset}`));
 
   stream.requestHistory(0, 5000);
-  await deliver(script.createHistoryPage({ epoch: 0, startIndex: 4500, rows }));
+  await deliverFrame(script.createHistoryPage({ epoch: 0, startIndex: 4500, rows }));
 
   expect(getRowText(stream.getHistoryRow(4999))).toBe('line 4999');
   expect(fakeRelay.getMessages('history').map(page => page.startIndex)).toEqual([4500, 4000]);

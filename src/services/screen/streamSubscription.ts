@@ -22,7 +22,7 @@ const HISTORY_TIMEOUT_MS = 10_000;
 interface StreamSubscriptionOptions {
   relay: RelayClient;
   target: Pick<ResumeMessage, 'tabId' | 'cols' | 'rows'>;
-  /** The screen to continue from. Null asks for a snapshot. */
+  /** The screen to continue from. Null requests a snapshot. */
   baseScreen: Screen | null;
   onFrame(frame: DecodedFrame): void;
   /** The stream is closed. `isUndecodable` says that the next one should start from a snapshot. */

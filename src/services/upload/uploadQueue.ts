@@ -30,7 +30,7 @@ function convertError(error: unknown): RequestError {
     : new RequestError('image_unreadable', `The image cannot be read: ${String(error)}`);
 }
 
-/** Sends picked images one at a time, and inserts each one's path. It outlives the Terminal screen. */
+/** Sends picked images in order, and inserts each one's path. It outlives the Terminal screen. */
 export class UploadQueue {
   readonly store = createStore<{ uploads: Upload[] }>(() => ({ uploads: [] }));
   /** Kept while transfers succeed back to back, so that each does not start from the minimum. */

@@ -42,13 +42,13 @@ export function connectPeer(publisher) {
     sendStreamClosed,
     onViewerLeft,
   });
-  const resume = ({ streamId = 0, screen = null } = {}) => {
+  const resumeStream = ({ streamId = 0, screen = null } = {}) => {
     phone = new FakePhone(screen);
     streams.resumeStream({ tabId: TAB_ID, streamId, seq: screen?.seq }, publisher);
     return phone;
   };
-  const acknowledge = () => streams.acknowledgeFrames(phone.frames.at(-1));
-  return { streams, resume, acknowledge, sendStreamClosed, onViewerLeft };
+  const acknowledgeFrames = () => streams.acknowledgeFrames(phone.frames.at(-1));
+  return { streams, resumeStream, acknowledgeFrames, sendStreamClosed, onViewerLeft };
 }
 
 /** An emulator with its publisher and one connected phone. Needs Jest's fake timers. */
@@ -57,14 +57,14 @@ export function createTab(cols = 80, rows = 24) {
   const publisher = new ScreenPublisher(emulator);
   const peer = connectPeer(publisher);
   /** Writes `getOutput(index)` every `intervalMs`, and calls `afterWrite` each time. */
-  const play = ({ count, intervalMs }, getOutput, afterWrite = peer.acknowledge) => {
+  const playOutput = ({ count, intervalMs }, getOutput, afterWrite = peer.acknowledgeFrames) => {
     for (let index = 0; index < count; index += 1) {
       emulator.write(getOutput(index));
       jest.advanceTimersByTime(intervalMs);
       afterWrite();
     }
   };
-  return { emulator, publisher, play, ...peer };
+  return { emulator, publisher, playOutput, ...peer };
 }
 
 export const getFlood = index =>
