@@ -127,8 +127,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   buttons: { flexDirection: 'row' },
 }));
