@@ -150,6 +150,28 @@ test('a selection, then a computer that goes offline', async ({ phone, page, age
   await driver.saveScreenshot('terminal-computer-offline');
 });
 
+test('a notification from an offline computer', async ({
+  phone,
+  page,
+  stack,
+  account,
+  agent,
+  driver,
+}) => {
+  const [computer] = await stack.relay.request('GET', '/computers', {
+    accessToken: account.accessToken,
+  });
+  await agent.stop('SIGKILL');
+  await page.reload();
+  await expect(phone.getText(DEFAULT_COMPUTER_NAME).first()).toBeVisible();
+  await page.evaluate(target => window.device.pushGateway.emitWaiting(target), {
+    computerId: computer.id,
+    tabId,
+  });
+  await driver.waitForText('terminal:computerOffline.message');
+  await driver.saveScreenshot('terminal-unavailable');
+});
+
 test('options, scrollback and a search without matches', async ({ phone, driver }) => {
   await driver.fillField('terminal:composer.label', 'for run in {1..12}; do cat build.log; done');
   await driver.tapButton('terminal:composer.send');
