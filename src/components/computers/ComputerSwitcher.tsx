@@ -21,7 +21,11 @@ export function ComputerSwitcher({ computerId, onSwitch }: ComputerSwitcherProps
     <>
       <IconButton
         icon={ChevronsUpDown}
-        label={t('switch')}
+        label={
+          waitingCount > 0
+            ? `${t('switch')}, ${t('waitingCount', { count: waitingCount })}`
+            : t('switch')
+        }
         badgeCount={waitingCount}
         onPress={() => setIsOpen(true)}
       />

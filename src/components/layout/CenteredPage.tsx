@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, sizes, spacing } from '../../theme';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface CenteredPageProps {
   /** Shown above `children`, or beside them in a short window. */

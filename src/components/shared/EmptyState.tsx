@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { sizes, spacing, type Tone } from '../../theme';
-import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconGlyph } from './Icon';

@@ -8,11 +8,12 @@ import {
   PROMPT_ID,
   TAB_ID,
 } from '../../../test/fakeRelay/records';
-import { renderApp } from '../../../test/support/renderApp';
+import { renderApp, TABLET_SIZE } from '../../../test/support/renderApp';
 
 const NEXT_PROMPT = { id: '00000000-0000-4000-8000-0000000000b2', contextLines: ['rm -rf build'] };
 const waitingTab = createWaitingTab();
-const withPrompt = fields => createWaitingTab({ prompt: { ...waitingTab.prompt, ...fields } });
+const createTabWithPrompt = fields =>
+  createWaitingTab({ prompt: { ...waitingTab.prompt, ...fields } });
 
 test('an account without computers gets the install hint', async () => {
   await renderApp({ computers: [] });
@@ -80,6 +81,15 @@ test('a computer is named before its code is approved', async () => {
 });
 
 describe('a waiting tab', () => {
+  test("of another computer is counted in the switcher's name", async () => {
+    await renderApp({
+      windowSize: TABLET_SIZE,
+      computers: [createComputer(), createComputer({ id: OTHER_COMPUTER_ID, name: 'Workstation' })],
+      tabs: [createWaitingTab({ computerId: OTHER_COMPUTER_ID })],
+    });
+    expect(await screen.findByRole('button', { name: 'Switch computer, 1 waiting' })).toBeVisible();
+  });
+
   test('shows its question, its command and how long it has waited', async () => {
     const waitingSince = new Date(Date.now() - 2.5 * 3_600_000).toISOString();
     await renderApp({ tabs: [createWaitingTab({ waitingSince })] });
@@ -116,7 +126,7 @@ describe('a waiting tab', () => {
   });
 
   test('is not approved by a double tap on another tab', async () => {
-    const otherTab = { ...withPrompt({ options: ['Delete', 'Keep'] }), id: OTHER_TAB_ID };
+    const otherTab = { ...createTabWithPrompt({ options: ['Delete', 'Keep'] }), id: OTHER_TAB_ID };
     const { relay } = await renderApp({ tabs: [waitingTab, otherTab] });
     const button = await screen.findByRole('button', { name: 'Yes', disabled: false });
 
@@ -128,10 +138,16 @@ describe('a waiting tab', () => {
   });
 
   test.each([
-    ['its question is replaced', { type: 'state', state: 'waiting', tab: withPrompt(NEXT_PROMPT) }],
+    [
+      'its question is replaced',
+      { type: 'state', state: 'waiting', tab: createTabWithPrompt(NEXT_PROMPT) },
+    ],
     ['the card above it leaves', { type: 'tab_closed', tabId: OTHER_TAB_ID }],
   ])('cannot be answered right after %s', async (_change, message) => {
-    const otherTab = { ...withPrompt({ id: OTHER_TAB_ID, options: ['Keep'] }), id: OTHER_TAB_ID };
+    const otherTab = {
+      ...createTabWithPrompt({ id: OTHER_TAB_ID, options: ['Keep'] }),
+      id: OTHER_TAB_ID,
+    };
     const { send } = await renderApp({ tabs: [otherTab, waitingTab] });
     await screen.findByRole('button', { name: 'Yes', disabled: false });
 
@@ -144,7 +160,7 @@ describe('a waiting tab', () => {
 
   test('reveals the rest of a long command on request', async () => {
     const { press } = await renderApp({
-      tabs: [withPrompt({ contextLines: ['1', '2', '3', '4', '5', 'rm -rf build'] })],
+      tabs: [createTabWithPrompt({ contextLines: ['1', '2', '3', '4', '5', 'rm -rf build'] })],
     });
     await screen.findByText('Run this command?');
     expect(screen.queryByText(/rm -rf build/)).toBeNull();
@@ -153,7 +169,7 @@ describe('a waiting tab', () => {
   });
 
   test('without readable options offers Open', async () => {
-    const { press } = await renderApp({ tabs: [withPrompt({ options: [] })] });
+    const { press } = await renderApp({ tabs: [createTabWithPrompt({ options: [] })] });
     await press('Open');
     expect(await screen.findByTestId('terminal-pane')).toBeVisible();
   });

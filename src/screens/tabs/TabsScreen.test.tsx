@@ -97,9 +97,12 @@ test('a directory is not saved twice', async () => {
 
 test('a renamed computer shows its new name', async () => {
   const computers = [createComputer()];
-  const rename = ({ name }) => (computers[0] = createComputer({ name }));
+  const renameComputer = ({ name }) => (computers[0] = createComputer({ name }));
   const { fill, press } = await renderTabs({
-    routes: { 'GET /computers': () => [...computers], [`PATCH /computers/${COMPUTER_ID}`]: rename },
+    routes: {
+      'GET /computers': () => [...computers],
+      [`PATCH /computers/${COMPUTER_ID}`]: renameComputer,
+    },
   });
   await press('Computer options');
   await fill('Name', ' Laptop ');

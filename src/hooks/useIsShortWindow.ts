@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes } from '../theme';
 
 /** True on a phone in landscape. */
 export function useIsShortWindow(): boolean {
