@@ -32,7 +32,7 @@ export const sizes = {
   messageMaxWidth: 320,
   contentMaxWidth: 720,
   cardColumnMinWidth: 300,
-  brandColumn: 220,
+  brandColumn: 240,
   swipeAction: 88,
   choiceMaxWidth: 220,
   directoryListHeight: 320,

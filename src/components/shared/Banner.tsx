@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-n
 import {
   getTint,
   createThemedStyles,
+  maxFontScale,
   radii,
   sizes,
   spacing,
@@ -36,6 +37,11 @@ export function Banner({
   const { colors } = useTheme();
   const color = colors[tone];
   const { borderColor } = getTint(colors, tone);
+  const textProps = {
+    variant: 'labelSmall',
+    tone,
+    maxFontSizeMultiplier: maxFontScale.compact,
+  } as const;
   return (
     <View role="status" aria-live="polite" style={[styles.banner, { borderColor }, style]}>
       {isBusy ? (
@@ -43,15 +49,13 @@ export function Banner({
       ) : (
         icon && <Icon glyph={icon} tone={tone} />
       )}
-      <AppText variant="labelSmall" tone={tone} style={styles.message}>
+      <AppText {...textProps} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <View style={[styles.pill, { borderColor: color }]}>
-            <AppText variant="labelSmall" tone={tone}>
-              {action.label}
-            </AppText>
+            <AppText {...textProps}>{action.label}</AppText>
           </View>
         </Touchable>
       )}

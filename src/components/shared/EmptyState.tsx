@@ -9,6 +9,8 @@ import { IconBadge } from './IconBadge';
 
 interface EmptyStateProps {
   icon: IconGlyph;
+  /** True on a page without bars, which has room for the icon in a short window too. */
+  isFullScreen?: boolean;
   title: string;
   message?: string;
   tone?: Tone;
@@ -18,6 +20,7 @@ interface EmptyStateProps {
 
 export function EmptyState({
   icon,
+  isFullScreen = false,
   title,
   message,
   tone,
@@ -25,7 +28,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   // In a short window the badge would push the action out of view.
-  const hasBadge = !useIsShortWindow();
+  const hasBadge = !useIsShortWindow() || isFullScreen;
   return (
     <View style={styles.container}>
       {hasBadge && <IconBadge icon={icon} tone={tone} size={sizes.badgeHero} />}

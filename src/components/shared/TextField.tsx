@@ -104,8 +104,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   monospace: { fontFamily: fonts.monospace, fontSize: typography.body.fontSize },
 }));

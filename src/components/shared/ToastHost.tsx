@@ -49,6 +49,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.card,
     borderRadius: radii.lg,
+    // The light theme's fill is as dark as the terminal.
+    borderColor: colors.outline,
+    borderWidth: sizes.border,
     backgroundColor: colors.text,
   },
   message: { color: colors.page },

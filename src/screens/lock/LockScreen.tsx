@@ -27,6 +27,7 @@ export function LockScreen({
   return (
     <CenteredPage>
       <EmptyState
+        isFullScreen
         icon={METHOD_ICONS[method ?? 'passcode']}
         tone={hasFailed ? 'error' : 'accent'}
         title={t('lock.title')}

@@ -58,6 +58,12 @@ test('a permission granted in the system settings shows on return', async () => 
   expect(await screen.findByRole('switch', { name: 'Notifications', checked: true })).toBeVisible();
 });
 
+test('the privacy policy opens in the browser', async () => {
+  const { device, press } = await renderSettings();
+  await press('Privacy policy');
+  expect(device.systemLinks.openedUrls).toEqual(['https://example.com/privacy']);
+});
+
 test('another phone can be signed out', async () => {
   const phone = {
     id: 'lost',

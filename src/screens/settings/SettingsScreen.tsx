@@ -9,6 +9,7 @@ import { FontSizeCard } from '../../components/settings/FontSizeCard';
 import { LockRow } from '../../components/settings/LockRow';
 import { NotificationsRow } from '../../components/settings/NotificationsRow';
 import { OtherPhones } from '../../components/settings/OtherPhones';
+import { PrivacyPolicyRow } from '../../components/settings/PrivacyPolicyRow';
 import { QueryRowGroup } from '../../components/settings/QueryRowGroup';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { AppText } from '../../components/shared/AppText';
@@ -21,6 +22,7 @@ import { spacing } from '../../theme';
 export function SettingsScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElement {
   const { t } = useTranslation('settings');
   const { device, relayUrl } = useServices();
+  const { appVersion, privacyPolicyUrl } = device.deviceInfo;
   const server = relayUrl.replace(/^https?:\/\//, '');
   return (
     <Page title={t('title')} caption={t('caption')} onBack={onBack}>
@@ -47,11 +49,12 @@ export function SettingsScreen({ onBack }: Pick<PageProps, 'onBack'>): ReactElem
         <OtherPhones />
         <SectionCaption title={t('account.title')} />
         <RowGroup>
+          {privacyPolicyUrl !== null && <PrivacyPolicyRow url={privacyPolicyUrl} />}
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>
         <AppText variant="monospaceSmall" tone="textMuted" isCentered style={styles.version}>
-          {t('version', { version: device.deviceInfo.appVersion })}
+          {t('version', { version: appVersion })}
         </AppText>
       </ScrollView>
     </Page>
