@@ -20,4 +20,5 @@ export {
   MAX_BODY_BYTE_COUNT,
   ScreenDecodeError,
 } from './screen/format';
+export * from './screen/palette';
 export * from './screen/rows';

@@ -1,30 +1,12 @@
-/** The terminal is dark in both themes. This module imports nothing, so drawing code can use it. */
+import { TEXT_COLORS } from '@roamtab/protocol';
+
+/** The terminal is dark in both themes. This module imports no React Native, so drawing code can use it. */
 export const terminalPalette = {
-  background: '#0D1117',
-  foreground: '#E6EDF3',
+  ...TEXT_COLORS,
   cursor: '#58A6FF',
   selection: '#58A6FF40',
   linkUnderline: '#58A6FFB3',
   scrollIndicator: '#FFFFFF59',
   searchMatch: '#D2992259',
   currentSearchMatch: '#E3B341',
-  /** Black, red, green, yellow, blue, magenta, cyan and white, then their bright variants. */
-  ansi: [
-    '#484F58',
-    '#FF7B72',
-    '#3FB950',
-    '#D29922',
-    '#58A6FF',
-    '#BC8CFF',
-    '#39C5CF',
-    '#B1BAC4',
-    '#6E7681',
-    '#FFA198',
-    '#56D364',
-    '#E3B341',
-    '#79C0FF',
-    '#D2A8FF',
-    '#56D4DD',
-    '#F0F6FC',
-  ],
 } as const;

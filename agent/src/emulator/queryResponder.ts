@@ -1,3 +1,4 @@
+import { getPaletteColor, parseHexColor, TEXT_COLORS } from '@roamtab/protocol';
 import type { IFunctionIdentifier, Terminal } from '@xterm/headless';
 import type { ModeTracker } from './modeTracker';
 
@@ -7,12 +8,10 @@ export interface TerminalColors {
   readonly background: number;
 }
 
-/** The colours in which the app draws the terminal. */
-const APP_COLORS: TerminalColors = { foreground: 0xe6edf3, background: 0x0d1117 };
-const ANSI_COLORS = [
-  0x484f58, 0xff7b72, 0x3fb950, 0xd29922, 0x58a6ff, 0xbc8cff, 0x39c5cf, 0xb1bac4, 0x6e7681,
-  0xffa198, 0x56d364, 0xe3b341, 0x79c0ff, 0xd2a8ff, 0x56d4dd, 0xf0f6fc,
-];
+const APP_COLORS: TerminalColors = {
+  foreground: parseHexColor(TEXT_COLORS.foreground),
+  background: parseHexColor(TEXT_COLORS.background),
+};
 
 /** Viewers have cells of different sizes, so pixel reports use a typical one. */
 const CELL_WIDTH_PX = 8;
@@ -21,18 +20,6 @@ const CELL_HEIGHT_PX = 16;
 const ST = '\x1b\\';
 const STATUS_CAPABILITIES =
   '?:states=idle,working,done,blocked,error:kinds=permission,question,auth';
-
-function getPaletteColor(index: number): number {
-  if (index < 16) {
-    return ANSI_COLORS[index]!;
-  }
-  if (index >= 232) {
-    return (8 + (index - 232) * 10) * 0x010101;
-  }
-  return [36, 6, 1]
-    .map(divisor => Math.floor((index - 16) / divisor) % 6)
-    .reduce((color, level) => color * 256 + (level === 0 ? 0 : 55 + level * 40), 0);
-}
 
 function formatColor(color: number): string {
   const channels = color.toString(16).padStart(6, '0').match(/../g)!;

@@ -1,10 +1,15 @@
-import { Attribute, DEFAULT_COLOR, RGB_COLOR_OFFSET, type CellStyle } from '@roamtab/protocol';
+import {
+  Attribute,
+  DEFAULT_COLOR,
+  getPaletteColor,
+  packRgb,
+  parseHexColor,
+  RGB_COLOR_OFFSET,
+  type CellStyle,
+} from '@roamtab/protocol';
 
 import { terminalPalette } from '../../theme/terminalPalette';
 
-const CUBE_START_INDEX = 16;
-const GRAY_START_INDEX = 232;
-const CUBE_LEVELS = [0, 95, 135, 175, 215, 255];
 const DIM_OPACITY = 0.6;
 
 /** Colours are 0xRRGGBB. */
@@ -12,27 +17,6 @@ export interface CellColors {
   readonly foreground: number;
   /** Null where the terminal's own background shows. */
   readonly background: number | null;
-}
-
-export function parseHexColor(color: string): number {
-  return parseInt(color.slice(1, 7), 16);
-}
-
-function packRgb(red: number, green: number, blue: number): number {
-  return (red << 16) | (green << 8) | blue;
-}
-
-function getPaletteColor(index: number): number {
-  if (index < CUBE_START_INDEX) {
-    return parseHexColor(terminalPalette.ansi[index]!);
-  }
-  if (index >= GRAY_START_INDEX) {
-    const level = 8 + 10 * (index - GRAY_START_INDEX);
-    return packRgb(level, level, level);
-  }
-  const getLevel = (stride: number): number =>
-    CUBE_LEVELS[Math.floor((index - CUBE_START_INDEX) / stride) % 6]!;
-  return packRgb(getLevel(36), getLevel(6), getLevel(1));
 }
 
 const PALETTE = Array.from({ length: RGB_COLOR_OFFSET }, (_, index) => getPaletteColor(index));

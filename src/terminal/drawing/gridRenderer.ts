@@ -1,11 +1,10 @@
-import { Attribute, RGB_COLOR_OFFSET, type Row } from '@roamtab/protocol';
+import { Attribute, parseHexColor, RGB_COLOR_OFFSET, type Row } from '@roamtab/protocol';
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { terminalPalette } from '../../theme/terminalPalette';
 import type { CellMetrics } from '../layout/cellMetrics';
 import type { DisplaySpan, DisplayWindow } from '../layout/displayWindow';
 import { getRowCells, readRowText } from '../text/rowText';
-import { parseHexColor } from './cellColors';
 import { recordPicture } from './recordPicture';
 import { ResourceCache } from './resourceCache';
 import { RowPainter, type CellBand } from './rowPainter';
