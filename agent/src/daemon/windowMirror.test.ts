@@ -1,5 +1,7 @@
 import { getRowText } from '@roamtab/protocol';
+import fc from 'fast-check';
 
+import { terminalOutputArbitrary } from '../../../test/support/terminalOutputArbitrary';
 import { Emulator } from '../emulator';
 import { WindowMirror } from './windowMirror';
 
@@ -18,6 +20,18 @@ function createMirror(size) {
 }
 
 const getTexts = ({ rows }) => rows.map(getRowText);
+
+test('a larger window shows every cell of any screen', () => {
+  const getSpans = emulator => emulator.getScreen().rows.map(row => row.spans);
+  const property = fc.property(fc.array(terminalOutputArbitrary, { maxLength: 3 }), outputs => {
+    const { tab, window, writeOutput } = createMirror({ cols: 15, rows: 5 });
+
+    outputs.forEach(writeOutput);
+
+    expect(getSpans(window)).toEqual([...getSpans(tab), []]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
+});
 
 test('a narrower window shows the leftmost columns, without half of a wide character', () => {
   const { window, writeOutput } = createMirror({ cols: 5, rows: 4 });
