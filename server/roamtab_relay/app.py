@@ -18,6 +18,7 @@ from roamtab_relay.database import create_engine, create_session_factory
 from roamtab_relay.error_handlers import add_error_handlers
 from roamtab_relay.errors import ErrorResponse
 from roamtab_relay.operations.cleanup import schedule_cleanup
+from roamtab_relay.operations.garbage_collection import schedule_garbage_collection
 from roamtab_relay.operations.middleware import (
     MAX_BODY_BYTES,
     RequestGuardMiddleware,
@@ -102,4 +103,5 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         tasks = BackgroundTasks()
         stack.push_async_callback(tasks.cancel_tasks)
         schedule_cleanup(tasks, app.state.context)
+        schedule_garbage_collection(tasks)
         yield

@@ -1,6 +1,5 @@
 """Runs the app on uvicorn."""
 
-import gc
 import os
 import socket
 import sys
@@ -29,8 +28,6 @@ KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # Longer than the timeouts of a socket, which close it with a code first.
 UNACKNOWLEDGED_DATA_TIMEOUT_MS = 30_000
-# At Python's default of 700, thousands of sockets make collections a sixth of the work.
-GARBAGE_COLLECTION_THRESHOLD = 10_000
 
 
 class WorkerSupervisor(Multiprocess):
@@ -48,7 +45,6 @@ def create_worker_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
     logger.info("worker_started", pid=os.getpid())
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     return create_app(settings)
 
 
