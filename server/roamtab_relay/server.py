@@ -9,6 +9,7 @@ import structlog
 import uvicorn
 from fastapi import FastAPI
 from prometheus_client.multiprocess import mark_process_dead
+from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 from uvicorn.supervisors import Multiprocess
 
 from roamtab_relay.app import create_app
@@ -41,6 +42,18 @@ class WorkerSupervisor(Multiprocess):
             logger.error("worker_replaced", pid=worker.pid, exit_code=worker.exitcode)
 
 
+class BufferReleasingProtocol(WebSocketsSansIOProtocol):
+    """Breaks the frame parser's reference cycles when its socket closes.
+
+    They hold up to `MAX_MESSAGE_BYTES` in a single block, which `HeapMonitor` would not notice.
+    """
+
+    def connection_lost(self, exc: Exception | None) -> None:
+        super().connection_lost(exc)
+        self.conn.parser.close()
+        self.conn.parser_exc = None
+
+
 def create_worker_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
@@ -59,7 +72,7 @@ def create_server_config(
         lifespan="on",
         loop="uvloop",
         http="httptools",
-        ws="websockets-sansio",
+        ws=BufferReleasingProtocol,
         # Frames are compressed end to end already, and inflation would bypass ws_max_size.
         ws_per_message_deflate=False,
         ws_max_size=MAX_MESSAGE_BYTES,

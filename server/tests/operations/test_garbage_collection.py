@@ -1,3 +1,5 @@
+import gc
+import weakref
 from unittest.mock import Mock
 
 import pytest
@@ -5,6 +7,11 @@ import pytest
 from roamtab_relay.operations import garbage_collection
 from roamtab_relay.operations.garbage_collection import HeapMonitor
 from tests.support.waiting import wait_until
+
+# Masked with zeros. The first announces 125 bytes and carries none.
+INCOMPLETE_FRAME = b"\x82\xfd" + bytes(4)
+FIRST_FRAGMENT = b"\x02\x81" + bytes(5)
+RESERVED_OPCODE_FRAME = b"\x83\x80" + bytes(4)
 
 
 @pytest.fixture
@@ -47,3 +54,39 @@ async def test_running_relay_checks_its_heap(start_relay, fake_gc, count_blocks,
     count_blocks.return_value = 2000
 
     assert await wait_until(lambda: fake_gc.collect.called)
+
+
+@pytest.fixture
+def disable_gc():
+    gc.disable()
+    yield
+    gc.enable()
+
+
+def reference_buffer_owners(relay, socket):
+    """Returns weak references to uvicorn's protocol of `socket` and to its frame parser."""
+    address = socket.connection.local_address
+    [protocol] = [item for item in relay.tcp_connections if item.client == address]
+    return [weakref.ref(protocol), weakref.ref(protocol.conn)]
+
+
+@pytest.mark.usefixtures("disable_gc")
+@pytest.mark.parametrize(
+    "last_bytes",
+    [
+        pytest.param(b"", id="idle"),
+        pytest.param(INCOMPLETE_FRAME, id="incomplete frame"),
+        pytest.param(FIRST_FRAGMENT, id="incomplete message"),
+        pytest.param(RESERVED_OPCODE_FRAME, id="protocol error"),
+    ],
+)
+async def test_closed_socket_frees_its_buffers_without_a_collection(
+    relay, phone, sockets, last_bytes
+):
+    socket = await sockets.connect_phone(relay, phone)
+    references = reference_buffer_owners(relay, socket)
+
+    socket.connection.transport.write(last_bytes)
+    socket.connection.transport.close()
+
+    assert await wait_until(lambda: all(reference() is None for reference in references))
