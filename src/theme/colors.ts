@@ -77,7 +77,7 @@ export type Tone = Extract<
 >;
 
 /** Returns the six-digit `color` at `opacity`, from 0 to 1. */
-export function applyOpacity(color: string, opacity: number): string {
+function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return `${color}${alpha.toString(16).padStart(2, '0')}`;
 }

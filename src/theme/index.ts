@@ -1,4 +1,4 @@
-export { applyOpacity, type Colors, getTint, type Tone } from './colors';
+export { type Colors, getTint, type Tone } from './colors';
 export * from './metrics';
 export * from './terminalPalette';
 export * from './theme';

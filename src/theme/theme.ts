@@ -8,7 +8,7 @@ export interface Theme {
 }
 
 export const darkTheme: Theme = { isDark: true, colors: darkColors };
-export const lightTheme: Theme = { isDark: false, colors: lightColors };
+const lightTheme: Theme = { isDark: false, colors: lightColors };
 
 /** Pins the theme of a subtree, such as the controls that lie over the dark terminal. */
 export const ThemeOverride = createContext<Theme | null>(null);

@@ -1,7 +1,7 @@
 import { TabRegistry } from '../../../agent/src/tabs/tabRegistry';
 import { FakeShell } from '../../../dev/replay/fakeShell';
 
-export const PEER_ID = 1;
+const PEER_ID = 1;
 export const BRACKETED_PASTE_ON = '\x1b[?2004h';
 export const BRACKETED_PASTE_OFF = '\x1b[?2004l';
 export const CLEAR_SCREEN = '\x1b[H\x1b[2J';
