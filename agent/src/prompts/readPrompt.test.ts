@@ -212,6 +212,17 @@ it('takes the command line above a list without a heading for context, not for t
   });
 });
 
+it.each([
+  [["mv: overwrite 'a.txt'? n"]],
+  [['Delete the database? [y/N] y']],
+  [['Delete the database?', 'me@host:~$ ./deploy.sh']],
+])('does not take the earlier question in %j for that of a list', linesAbove => {
+  expect(readScreenPrompt([...linesAbove, '1) test', '2) live', '#? '])).toMatchObject({
+    question: '#?',
+    contextLines: linesAbove,
+  });
+});
+
 describe('a y/n question', () => {
   it.each([
     ['Do you want to continue? [Y/n] ', 'y'],

@@ -1,7 +1,7 @@
 import { LEADING_SYMBOL_PATTERN, MAX_UNFRAMED_LINE_COUNT, readDialog } from './dialog';
 import { getDedentedTexts, hasText, INPUT_LINE_PATTERN, LIBRARY_QUESTION_PATTERN } from './lines';
 import { findNumberedList, type NumberedList } from './numberedMenu';
-import type { ScreenPrompt } from './screenPrompt';
+import type { Dialog, ScreenPrompt } from './screenPrompt';
 import type { Line, ScreenText } from './screenText';
 
 const MAX_HINT_LENGTH = 120;
@@ -16,6 +16,8 @@ const CHOICE_PATTERN =
 const UTILITY_CONFIRMATION_PATTERN = /^(?:\/\S*\/)?(?:rm|cp|mv|ln): .*(?:\? |？ ?)$/;
 /** A shell's prompt symbol, followed by the command that was typed there. */
 const COMMAND_LINE_PATTERN = /(?<!\d)[$%#❯] \S.*[^?:？：]$/;
+/** A question, an optional hint in brackets, and the reply that was typed after it. */
+const ANSWERED_QUESTION_PATTERN = /[?？] ?(?:[[(]\S+[\])]:? )?\w+$/;
 
 /** The word that a question such as `Continue? [y/N]` takes for yes, or null for other text. */
 function findYesReply(question: string): string | null {
@@ -73,6 +75,14 @@ function isListBelowQuestion(text: ScreenText, list: NumberedList): boolean {
   );
 }
 
+/** A list without a heading follows the command that printed it, or an answered question. */
+function isListHeading({ question, fullText }: Dialog): boolean {
+  const lastLine = fullText.slice(fullText.lastIndexOf('\n') + 1);
+  return [question, lastLine].every(
+    line => !COMMAND_LINE_PATTERN.test(line) && !ANSWERED_QUESTION_PATTERN.test(line),
+  );
+}
+
 /** A numbered list next to the line on which its number is typed. */
 function readChoicePrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   const list = findNumberedList(text);
@@ -86,8 +96,7 @@ function readChoicePrompt(text: ScreenText, line: Line): ScreenPrompt | null {
   }
   const inputLabel = text.textBeforeCursor.trim();
   const dialog = readDialog(text, list.items[0]?.line ?? line);
-  // A list without a heading follows the command that printed it.
-  const hasHeading = dialog !== null && !COMMAND_LINE_PATTERN.test(dialog.question);
+  const hasHeading = dialog !== null && isListHeading(dialog);
   return {
     question: hasHeading ? dialog.question : inputLabel,
     contextLines: hasHeading ? dialog.contextLines : (dialog?.fullText.split('\n') ?? []),
