@@ -12,6 +12,7 @@ test.each([
   [['started', 'acknowledged', 'closed'], 'reconnecting', 1],
   [['started', 'closed', 'acknowledged', 'closed'], 'reconnecting', 2],
   [['started', 'closed', 'acknowledged', 'stabilized', 'closed'], 'reconnecting', 1],
+  [['started', 'closed', 'closed', 'backoff_reset'], 'reconnecting', 1],
   [['started', 'closed', 'timed_out'], 'offline', 1],
   [['started', 'closed', 'timed_out', 'started'], 'connecting', 0],
   [['started', 'token_rejected'], 'unauthorised', 0],

@@ -12,6 +12,7 @@ export interface ConnectionState {
 
 export type ConnectionEvent =
   | 'started'
+  | 'backoff_reset'
   | 'acknowledged'
   | 'stabilized'
   | 'closed'
@@ -27,6 +28,8 @@ export function reduceConnection(state: ConnectionState, event: ConnectionEvent)
   switch (event) {
     case 'started':
       return { status: 'connecting', attempt: 0 };
+    case 'backoff_reset':
+      return { ...state, attempt: 1 };
     case 'acknowledged':
       // The count survives, so that a connection which drops at once keeps backing off.
       return { ...state, status: 'live' };

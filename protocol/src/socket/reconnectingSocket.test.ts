@@ -42,6 +42,18 @@ test('a closed socket is reopened after the backoff', () => {
   expect(connections).toHaveLength(2);
 });
 
+test('startConnecting resets a backoff that has reached its maximum', () => {
+  const { socket, connections } = startSocket();
+  jest.advanceTimersByTime(120_000);
+
+  socket.startConnecting();
+  connections.at(-1).onClose(1006);
+  const connectionCount = connections.length;
+  jest.advanceTimersByTime(2000);
+
+  expect(connections).toHaveLength(connectionCount + 1);
+});
+
 test('a handshake that hangs is abandoned', () => {
   const { socket, connections } = startSocket();
 

@@ -74,7 +74,7 @@ export class ReconnectingSocket {
     return this.isSocketOpen;
   }
 
-  /** Connects without waiting for the backoff. A live connection is probed instead. */
+  /** Connects at once, and resets the backoff. A live connection is probed instead. */
   startConnecting(): void {
     // A suspended app's timers fire on its return, and would end this attempt as `offline` at once.
     this.offlineTimer.cancelTimer();
@@ -83,6 +83,8 @@ export class ReconnectingSocket {
         this.heartbeat.probePeer(PROBE_TIMEOUT_MS);
         break;
       case 'reconnecting':
+        // The first attempt after a wake often fails, and must not be followed by a 30 s delay.
+        this.dispatchEvent('backoff_reset');
         this.openConnection();
         break;
       case 'idle':
