@@ -100,7 +100,7 @@ async def test_a_socket_without_a_first_message_times_out(relay, phone, sockets,
     assert (error["code"], close_code) == ("invalid_message", 4408)
 
 
-async def test_the_limit_on_expired_tokens_spares_the_valid_one(start_relay, sockets):
+async def test_the_limit_on_expired_tokens_excludes_a_valid_one(start_relay, sockets):
     relay = await start_relay(rate_limit_multiplier=1)
     phone = await sign_up(relay)
     session_id = verify_access_token(relay.settings, phone.access_token).session_id

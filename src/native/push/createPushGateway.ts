@@ -36,7 +36,7 @@ export function createPushGateway(): PushGateway {
     getPermission,
     onWaiting: listenForTaps(),
 
-    async register() {
+    async registerDevice() {
       await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
       canDenialBeUndetermined = false;
       // iOS would issue a device token after a refusal too.
