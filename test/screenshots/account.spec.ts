@@ -65,6 +65,11 @@ test('settings', async ({ phone, page, stack, account, driver }) => {
   await stack.relay.request('POST', '/auth/login', {
     body: { email, password, deviceName: 'iPad Air' },
   });
+  // The test account's address is random.
+  await page.route('**/relay/account', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), email: 'dev@example.com' } });
+  });
   await phone.launchSignedIn(account);
   await driver.openSection('settings');
   await expect(phone.getText('iPad Air')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { Computer } from '@roamtab/protocol';
+import { MAX_NAME_COUNT } from '../../agent/src/directories/listDirectory';
 import { DEFAULT_COMPUTER_NAME } from '../support/TestStack';
 import { createProjectDirectory, expect, test } from './fixtures';
 
@@ -59,4 +60,31 @@ test('folders', async ({ phone, page, stack, account, agent, driver }) => {
   await Promise.all([agent.stop(), otherAgent.stop()]);
   await driver.waitForText('directories:noneOnline');
   await driver.saveScreenshot('folders-offline');
+});
+
+test('a truncated listing, then a missing directory', async ({
+  phone,
+  page,
+  account,
+  agent,
+  driver,
+}) => {
+  await Promise.all(
+    Array.from({ length: MAX_NAME_COUNT + 1 }, (_, index) =>
+      createProjectDirectory(agent, `build-${1000 + index}`),
+    ),
+  );
+  await phone.launchSignedIn(account);
+  await driver.openSection('directories');
+  await driver.tapButton('directories:empty.action');
+  await driver.fillField('directories:form.path', '~/code');
+  await driver.tapButton('directories:form.browse', { name: DEFAULT_COMPUTER_NAME });
+  await driver.waitForText('directories:browser.truncated', { count: MAX_NAME_COUNT });
+  await driver.saveScreenshot('folder-browser-truncated');
+  await driver.closeSheet();
+
+  await driver.fillField('directories:form.path', '~/code/recipes');
+  await driver.tapButton('directories:form.browse', { name: DEFAULT_COMPUTER_NAME });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await driver.saveScreenshot('folder-browser-error');
 });
