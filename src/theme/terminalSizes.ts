@@ -9,6 +9,7 @@ export const terminalSizes = {
   progressBar: 2,
   /** From this width all keys fit in one row at the minimum touch size. */
   singleKeyRowMinWidth: 628,
+  shimmerLineWidths: [140, 280, 240, 180, 260, 96],
 } as const;
 
 /** The largest text scale at which every legend fits its key at a width of 360 dp. */

@@ -1,23 +1,25 @@
 import SquareX from 'lucide-react-native/icons/square-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useComputers } from '../../api/computers';
 import { useTabs } from '../../api/tabs';
-import { Page } from '../../components/layout/Page';
+import { Page, usePageContentStyle } from '../../components/layout/Page';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { ErrorState } from '../../components/shared/ErrorState';
-import { ShimmerList } from '../../components/shared/ShimmerList';
+import { TerminalShimmer } from '../../components/terminal/TerminalShimmer';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useIsLive } from '../../store/connectionStore';
-import { spacing } from '../../theme';
 
 /** Takes the terminal's position while its tab is loading, failed to load, or is gone. */
 export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation(['terminal', 'common']);
+  const contentStyle = usePageContentStyle();
   const isLive = useIsLive();
   const queries = [useComputers(), useTabs()];
   const error = queries.find(query => query.isLoadingError)?.error;
+  // Without the socket the cached list may predate the tab, as it does after a pushed notification.
+  const isLoading = !error && (!isLive || queries.some(query => query.isPending));
 
   function renderState(): ReactElement {
     if (error) {
@@ -28,10 +30,6 @@ export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
           onRetry={() => queries.forEach(query => void query.refetch())}
         />
       );
-    }
-    // Without the socket the cached list may predate the tab, as it does after a pushed notification.
-    if (!isLive || queries.some(query => query.isPending)) {
-      return <ShimmerList />;
     }
     return (
       <EmptyState
@@ -46,9 +44,11 @@ export function MissingTabPane({ onBack }: { onBack(): void }): ReactElement {
 
   return (
     <Page title={t('title')} onBack={onBack}>
-      <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>
+      {isLoading ? (
+        <TerminalShimmer />
+      ) : (
+        <ScrollView contentContainerStyle={contentStyle}>{renderState()}</ScrollView>
+      )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: spacing.md } });
