@@ -30,6 +30,8 @@ export const sizes = {
   sheetMaxWidth: 560,
   formMaxWidth: 480,
   messageMaxWidth: 320,
+  actionMinWidth: 144,
+  emptyStateTopOffset: 128,
   contentMaxWidth: 720,
   cardColumnMinWidth: 300,
   brandColumn: 240,

@@ -9,6 +9,7 @@ import { useComputers } from '../../api/computers';
 import { useSelectedTabs } from '../../api/tabs';
 import { ComputerSwitcher } from '../../components/computers/ComputerSwitcher';
 import { InsetsOverride } from '../../components/layout/InsetsOverride';
+import { IsEmptyStateTopAlignedContext } from '../../components/shared/EmptyState';
 import { IconButton } from '../../components/shared/IconButton';
 import { ListRow } from '../../components/shared/ListRow';
 import { useBackGesture } from '../../hooks/useBackGesture';
@@ -85,59 +86,61 @@ export function WideLayout({ location, onLocationChange }: NavigatorProps): Reac
   }
 
   return (
-    <View style={styles.columns}>
-      {hasSideColumns && (
-        <>
-          <View
-            style={[
-              styles.sideColumn,
-              { width: sizes.directoriesColumn + insets.left, paddingBottom: insets.bottom },
-            ]}
-          >
-            <InsetsOverride right={0} bottom={0}>
-              <DirectoriesScreen isSideColumn onOpenTab={openTab} />
-            </InsetsOverride>
-            <View style={[styles.footer, { marginLeft: insets.left }]}>
-              <ListRow
-                icon={Settings}
-                tone={section === 'Settings' ? 'accent' : 'textMuted'}
-                title={t('title')}
-                onPress={() => updateLocation({ section: 'Settings', tabId: null })}
-              />
-            </View>
-          </View>
-          <View style={[styles.sideColumn, { width: sizes.tabsColumn }]}>
-            <InsetsOverride left={0} right={0}>
-              {computer ? (
-                <TabsScreen
-                  key={computer.id}
-                  computer={computer}
-                  selectedTabId={tabId}
-                  arePromptsHidden={isComputersShown}
-                  hasConnectionBanner={false}
-                  leadingAction={
-                    computers.length > 1 && (
-                      <ComputerSwitcher
-                        computerId={computer.id}
-                        onSwitch={computerId => updateLocation({ section, computerId })}
-                      />
-                    )
-                  }
-                  onOpenTab={openedId => openTab(openedId, computer.id)}
+    <IsEmptyStateTopAlignedContext value={!isShortWindow}>
+      <View style={styles.columns}>
+        {hasSideColumns && (
+          <>
+            <View
+              style={[
+                styles.sideColumn,
+                { width: sizes.directoriesColumn + insets.left, paddingBottom: insets.bottom },
+              ]}
+            >
+              <InsetsOverride right={0} bottom={0}>
+                <DirectoriesScreen isSideColumn onOpenTab={openTab} />
+              </InsetsOverride>
+              <View style={[styles.footer, { marginLeft: insets.left }]}>
+                <ListRow
+                  icon={Settings}
+                  tone={section === 'Settings' ? 'accent' : 'textMuted'}
+                  title={t('title')}
+                  onPress={() => updateLocation({ section: 'Settings', tabId: null })}
                 />
-              ) : (
-                <MissingComputerScreen reason="none" hasConnectionBanner={false} />
-              )}
-            </InsetsOverride>
-          </View>
-        </>
-      )}
-      <View style={styles.mainColumn}>
-        <InsetsOverride left={hasSideColumns ? 0 : insets.left}>
-          {renderMainColumn()}
-        </InsetsOverride>
+              </View>
+            </View>
+            <View style={[styles.sideColumn, { width: sizes.tabsColumn }]}>
+              <InsetsOverride left={0} right={0}>
+                {computer ? (
+                  <TabsScreen
+                    key={computer.id}
+                    computer={computer}
+                    selectedTabId={tabId}
+                    arePromptsHidden={isComputersShown}
+                    hasConnectionBanner={false}
+                    leadingAction={
+                      computers.length > 1 && (
+                        <ComputerSwitcher
+                          computerId={computer.id}
+                          onSwitch={computerId => updateLocation({ section, computerId })}
+                        />
+                      )
+                    }
+                    onOpenTab={openedId => openTab(openedId, computer.id)}
+                  />
+                ) : (
+                  <MissingComputerScreen reason="none" hasConnectionBanner={false} />
+                )}
+              </InsetsOverride>
+            </View>
+          </>
+        )}
+        <View style={styles.mainColumn}>
+          <InsetsOverride left={hasSideColumns ? 0 : insets.left}>
+            {renderMainColumn()}
+          </InsetsOverride>
+        </View>
       </View>
-    </View>
+    </IsEmptyStateTopAlignedContext>
   );
 }
 

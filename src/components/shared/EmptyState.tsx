@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { sizes, spacing, type Tone } from '../../theme';
@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconGlyph } from './Icon';
 import { IconBadge } from './IconBadge';
+
+/** True in side-by-side columns, whose empty states would each centre at a different height. */
+export const IsEmptyStateTopAlignedContext = createContext(false);
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -29,8 +32,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   // In a short window the badge would push the action out of view.
   const hasBadge = !useIsShortWindow() || isFullScreen;
+  const isTopAligned = useContext(IsEmptyStateTopAlignedContext);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTopAligned && styles.topAligned]}>
       {hasBadge && <IconBadge icon={icon} tone={tone} size={sizes.badgeHero} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="titleLarge" isCentered>
@@ -43,7 +47,7 @@ export function EmptyState({
         )}
       </View>
       {children}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -56,5 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.card,
   },
+  topAligned: { justifyContent: 'flex-start', paddingTop: sizes.emptyStateTopOffset },
+  action: { minWidth: sizes.actionMinWidth },
   texts: { gap: spacing.sm, maxWidth: sizes.messageMaxWidth, paddingHorizontal: spacing.sm },
 });

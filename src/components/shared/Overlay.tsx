@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useId,
+  useLayoutEffect,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { useBackGesture } from '../../hooks/useBackGesture';
@@ -14,6 +21,13 @@ interface OverlayProps {
 const useOverlays = create<{ overlays: Map<string, OverlayProps> }>(() => ({
   overlays: new Map(),
 }));
+
+const IsTopOverlayContext = createContext(true);
+
+/** False inside an overlay that is covered by another or is animating out. */
+export function useIsTopOverlay(): boolean {
+  return useContext(IsTopOverlayContext);
+}
 
 function updateOverlays(update: (overlays: Map<string, OverlayProps>) => void): void {
   const overlays = new Map(useOverlays.getState().overlays);
@@ -57,7 +71,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           onAccessibilityEscape={overlay.onDismiss}
           style={[StyleSheet.absoluteFill, !overlay.isModal && styles.inert]}
         >
-          {overlay.children}
+          <IsTopOverlayContext value={id === topId}>{overlay.children}</IsTopOverlayContext>
         </View>
       ))}
     </View>

@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, motion, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsTopOverlay } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetPanelProps {
@@ -39,13 +40,16 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isCentered = Math.min(width, height) > sizes.sheetMaxWidth;
+  const isTopOverlay = useIsTopOverlay();
+  // Centred sheets have the same width, so a covered one would protrude above and below the next.
+  const isVisible = isOpen && (isTopOverlay || !isCentered);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
-    const duration = isOpen ? motion.sheetOpenMs : motion.sheetCloseMs;
-    progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
-  }, [isOpen, progress]);
+    const duration = isVisible ? motion.sheetOpenMs : motion.sheetCloseMs;
+    progress.set(withTiming(isVisible ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [isVisible, progress]);
 
   const dragGesture = usePanGesture({
     activeOffsetY: spacing.sm,
