@@ -58,7 +58,7 @@ test('12. deleting the account signs out the phone and the agent for good', asyn
   await phone.launchSignedIn(account);
   await phone.selectSection('Settings');
   await phone.tapButton(/^Delete account/);
-  await phone.getField('Type DELETE to confirm').fill('DELETE');
+  await phone.getField('Type “DELETE” to confirm').fill('DELETE');
   await phone.tapButton('Delete forever');
 
   await expect(phone.getButton('Sign in')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Computer } from '@roamtab/protocol';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import Folder from 'lucide-react-native/icons/folder';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -50,10 +51,15 @@ export function DirectoryBrowser({
   function renderPlaceholder(): ReactElement {
     if (error) {
       return (
-        <>
+        <View style={styles.error}>
           <InlineError message={getErrorMessage(error, computer.name)} />
-          <Button variant="outlined" label={t('common:retry')} onPress={() => refetch()} />
-        </>
+          <Button
+            variant="outlined"
+            icon={RotateCw}
+            label={t('common:retry')}
+            onPress={() => refetch()}
+          />
+        </View>
       );
     }
     return listing ? (
@@ -109,6 +115,7 @@ export function DirectoryBrowser({
 }
 
 const styles = StyleSheet.create({
+  error: { alignItems: 'center', gap: spacing.md },
   // A fixed height keeps the sheet still while the user moves between directories.
   listFrame: {
     flexShrink: 1,

@@ -48,12 +48,7 @@ export function FontSizeCard(): ReactElement {
   };
   return (
     <Card style={styles.card}>
-      <ListRow
-        icon={ALargeSmall}
-        title={t('fontSize.title')}
-        description={t('fontSize.description')}
-        accessory={stepper}
-      />
+      <ListRow icon={ALargeSmall} title={t('fontSize.title')} accessory={stepper} />
       <View
         accessible
         role="img"
@@ -67,6 +62,9 @@ export function FontSizeCard(): ReactElement {
           <Text style={{ color: GREEN }}>✓</Text> 128 passed
         </Text>
       </View>
+      <AppText variant="bodySmall" tone="textMuted" style={styles.hint}>
+        {t('fontSize.hint')}
+      </AppText>
     </Card>
   );
 }
@@ -86,5 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: terminalPalette.background,
     borderRadius: radii.md,
   },
+  hint: { marginTop: spacing.sm },
   line: { color: terminalPalette.foreground, fontFamily: fonts.monospace },
 });

@@ -30,8 +30,8 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
-      <AppText>{message}</AppText>
       <InlineError message={error} />
+      <AppText>{message}</AppText>
       <View style={{ gap: spacing.sm }}>
         <Button
           label={confirmLabel}

@@ -28,5 +28,5 @@ export function InlineError({ message }: { message: string | undefined }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

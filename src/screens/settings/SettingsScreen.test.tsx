@@ -103,9 +103,9 @@ test('an unreachable relay leaves the choice to sign out anyway', async () => {
 test('deleting the account takes the typed word DELETE', async () => {
   const { fill, press } = await renderSettings({ routes: { 'DELETE /account': () => null } });
   await press('Delete account');
-  await fill('Type DELETE to confirm', 'DELET');
+  await fill('Type “DELETE” to confirm', 'DELET');
   expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
-  await fill('Type DELETE to confirm', 'DELETE ');
+  await fill('Type “DELETE” to confirm', 'DELETE ');
   await press('Delete forever');
   expect(await findSignInHeading()).toBeVisible();
 });
