@@ -73,7 +73,10 @@ test('settings', async ({ phone, page, stack, account, driver }) => {
   await phone.launchSignedIn(account);
   await driver.openSection('settings');
   await expect(phone.getText('iPad Air')).toBeVisible();
+  await expect(phone.getText('dev@example.com')).toBeVisible();
   await driver.saveScreenshot('settings');
+  await phone.getText(driver.translateKey('settings:fontSize.hint')).scrollIntoViewIfNeeded();
+  await driver.saveScreenshot('settings-font-size');
   await driver.tapButton('settings:phones.signOut', { name: 'iPad Air' });
   await driver.saveScreenshot('sign-out-other-phone');
   await driver.closeSheet();
