@@ -33,6 +33,9 @@ function UploadRow({ upload, hiddenCount }: UploadRowProps): ReactElement {
   const { id, fileName, percentage, status, error } = upload;
   const progressText =
     status === 'queued' ? t('upload.queued') : t('upload.progress', { percentage });
+  // The row outlasts the outage, after which "Not connected" would be false.
+  const errorText =
+    error && (error.code === 'not_connected' ? t('upload.interrupted') : getErrorMessage(error));
   const textProps = { maxFontSizeMultiplier: maxFontScale.compact };
   return (
     <View style={styles.row}>
@@ -60,7 +63,7 @@ function UploadRow({ upload, hiddenCount }: UploadRowProps): ReactElement {
           tone={error ? 'error' : 'textMuted'}
           {...textProps}
         >
-          {error ? getErrorMessage(error) : progressText}
+          {errorText ?? progressText}
         </AppText>
         {!error && <ProgressBar label={fileName} percentage={percentage} />}
       </View>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTab } from '../../../test/fakeRelay/records';
+import { createJpeg } from '../../../test/support/createJpeg';
 import { renderTerminal } from '../../../test/support/renderTerminal';
 import { clearDrafts } from '../../store/draftStore';
 
@@ -175,6 +176,17 @@ describe('images', () => {
     await terminal.press('Open Settings');
 
     expect(terminal.device.systemLinks.openSettingsCount).toBe(1);
+  });
+
+  test('an upload that loses its connection says that it was not sent', async () => {
+    const terminal = await renderTerminal();
+    terminal.device.imagePicker.setSelection([{ fileName: 'a.jpg', bytes: createJpeg(1000) }]);
+    await terminal.press('Attach images');
+    await screen.findByText(/^Sending/);
+
+    act(() => terminal.relay.dropSocket());
+
+    expect(await screen.findByText('Not sent: the connection dropped.')).toBeOnTheScreen();
   });
 
   test('a file of another type names the cause and offers no Retry', async () => {
