@@ -181,6 +181,23 @@ describe('while attached', () => {
     await smallWindow.waitForText('\n5 20');
   });
 
+  test("a window's scrollback loses no line when a smaller one takes the size", async () => {
+    const largeWindow = await desktop.openAttachedWindow();
+    largeWindow.typeText('seq 1 50\r');
+    await largeWindow.waitForText('\n50');
+    const smallWindow = await desktop.openAttachedWindow('exec roamtab attach', {
+      cols: 40,
+      rows: 8,
+    });
+
+    smallWindow.typeText('seq 51 70\r');
+    await largeWindow.waitForText('\n70');
+
+    expect(largeWindow.getLines().filter(line => /^\d+$/.test(line))).toEqual(
+      Array.from({ length: 70 }, (_, index) => String(index + 1)),
+    );
+  });
+
   test('a stalled window holds up nobody, and catches up when it reads again', async () => {
     const stalledWindow = await desktop.openAttachedWindow();
     const otherWindow = await desktop.openAttachedWindow('exec roamtab attach');

@@ -10,6 +10,7 @@ function createMirror(size) {
   const tab = new Emulator(10, 4);
   const window = new Emulator(size.cols, size.rows);
   const mirror = new WindowMirror(tab);
+  tab.on('resize', convertRowOffset => mirror.recordResize(convertRowOffset));
   const writeOutput = output => {
     tab.write(output.replaceAll('\n', '\r\n'));
     const frame = mirror.serializeFrame(size, { includesScrollback: false });
@@ -65,6 +66,33 @@ test("each line that scrolls off enters the window's scrollback once, wrapped at
   writeOutput('\ng');
 
   expect(getTexts(window.getHistoryPage(0, 100))).toEqual(['012345', '6789ab', 'c']);
+});
+
+describe('a resize of the tab', () => {
+  test.each([
+    ['fewer rows', { cols: 10, rows: 2 }, ['0123456789', 'b', 'c']],
+    ['fewer columns', { cols: 4, rows: 4 }, ['0123456789']],
+  ])("to %s loses no line of the window's scrollback", (_name, { cols, rows }, expectedTexts) => {
+    const { tab, window, writeOutput } = createMirror({ cols: 20, rows: 5 });
+    writeOutput('0123456789\nb\nc\nd');
+
+    tab.resize(cols, rows);
+    writeOutput('\ne');
+
+    expect(getTexts(window.getHistoryPage(0, 100))).toEqual(expectedTexts);
+  });
+
+  test("that is undone before any scroll repeats no line in the window's scrollback", () => {
+    const { tab, window, writeOutput } = createMirror({ cols: 20, rows: 5 });
+    writeOutput('a\n0123456789\n0123456789\nd\n');
+
+    tab.resize(4, 2);
+    writeOutput('');
+    tab.resize(10, 4);
+    writeOutput('e\n');
+
+    expect(getTexts(window.getHistoryPage(0, 100))).toEqual(['a', '0123456789']);
+  });
 });
 
 test('the window encodes input as the tab does', () => {

@@ -1,6 +1,7 @@
 import type { Screen } from '@roamtab/protocol';
 
 import type { Emulator, SerializeOptions } from '../emulator';
+import type { RowOffsetConverter } from '../emulator/resizeTerminal';
 import { WINDOW_RESET_SEQUENCE } from '../emulator/windowReset';
 import type { GridSize } from '../platform/shell/shellProcess';
 
@@ -21,9 +22,21 @@ export function countScrolledLines(previous: Screen | undefined, screen: Screen)
 export class WindowMirror {
   private shownScreen: Screen;
   private shownModes: string | null = null;
+  /** The rows in the tab's scrollback that the window's lacks; negative if the window's has more. */
+  private pendingRowCount = 0;
 
   constructor(private readonly emulator: Emulator) {
     this.shownScreen = emulator.getScreen();
+  }
+
+  get missedRowCount(): number {
+    return Math.max(this.pendingRowCount, 0);
+  }
+
+  /** Displaced rows wait for the next scroll, since the resize back returns them to the screen. */
+  recordResize(convertRowOffset: RowOffsetConverter): void {
+    this.pendingRowCount = convertRowOffset(this.pendingRowCount);
+    this.shownScreen = this.emulator.getScreen();
   }
 
   serializeFrame(windowSize: GridSize, { includesScrollback }: SerializeOptions): string {
@@ -32,9 +45,15 @@ export class WindowMirror {
     // Only after a change, since a terminal reports its focus each time that mode is turned on.
     const modeOutput =
       includesScrollback || modes !== this.shownModes ? WINDOW_RESET_SEQUENCE + modes : '';
-    const lineCount = includesScrollback
-      ? Infinity
-      : Math.min(countScrolledLines(this.shownScreen, screen), MAX_SCROLLED_LINE_COUNT);
+    const scrolledLineCount = countScrolledLines(this.shownScreen, screen);
+    this.pendingRowCount += scrolledLineCount;
+    let lineCount = 0;
+    if (includesScrollback || (scrolledLineCount > 0 && this.pendingRowCount > 0)) {
+      lineCount = includesScrollback
+        ? Infinity
+        : Math.min(this.pendingRowCount, MAX_SCROLLED_LINE_COUNT);
+      this.pendingRowCount = 0;
+    }
     this.shownScreen = screen;
     this.shownModes = modes;
     return modeOutput + this.emulator.serializeViewport(windowSize, lineCount);

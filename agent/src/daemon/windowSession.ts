@@ -1,6 +1,7 @@
 import { type Screen, Timer } from '@roamtab/protocol';
 
 import { clampSize, type SerializeOptions } from '../emulator';
+import type { RowOffsetConverter } from '../emulator/resizeTerminal';
 import type { GridSize } from '../platform/shell/shellProcess';
 import type { Tab } from '../tabs/tab';
 import type { Channel } from './channel';
@@ -30,7 +31,7 @@ export class WindowSession {
     const { emulator } = tab;
     this.writer = new WindowWriter(channel, options => this.serializeSnapshot(options));
     const removeListeners = (): void => {
-      emulator.off('change', this.updateMirror);
+      emulator.off('change', this.updateMirror).off('resize', this.handleTabResize);
       this.mirrorTimer.cancelTimer();
       this.writer.dispose();
       channel.removeAllListeners('bytes').removeAllListeners('message');
@@ -60,7 +61,7 @@ export class WindowSession {
         ? countScrolledLines(lastShownScreens.get(tab), emulator.getScreen())
         : 0,
     });
-    emulator.on('change', this.updateMirror);
+    emulator.on('change', this.updateMirror).on('resize', this.handleTabResize);
 
     channel.on('bytes', bytes => {
       if (bytes.includes(CTRL_C)) {
@@ -110,19 +111,30 @@ export class WindowSession {
     this.writer.redrawWindow({ includesScrollback: false });
   }
 
+  private hasTabSize(): boolean {
+    const { cols, rows } = clampSize(this.windowSize);
+    return cols === this.tab.emulator.cols && rows === this.tab.emulator.rows;
+  }
+
+  private readonly handleTabResize = (convertRowOffset: RowOffsetConverter): void => {
+    if (!this.hasTabSize()) {
+      this.mirror ??= new WindowMirror(this.tab.emulator);
+    }
+    this.mirror?.recordResize(convertRowOffset);
+  };
+
   /** Mirrors the screen while a phone or another window has set a different size. */
   private readonly updateMirror = (): void => {
-    const { emulator } = this.tab;
-    const { cols, rows } = clampSize(this.windowSize);
-    if (cols !== emulator.cols || rows !== emulator.rows) {
-      this.mirror ??= new WindowMirror(emulator);
+    if (!this.hasTabSize()) {
+      this.mirror ??= new WindowMirror(this.tab.emulator);
       if (!this.mirrorTimer.isRunning) {
         this.mirrorTimer.startTimer(MIRROR_INTERVAL_MS);
       }
     } else if (this.mirror) {
+      const missedLineCount = this.mirror.missedRowCount;
       this.mirror = null;
       this.mirrorTimer.cancelTimer();
-      this.redrawScreen();
+      this.writer.redrawWindow({ includesScrollback: false, missedLineCount });
     }
   };
 }

@@ -8,6 +8,7 @@ import { ModeTracker, type TerminalModes } from './modeTracker';
 import { observeProgramReports, type ProgramStatus } from './programReports';
 import { removeQueries, SequenceAligner } from './queryFilter';
 import { QueryResponder, type TerminalColors } from './queryResponder';
+import { resizeTerminal, type RowOffsetConverter } from './resizeTerminal';
 import { ScreenReader } from './screenReader';
 import { ViewportSerializer } from './viewportSerializer';
 import { type SerializeOptions, WindowSerializer } from './windowSerializer';
@@ -22,6 +23,8 @@ const TITLE_STACK_PATTERN = /\x1b\[(22|23)(?:;[\d;]*)?t/g;
 export interface EmulatorEvents {
   /** The screen or the modes may have changed. */
   change: [];
+  /** Precedes `change`. */
+  resize: [convertRowOffset: RowOffsetConverter];
   /** The replies to the queries of one write, in order. Write them to the PTY. */
   reply: [data: string];
   /** The output for attached windows: whole escape sequences, without queries. */
@@ -98,9 +101,9 @@ export class Emulator extends EventEmitter<EmulatorEvents> {
 
   /** The size is clamped to the protocol's limits: give the PTY the resulting `cols` and `rows`. */
   resize(cols: number, rows: number): void {
-    const size = clampSize({ cols, rows });
-    this.terminal.resize(size.cols, size.rows);
+    const convertRowOffset = resizeTerminal(this.terminal, clampSize({ cols, rows }));
     this.screenReader.markStale();
+    this.emit('resize', convertRowOffset);
     this.emit('change');
   }
 
