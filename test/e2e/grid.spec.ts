@@ -39,6 +39,19 @@ test('search reaches the oldest of 5,000 lines', async ({ phone }) => {
   await expect(phone.getTerminalRow('needle found')).toBeAttached();
 });
 
+test('the search field has the focus after the options sheet has closed', async ({
+  phone,
+  page,
+}) => {
+  await phone.tapButton('Tab options');
+  await phone.tapButton('Search output');
+  await expect(phone.getText('Close tab')).toHaveCount(0);
+
+  await page.keyboard.type('needle');
+
+  await expect(phone.getField('Search output')).toHaveValue('needle');
+});
+
 test('a long press selects a wrapped word, and Copy joins its rows', async ({ phone, page }) => {
   await phone.runCommand("clear; printf '%060d\\n' 7");
   const row = phone.getTerminalRow(/^0+7$/);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { motion } from '../../theme';
 import { Overlay } from './Overlay';
@@ -28,12 +28,16 @@ export function Sheet(props: SheetProps): ReactElement | null {
     }
   });
 
-  useEffect(() => {
-    if (!isMounted) {
-      return;
+  // A layout effect's cleanup precedes the `autoFocus` of a field that appears as the sheet closes.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      return () => Keyboard.dismiss();
     }
-    Keyboard.dismiss();
-    if (!isOpen) {
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (isMounted && !isOpen) {
       const timer = setTimeout(() => setIsMounted(false), motion.sheetCloseMs);
       return () => clearTimeout(timer);
     }
