@@ -13,12 +13,12 @@ export class Heartbeat {
     onTimeout: () => void,
   ) {
     this.replyTimer = new Timer(() => {
-      this.stop();
+      this.stopPinging();
       onTimeout();
     });
   }
 
-  start(): void {
+  startPinging(): void {
     this.replyTimer.cancelTimer();
     this.pingTimer.startTimer(PING_INTERVAL_MS);
   }
@@ -40,7 +40,7 @@ export class Heartbeat {
     }
   }
 
-  stop(): void {
+  stopPinging(): void {
     this.pingTimer.cancelTimer();
     this.replyTimer.cancelTimer();
   }

@@ -104,7 +104,7 @@ export class ReconnectingSocket {
     this.connectTimer.cancelTimer();
     this.offlineTimer.cancelTimer();
     this.stableTimer.startTimer(STABLE_CONNECTION_MS);
-    this.heartbeat.start();
+    this.heartbeat.startPinging();
     this.dispatchEvent('acknowledged');
   }
 
@@ -258,7 +258,7 @@ export class ReconnectingSocket {
     this.retryTimer.cancelTimer();
     this.connectTimer.cancelTimer();
     this.stableTimer.cancelTimer();
-    this.heartbeat.stop();
+    this.heartbeat.stopPinging();
     socket?.close();
   }
 

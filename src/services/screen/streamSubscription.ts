@@ -55,7 +55,7 @@ export class StreamSubscription {
       relay.on('frame', frame => frame.streamId === streamId && void this.handleFrame(frame)),
       relay.on('message', message => this.handleMessage(message)),
     ];
-    this.heartbeat.start();
+    this.heartbeat.startPinging();
     this.ackTimer.startTimer(MAX_ACK_INTERVAL_MS);
     relay.sendMessage({ type: 'resume', ...target, streamId, seq: baseScreen?.seq });
   }
@@ -74,7 +74,7 @@ export class StreamSubscription {
   /** Stops listening, without telling the agent: a new `resume` of the tab replaces this stream there. */
   abandonStream(): void {
     this.isClosed = true;
-    this.heartbeat.stop();
+    this.heartbeat.stopPinging();
     this.ackTimer.cancelTimer();
     this.historyTimer.cancelTimer();
     this.subscriptions.forEach(unsubscribe => unsubscribe());
