@@ -9,15 +9,15 @@ export async function prepareTestLogin(
   { email, password }: Credentials,
 ): Promise<void> {
   const openSession = (path: string, body: object = {}): Promise<{ accessToken: string }> =>
-    relay.request('POST', path, { body: { email, password, ...body } });
+    relay.sendRequest('POST', path, { body: { email, password, ...body } });
 
   async function resetPassword(): Promise<{ accessToken: string }> {
-    await relay.request('POST', '/auth/reset', { body: { email } });
+    await relay.sendRequest('POST', '/auth/reset', { body: { email } });
     return openSession('/auth/reset/confirm', { code: await mailSink.waitForResetCode(email) });
   }
 
   const { accessToken } = await openSession('/auth/login')
     .catch(() => openSession('/auth/signup'))
     .catch(resetPassword);
-  await relay.request('POST', '/auth/logout', { accessToken });
+  await relay.sendRequest('POST', '/auth/logout', { accessToken });
 }

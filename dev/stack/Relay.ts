@@ -50,7 +50,7 @@ export class Relay {
   }
 
   /** Calls the HTTP API and returns the JSON body, if any. Rejects on a status outside 2xx. */
-  async request<Result = unknown>(
+  async sendRequest<Result = unknown>(
     method: string,
     path: string,
     { body, accessToken }: { body?: object; accessToken?: string } = {},

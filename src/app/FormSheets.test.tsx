@@ -20,8 +20,8 @@ describe.each([
 
   beforeEach(async () => {
     app = await renderApp({ windowSize: TABLET_SIZE, settings: { lockEnabled: true } });
-    await app.press(buttonName);
-    await app.fill(fieldLabel, 'typed');
+    await app.pressControl(buttonName);
+    await app.fillField(fieldLabel, 'typed');
   });
 
   test('survives the lock', async () => {
@@ -37,17 +37,17 @@ describe.each([
   test('returns when the form is reopened after a notification tap', async () => {
     act(() => app.device.pushGateway.emitWaiting({ computerId: COMPUTER_ID, tabId: null }));
     expect(screen.queryByDisplayValue('typed')).toBeNull();
-    await app.press(buttonName);
+    await app.pressControl(buttonName);
     expect(await screen.findByDisplayValue('typed')).toBeOnTheScreen();
   });
 });
 
 test('restored text still asks before it is discarded', async () => {
   const app = await renderApp({ windowSize: TABLET_SIZE, settings: { lockEnabled: true } });
-  await app.press('Add folder');
-  await app.fill('Label', 'typed');
+  await app.pressControl('Add folder');
+  await app.fillField('Label', 'typed');
   await lockAndUnlock(app);
   await screen.findByDisplayValue('typed');
-  await app.press('Close');
+  await app.pressControl('Close');
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -53,13 +53,13 @@ test.each([
   ['Settings', [openSettings]],
   ['Delete account', [openSettings, ['Delete account']]],
 ])('every control of %s has a role and a name', async (_screenName, presses) => {
-  const { press } = await renderApp({
+  const { pressControl } = await renderApp({
     tabs: [createWaitingTab()],
     savedDirectories: [createSavedDirectory(), createSavedDirectory({ label: 'Docs' })],
   });
   await screen.findByText('Run this command?');
   for (const [name, role] of presses) {
-    await press(name, role);
+    await pressControl(name, role);
   }
   expectLabelledControls();
 });
@@ -70,9 +70,9 @@ test.each([
   ['the tab switcher', ['Switch tab']],
   ['Search', ['Tab options', 'Search output']],
 ])('every control of %s has a role and a name', async (_screenName, buttonNames) => {
-  const { press } = await renderTerminal({ tabs: [createWaitingTab()] });
+  const { pressControl } = await renderTerminal({ tabs: [createWaitingTab()] });
   for (const name of buttonNames) {
-    await press(name);
+    await pressControl(name);
   }
   expectLabelledControls();
 });

@@ -24,17 +24,17 @@ test.each([
   ['Unlock', 'biometric'],
   ['Use device passcode', 'passcode'],
 ])('after a failure, %s shows the %s prompt', async (buttonName, expectedKind) => {
-  const { device, press } = await renderWithLock('failure');
+  const { device, pressControl } = await renderWithLock('failure');
   await screen.findByText("We couldn't confirm it's you.");
   device.biometrics.result = 'success';
-  await press(buttonName);
+  await pressControl(buttonName);
   await screen.findByText('Run this command?');
   expect(device.biometrics.prompts.at(-1).kind).toBe(expectedKind);
 });
 
 test('the terminal is unmounted behind the lock, and returns after it', async () => {
   const app = await renderWithLock('success');
-  await app.press(/Fix the checkout test/);
+  await app.pressControl(/Fix the checkout test/);
   await returnAfterTimeout(app);
   expect(screen.queryByTestId('terminal-pane', INCLUDING_HIDDEN)).toBeNull();
   act(() => app.device.biometrics.answerPrompt(true));
@@ -43,7 +43,7 @@ test('the terminal is unmounted behind the lock, and returns after it', async ()
 
 test('an open sheet is unmounted behind the lock', async () => {
   const app = await renderWithLock('success');
-  await app.press('Add a computer');
+  await app.pressControl('Add a computer');
   await returnAfterTimeout(app);
   expect(screen.queryByLabelText('Code', INCLUDING_HIDDEN)).toBeNull();
 });
@@ -53,7 +53,7 @@ test('a photo that is picked over the lock is not sent until the owner unlocks',
   act(() => updateSettings({ lockEnabled: true }));
   let pickPhotos;
   app.device.imagePicker.selectPhotos = () => new Promise(resolve => (pickPhotos = resolve));
-  await app.press('Attach images');
+  await app.pressControl('Attach images');
   await returnAfterTimeout(app);
 
   pickPhotos([{ fileName: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8, 0xff, 0xe0) }]);

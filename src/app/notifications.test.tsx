@@ -32,34 +32,34 @@ test('the background connection stays up outside the foreground', async () => {
 });
 
 test('turning the switch off removes the token, the background connection and local notifications', async () => {
-  const { api, pushGateway, press, send } = await renderRegistered();
-  await press('Settings', 'tab');
-  await press('Notifications', 'switch');
-  await send(NOTIFICATION);
+  const { api, pushGateway, pressControl, sendMessage } = await renderRegistered();
+  await pressControl('Settings', 'tab');
+  await pressControl('Notifications', 'switch');
+  await sendMessage(NOTIFICATION);
   await waitFor(() => expect(api.getBodies('DELETE /push/token')).toHaveLength(1));
   expect(pushGateway).toMatchObject({ isBackgroundConnectionStarted: false, notifications: [] });
 });
 
 test('a notification names the computer and the directory', async () => {
-  const { pushGateway, send } = await renderRegistered();
-  await send(NOTIFICATION);
+  const { pushGateway, sendMessage } = await renderRegistered();
+  await sendMessage(NOTIFICATION);
   expect(pushGateway.notifications).toEqual([
     { title: 'Waiting for you', body: 'Studio · ~/shop', target: TARGET },
   ]);
 });
 
 test("an offline computer's notification leads to the computer", async () => {
-  const { pushGateway, send } = await renderRegistered();
-  await send({ ...NOTIFICATION, kind: 'computer_offline' });
+  const { pushGateway, sendMessage } = await renderRegistered();
+  await sendMessage({ ...NOTIFICATION, kind: 'computer_offline' });
   expect(pushGateway.notifications).toMatchObject([
     { title: 'Studio went offline', target: { tabId: null } },
   ]);
 });
 
 test('a notification is withdrawn when its tab is answered elsewhere', async () => {
-  const { pushGateway, send } = await renderRegistered();
-  await send(NOTIFICATION);
-  await send({
+  const { pushGateway, sendMessage } = await renderRegistered();
+  await sendMessage(NOTIFICATION);
+  await sendMessage({
     type: 'state',
     tabId: TAB_ID,
     state: 'running',
@@ -69,9 +69,13 @@ test('a notification is withdrawn when its tab is answered elsewhere', async () 
 });
 
 test('a pushed notification is withdrawn when a new list shows its tab as answered', async () => {
-  const { pushGateway, send } = await renderRegistered();
+  const { pushGateway, sendMessage } = await renderRegistered();
   await pushGateway.showNotification({ title: 'Waiting for you', body: 'Studio', target: TARGET });
-  await send({ type: 'tabs', computerId: COMPUTER_ID, tabs: [createTab({ state: 'running' })] });
+  await sendMessage({
+    type: 'tabs',
+    computerId: COMPUTER_ID,
+    tabs: [createTab({ state: 'running' })],
+  });
   expect(pushGateway.notifications).toEqual([]);
 });
 
@@ -81,16 +85,16 @@ test.each([
 ] as const)(
   "with the tab's terminal open and the app %s, %d notifications show",
   async (phase, expectedCount) => {
-    const { device, send, setPhase } = await renderTerminal();
+    const { device, sendMessage, setPhase } = await renderTerminal();
     await setPhase(phase);
-    await send(NOTIFICATION);
+    await sendMessage(NOTIFICATION);
     expect(device.pushGateway.notifications).toHaveLength(expectedCount);
   },
 );
 
 test('a tap opens the tab and closes an open sheet', async () => {
-  const { pushGateway, press } = await renderRegistered();
-  await press('Add a computer');
+  const { pushGateway, pressControl } = await renderRegistered();
+  await pressControl('Add a computer');
   act(() => pushGateway.emitWaiting(TARGET));
   await screen.findByTestId('terminal-pane');
   expect(screen.queryByLabelText('Code', { includeHiddenElements: true })).toBeNull();

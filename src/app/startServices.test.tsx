@@ -27,24 +27,24 @@ test.each([
 
 test('a request that settles after sign-out leaves nothing for the next account', async () => {
   let rejectReorder;
-  const { api, fill, press, send } = await renderApp({
+  const { api, fillField, pressControl, sendMessage } = await renderApp({
     savedDirectories: [createSavedDirectory(), createSavedDirectory({ label: 'Docs' })],
     routes: {
       'PUT /saved-directories/order': () => new Promise((_, reject) => (rejectReorder = reject)),
       'POST /auth/login': () => TOKENS,
     },
   });
-  await press('Folders', 'tab');
-  await press('Reorder');
-  await press('Move Docs up');
-  await send({ type: 'revoked', reason: 'signed_out' });
+  await pressControl('Folders', 'tab');
+  await pressControl('Reorder');
+  await pressControl('Move Docs up');
+  await sendMessage({ type: 'revoked', reason: 'signed_out' });
   await act(async () => rejectReorder(createNetworkError()));
   api.routes['GET /saved-directories'] = () => new Promise(() => {});
 
-  await fill('E-mail', 'other@example.test');
-  await fill('Password', 'correct horse');
-  await press('Sign in');
-  await press('Folders', 'tab');
+  await fillField('E-mail', 'other@example.test');
+  await fillField('Password', 'correct horse');
+  await pressControl('Sign in');
+  await pressControl('Folders', 'tab');
 
   expect(screen.queryByText(/Docs|Can't reach the server/)).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { INSTALL_HINT } from '../support/Phone';
 
 test('1. a fresh account shows the install hint', async ({ phone, account }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.submitSignIn(account);
 
   await expect(phone.getText(INSTALL_HINT)).toBeVisible();

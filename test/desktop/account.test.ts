@@ -12,7 +12,7 @@ let account;
 let desktop;
 
 const requestAsPhone = (method, path, body) =>
-  stack.relay.request(method, path, { body, accessToken: account.accessToken });
+  stack.relay.sendRequest(method, path, { body, accessToken: account.accessToken });
 const readAccountFile = () =>
   JSON.parse(readFileSync(desktop.getPath('state/account.json'), 'utf8'));
 
@@ -139,11 +139,11 @@ describe('session', () => {
   test('after a lost connection, the computer returns with its tabs', async () => {
     const proxy = await stack.startProxy();
     await logInAndConnect({ relayUrl: proxy.url });
-    proxy.cut();
+    proxy.cutLink();
     await waitForConnection('reconnecting');
     const tabId = await desktop.openTab();
 
-    proxy.restore();
+    proxy.restoreLink();
 
     await waitForConnection('online');
     expect(await requestAsPhone('GET', '/tabs')).toMatchObject([{ id: tabId }]);

@@ -70,7 +70,7 @@ test('a phone that another signs out leaves its terminal for Sign-in', async ({
   await phone.launchSignedIn(account);
   await phone.openNewTab();
   const otherPhone = new Phone(await browser.newPage(), preview.url);
-  await otherPhone.launch();
+  await otherPhone.launchApp();
   await otherPhone.submitSignIn(account);
 
   await otherPhone.selectSection('Settings');

@@ -11,12 +11,12 @@ test('a key pressed while the link is cut is refused, and never arrives', async 
   phone,
   phoneProxy,
 }) => {
-  phoneProxy.cut();
+  phoneProxy.cutLink();
   await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
   await phone.tapButton('Enter');
   await expect(phone.getText('Not connected')).toBeVisible();
 
-  phoneProxy.restore();
+  phoneProxy.restoreLink();
   await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
   await phone.runCommand('echo back');
   await expect
@@ -28,13 +28,13 @@ test('a stalled link shows the banner, and a draft sent into it is written once'
   phone,
   phoneProxy,
 }) => {
-  phoneProxy.stall();
+  phoneProxy.stallLink();
   await phone.getField('Message').fill('echo once');
   await phone.tapButton('Send');
   await expect(phone.getText(RECONNECTING_BANNER)).toBeVisible();
   await expect(phone.getField('Message')).toHaveValue('echo once');
 
-  phoneProxy.restore();
+  phoneProxy.restoreLink();
   await expect(phone.getText(RECONNECTING_BANNER)).toBeHidden();
   await phone.tapButton('Send');
   await expect(phone.getField('Message')).toHaveValue('');

@@ -11,7 +11,7 @@ test.use({ hasTouch: true });
 test.beforeEach(async ({ phone, page, account, agent: _agent }) => {
   await phone.launchSignedIn(account);
   await phone.openNewTab();
-  touchscreen = await Touchscreen.attach(page);
+  touchscreen = await Touchscreen.attachToPage(page);
 });
 
 function readClipboard(page: Page) {

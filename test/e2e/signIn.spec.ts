@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { INSTALL_HINT } from '../support/Phone';
 
 test('signing in shows the computer online', async ({ phone, account, agent }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.submitSignIn(account);
 
   await expect(phone.getComputerCard(agent.name)).toContainText('Online');
@@ -13,7 +13,7 @@ test('a wrong password is refused inline, and the right one then works', async (
   page,
   account,
 }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.submitSignIn({ ...account, password: 'not the password' });
   await expect(page.getByRole('alert')).toContainText(/password/i);
 
@@ -22,7 +22,7 @@ test('a wrong password is refused inline, and the right one then works', async (
 });
 
 test('signing up with a taken address is refused inline', async ({ phone, page, account }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.tapButton('Create account');
   await phone.getField('E-mail').fill(` ${account.email.toUpperCase()} `);
   await phone.getField('Password').fill('another long password');
@@ -32,7 +32,7 @@ test('signing up with a taken address is refused inline', async ({ phone, page, 
 });
 
 test('the e-mailed code sets a new password and signs in', async ({ phone, stack, account }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.tapButton('Forgot password?');
   await phone.getField('E-mail').fill(account.email);
   await phone.tapButton('Send code');
@@ -44,10 +44,10 @@ test('the e-mailed code sets a new password and signs in', async ({ phone, stack
 });
 
 test('the session survives a restart of the app', async ({ phone, account }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.submitSignIn(account);
   await expect(phone.getText(INSTALL_HINT)).toBeVisible();
 
-  await phone.launch();
+  await phone.launchApp();
   await expect(phone.getText(INSTALL_HINT)).toBeVisible();
 });

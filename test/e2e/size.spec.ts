@@ -27,7 +27,7 @@ test.describe(() => {
   });
 
   test('a pinch narrows the PTY once', async ({ phone, page }) => {
-    const touchscreen = await Touchscreen.attach(page);
+    const touchscreen = await Touchscreen.attachToPage(page);
     await touchscreen.dragFingers(
       [
         [150, 300],

@@ -41,24 +41,24 @@ test('several images arrive in order, past one of another type', async ({ phone 
 
 test('a cancelled image inserts no path, and the next one does', async ({ phone, phoneProxy }) => {
   const keptImage = createJpeg(1000);
-  phoneProxy.cut();
+  phoneProxy.cutLink();
   await expect(phone.getText(/^Reconnecting/)).toBeVisible();
   await phone.attachImages({ 'a.jpg': createJpeg(2000), 'b.jpg': keptImage });
 
   await phone.tapButton('Cancel a.jpg');
-  phoneProxy.restore();
+  phoneProxy.restoreLink();
 
   expect(await readInsertedImages(phone, 1)).toEqual([keptImage]);
 });
 
 test('an upload that loses its link succeeds on Retry', async ({ phone, phoneProxy }) => {
   const image = createJpeg(1000);
-  phoneProxy.stall();
+  phoneProxy.stallLink();
   await phone.attachImages({ 'a.jpg': image });
   await expect(phone.getText(/^Sending/)).toBeVisible();
-  phoneProxy.cut();
+  phoneProxy.cutLink();
   await expect(phone.getButton('Retry')).toBeVisible();
-  phoneProxy.restore();
+  phoneProxy.restoreLink();
 
   await phone.tapButton('Retry');
 

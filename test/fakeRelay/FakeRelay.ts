@@ -37,7 +37,7 @@ export class FakeRelay {
       }
     });
     return {
-      send: data => this.receive(data),
+      send: data => this.receiveData(data),
       close: () => {
         if (this.client === client) {
           this.client = null;
@@ -58,7 +58,7 @@ export class FakeRelay {
     return message;
   }
 
-  send(message: RelayToPhoneMessage): void {
+  sendMessage(message: RelayToPhoneMessage): void {
     const json = JSON.stringify(zRelayToPhoneMessage.parse(message));
     if (message.type === 'computers' || message.type === 'tabs') {
       this.sendFrame({ kind: FrameKind.list, streamId: 0, frameIndex: 0, body: deflateSync(json) });
@@ -81,7 +81,7 @@ export class FakeRelay {
     client?.onClose(code);
   }
 
-  private receive(data: string | Uint8Array): void {
+  private receiveData(data: string | Uint8Array): void {
     if (typeof data !== 'string') {
       this.receivedFrames.push(decodeFrame(data)!);
       return;
@@ -90,9 +90,9 @@ export class FakeRelay {
     zPhoneMessage.parse(message);
     this.receivedMessages.push(message);
     if (message.type === 'hello' && this.shouldAcknowledgeHello) {
-      this.send({ type: 'hello_ack', accountId: FAKE_ACCOUNT_ID });
+      this.sendMessage({ type: 'hello_ack', accountId: FAKE_ACCOUNT_ID });
     } else if (message.type === 'ping') {
-      this.send({ type: 'pong' });
+      this.sendMessage({ type: 'pong' });
     }
   }
 }

@@ -48,9 +48,9 @@ export class ClientLink {
   /** Stalls the open connections of `route`, and sends new ones another way. */
   async bypassRoute(route: Route, durationMs: number): Promise<void> {
     this.bypassedRoutes.add(route);
-    route.proxy.stall();
+    route.proxy.stallLink();
     await delay(durationMs);
-    route.proxy.restore();
+    route.proxy.restoreLink();
     this.bypassedRoutes.delete(route);
   }
 

@@ -19,10 +19,10 @@ export interface FaultKind<Target = unknown> {
   longPercentage?: number;
   listTargets(cluster: Cluster, pairs: Pair[]): Target[];
   /** Resolves when the fault has ended: false if it found no open socket or message to affect. */
-  inject(target: Target, durationMs: number, pairs: Pair[]): Promise<boolean>;
+  injectFault(target: Target, durationMs: number, pairs: Pair[]): Promise<boolean>;
 }
 
-/** Gives `inject` the type of the targets that `listTargets` returns. */
+/** Gives `injectFault` the type of the targets that `listTargets` returns. */
 function defineKinds<Target>(
   listTargets: FaultKind<Target>['listTargets'],
   kinds: Omit<FaultKind<NoInfer<Target>>, 'listTargets'>[],
@@ -34,16 +34,20 @@ function defineLinkKinds(client: 'phone' | 'agent', weight: number): FaultKind[]
   return defineKinds(
     (_cluster, pairs) => pairs.map(pair => pair[`${client}Link`]),
     [
-      { name: `${client}_cut`, weight, inject: (link, ms) => breakRoutes(link, 'cut', ms) },
+      {
+        name: `${client}_cut`,
+        weight,
+        injectFault: (link, ms) => breakRoutes(link, 'cutLink', ms),
+      },
       {
         name: `${client}_stall`,
         weight,
         longPercentage: 15,
-        inject: (link, ms) => breakRoutes(link, 'stall', ms),
+        injectFault: (link, ms) => breakRoutes(link, 'stallLink', ms),
       },
-      { name: `${client}_half_open`, weight, longPercentage: 15, inject: stallOpenSocket },
-      { name: `${client}_lost_responses`, weight, inject: loseResponses },
-      { name: `${client}_lost_refresh`, weight, inject: loseRefreshResponse },
+      { name: `${client}_half_open`, weight, longPercentage: 15, injectFault: stallOpenSocket },
+      { name: `${client}_lost_responses`, weight, injectFault: loseResponses },
+      { name: `${client}_lost_refresh`, weight, injectFault: loseRefreshResponse },
     ],
   );
 }
@@ -56,20 +60,27 @@ export const FAULT_KINDS: FaultKind[] = [
       {
         name: 'lost_frames',
         weight: 12,
-        inject: ({ phone }, ms) => loseMessages(phone, 'frame', ms),
+        injectFault: ({ phone }, ms) => loseMessages(phone, 'frame', ms),
       },
       {
         name: 'lost_inputs',
         weight: 10,
-        inject: ({ phone }, ms) => loseMessages(phone, 'input', ms),
+        injectFault: ({ phone }, ms) => loseMessages(phone, 'input', ms),
       },
-      { name: 'phone_network_switch', weight: 12, inject: switchNetwork },
+      { name: 'phone_network_switch', weight: 12, injectFault: switchNetwork },
     ],
   ),
   ...defineLinkKinds('phone', 8),
   ...defineKinds(
     (_cluster, pairs) => pairs.map(pair => pair.phoneLink),
-    [{ name: 'phone_late_refresh', weight: 2, longPercentage: 100, inject: delayRefreshRequest }],
+    [
+      {
+        name: 'phone_late_refresh',
+        weight: 2,
+        longPercentage: 100,
+        injectFault: delayRefreshRequest,
+      },
+    ],
   ),
   ...defineLinkKinds('agent', 4),
   ...defineKinds(
@@ -78,22 +89,26 @@ export const FAULT_KINDS: FaultKind[] = [
       {
         name: 'redis_restart',
         weight: 1,
-        inject: (redis, ms) => restartServer(redis, 'SIGKILL', ms),
+        injectFault: (redis, ms) => restartServer(redis, 'SIGKILL', ms),
       },
-      { name: 'redis_pause', weight: 1, longPercentage: 15, inject: pauseServer },
+      { name: 'redis_pause', weight: 1, longPercentage: 15, injectFault: pauseServer },
     ],
   ),
   ...defineKinds(
     ({ relays }) => relays,
     [
-      { name: 'relay_failover', weight: 2, inject: failOverPhones },
-      { name: 'relay_kill', weight: 1, inject: (relay, ms) => restartServer(relay, 'SIGKILL', ms) },
+      { name: 'relay_failover', weight: 2, injectFault: failOverPhones },
+      {
+        name: 'relay_kill',
+        weight: 1,
+        injectFault: (relay, ms) => restartServer(relay, 'SIGKILL', ms),
+      },
       {
         name: 'relay_restart',
         weight: 1,
-        inject: (relay, ms) => restartServer(relay, 'SIGTERM', ms),
+        injectFault: (relay, ms) => restartServer(relay, 'SIGTERM', ms),
       },
-      { name: 'relay_pause', weight: 1, longPercentage: 15, inject: pauseServer },
+      { name: 'relay_pause', weight: 1, longPercentage: 15, injectFault: pauseServer },
     ],
   ),
   ...defineKinds(
@@ -102,12 +117,12 @@ export const FAULT_KINDS: FaultKind[] = [
       {
         name: 'postgres_restart',
         weight: 1,
-        inject: (server, ms) => restartServer(server, 'SIGINT', ms),
+        injectFault: (server, ms) => restartServer(server, 'SIGINT', ms),
       },
       {
         name: 'postgres_crash',
         weight: 1,
-        inject: (server, ms) => restartServer(server, 'SIGQUIT', ms),
+        injectFault: (server, ms) => restartServer(server, 'SIGQUIT', ms),
       },
     ],
   ),

@@ -6,11 +6,15 @@ import type { Pair } from './startPair';
 
 const NETWORK_EVENT_DELAY_MS = 500;
 
-export async function breakRoutes(link: ClientLink, mode: 'cut' | 'stall', durationMs: number) {
+export async function breakRoutes(
+  link: ClientLink,
+  method: 'cutLink' | 'stallLink',
+  durationMs: number,
+) {
   const isConnected = link.socketRoute !== null;
-  link.routes.forEach(({ proxy }) => proxy[mode]());
+  link.routes.forEach(({ proxy }) => proxy[method]());
   await delay(durationMs);
-  link.routes.forEach(({ proxy }) => proxy.restore());
+  link.routes.forEach(({ proxy }) => proxy.restoreLink());
   return isConnected;
 }
 

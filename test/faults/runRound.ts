@@ -36,7 +36,7 @@ export async function runRound(cluster: Cluster, pairs: Pair[], faults: Fault[])
     const targets = kind.listTargets(cluster, pairs);
     const target = targets[targetIndex % targets.length];
     const injection = Promise.all([lastInjections.get(target), delay(startMs)])
-      .then(() => kind.inject(target, durationMs, pairs))
+      .then(() => kind.injectFault(target, durationMs, pairs))
       .then(isEffective => isEffective && effectiveFaults.push(fault));
     lastInjections.set(target, injection);
     outputDurationsMs.set(pairs[targetIndex % pairs.length], startMs + durationMs / 2);

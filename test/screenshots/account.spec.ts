@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from './fixtures';
 
 test('sign-in, sign-up and password reset', async ({ phone, page, driver }) => {
-  await phone.launch();
+  await phone.launchApp();
   await driver.waitForText('auth:signIn.forgot');
   await driver.saveScreenshot('sign-in');
   await driver.tapButton('auth:signIn.submit');
@@ -24,7 +24,7 @@ test('sign-in, sign-up and password reset', async ({ phone, page, driver }) => {
 });
 
 test('a new account, and the lock', async ({ phone, page, stack, account, driver }) => {
-  const { userCode } = await stack.relay.request<{ userCode: string }>(
+  const { userCode } = await stack.relay.sendRequest<{ userCode: string }>(
     'POST',
     '/auth/device/code',
     {
@@ -62,7 +62,7 @@ test('a new account, and the lock', async ({ phone, page, stack, account, driver
 
 test('settings', async ({ phone, page, stack, account, driver }) => {
   const { email, password } = account;
-  await stack.relay.request('POST', '/auth/login', {
+  await stack.relay.sendRequest('POST', '/auth/login', {
     body: { email, password, deviceName: 'iPad Air' },
   });
   // The test account's address is random.

@@ -76,7 +76,7 @@ test('the terminal', async ({ phone, stack, account, driver }) => {
     { label: 'Recipes', path: '~/code/recipes', command: 'claude --resume' },
     { label: 'Storefront', path: '~/code/storefront', command: 'codex' },
   ]) {
-    await stack.relay.request('POST', '/saved-directories', {
+    await stack.relay.sendRequest('POST', '/saved-directories', {
       accessToken: account.accessToken,
       body,
     });

@@ -5,7 +5,7 @@ import { createProjectDirectory, expect, test } from './fixtures';
 
 test('folders', async ({ phone, page, stack, account, agent, driver }) => {
   const { accessToken } = account;
-  const [{ id: computerId }] = await stack.relay.request<Computer[]>('GET', '/computers', {
+  const [{ id: computerId }] = await stack.relay.sendRequest<Computer[]>('GET', '/computers', {
     accessToken,
   });
   const otherAgent = await stack.startAgent(account, { name: 'Laptop' });
@@ -22,7 +22,7 @@ test('folders', async ({ phone, page, stack, account, agent, driver }) => {
       path: '~/archive/docs/packages/website/content',
     },
   ]) {
-    await stack.relay.request('POST', '/saved-directories', { accessToken, body });
+    await stack.relay.sendRequest('POST', '/saved-directories', { accessToken, body });
   }
   await phone.launchSignedIn(account);
   await driver.openSection('directories');

@@ -34,8 +34,8 @@ test('long text, then a removed computer', async ({ phone, stack, account, drive
   await driver.closeSheet();
 
   const { accessToken } = account;
-  const [{ id }] = await stack.relay.request<Computer[]>('GET', '/computers', { accessToken });
-  await stack.relay.request('DELETE', `/computers/${id}`, { accessToken });
+  const [{ id }] = await stack.relay.sendRequest<Computer[]>('GET', '/computers', { accessToken });
+  await stack.relay.sendRequest('DELETE', `/computers/${id}`, { accessToken });
   await expect(phone.getText(LONG_NAME)).toHaveCount(0);
   await driver.saveScreenshot('computer-removed');
   await agent.stop();
@@ -54,7 +54,7 @@ test('a lost connection, then a revoked session', async ({
   await expect(phone.page.getByRole('status')).toBeVisible();
   await driver.saveScreenshot('computers-reconnecting');
 
-  await stack.relay.request('DELETE', '/account', { accessToken: account.accessToken });
+  await stack.relay.sendRequest('DELETE', '/account', { accessToken: account.accessToken });
   await phone.setAirplaneMode(false);
   await driver.waitForText('auth:revoked');
   await driver.saveScreenshot('sign-in-revoked');
@@ -91,7 +91,7 @@ test('a tab that loads, then fails to load', async ({
   driver,
 }) => {
   const tabId = await agent.openTab();
-  const [computer] = await stack.relay.request<Computer[]>('GET', '/computers', {
+  const [computer] = await stack.relay.sendRequest<Computer[]>('GET', '/computers', {
     accessToken: account.accessToken,
   });
   const pendingRoutes = [];

@@ -85,7 +85,7 @@ test('paste, uploads and a lost connection', async ({ phone, page, phoneProxy, d
   await driver.closeSheet();
 
   await page.evaluate(() => void (window.device.imagePicker.isDenied = false));
-  phoneProxy.stall();
+  phoneProxy.stallLink();
   await phone.attachImages(
     {
       'animation.gif': Buffer.from('GIF89a'),
@@ -97,7 +97,7 @@ test('paste, uploads and a lost connection', async ({ phone, page, phoneProxy, d
   await driver.waitForText('terminal:errors.upload_unsupported_type');
   await driver.saveScreenshot('uploads');
 
-  phoneProxy.cut();
+  phoneProxy.cutLink();
   await expect(async () => {
     await page.clock.fastForward('01:00');
     expect(await phone.getText(driver.translateKey('common:connection.offline')).count()).toBe(1);
@@ -138,7 +138,7 @@ test('a long menu, then a closed tab', async ({ phone, page, agent, driver }) =>
 });
 
 test('a selection, then a computer that goes offline', async ({ phone, page, agent, driver }) => {
-  const touchscreen = await Touchscreen.attach(page);
+  const touchscreen = await Touchscreen.attachToPage(page);
   const copyButton = phone.getButton(driver.translateKey('grid:copy'));
   await touchscreen.pressUntilVisible(phone.getTerminalRow(/^Preview/), copyButton);
   await driver.saveScreenshot('terminal-selection');
@@ -158,7 +158,7 @@ test('a notification from an offline computer', async ({
   agent,
   driver,
 }) => {
-  const [computer] = await stack.relay.request('GET', '/computers', {
+  const [computer] = await stack.relay.sendRequest('GET', '/computers', {
     accessToken: account.accessToken,
   });
   await agent.stop('SIGKILL');

@@ -13,7 +13,7 @@ export class FakeScreenSource implements ScreenSource {
 
   constructor(cols: number, rows: number, output = '') {
     this.emulator = new Emulator(cols, rows);
-    this.write(output);
+    this.writeOutput(output);
   }
 
   getScreen(): Screen {
@@ -34,12 +34,12 @@ export class FakeScreenSource implements ScreenSource {
   }
 
   /** A line feed also returns the carriage, as a PTY makes it do. */
-  write(output: string): void {
+  writeOutput(output: string): void {
     this.emulator.write(output.replaceAll('\n', '\r\n'));
     this.notifyListeners();
   }
 
-  resize(cols: number, rows: number): void {
+  resizeScreen(cols: number, rows: number): void {
     this.emulator.resize(cols, rows);
     this.historyRows.clear();
     this.notifyListeners();

@@ -23,7 +23,7 @@ export class FaultProxy {
   }
 
   async stop(): Promise<void> {
-    this.cut();
+    this.cutLink();
     await once(this.server.close(), 'close');
   }
 
@@ -32,19 +32,19 @@ export class FaultProxy {
     this.sockets.forEach(socket => socket.destroy());
   }
 
-  /** Closes the open connections, and each new one until `restore`. */
-  cut(): void {
+  /** Closes the open connections, and each new one until `restoreLink`. */
+  cutLink(): void {
     this.mode = 'cut';
     this.dropConnections();
   }
 
-  /** Keeps connections open but forwards nothing until `restore`, like a half-open socket. */
-  stall(): void {
+  /** Keeps connections open but forwards nothing until `restoreLink`, like a half-open socket. */
+  stallLink(): void {
     this.mode = 'stalled';
     this.sockets.forEach(socket => socket.pause());
   }
 
-  restore(): void {
+  restoreLink(): void {
     this.mode = 'forwarding';
     this.sockets.forEach(socket => socket.resume());
   }
@@ -55,12 +55,12 @@ export class FaultProxy {
       return;
     }
     const target = connect({ host: LOOPBACK_ADDRESS, port: this.targetPort, noDelay: true });
-    this.forward(client, target);
-    this.forward(target, client);
+    this.forwardData(client, target);
+    this.forwardData(target, client);
   }
 
   // `pipe` would resume a stalled source when its destination drains.
-  private forward(source: Socket, destination: Socket): void {
+  private forwardData(source: Socket, destination: Socket): void {
     this.sockets.add(source);
     source.on('data', chunk => destination.write(chunk) || source.pause());
     destination.on('drain', () => this.mode === 'forwarding' && source.resume());

@@ -19,7 +19,7 @@ export class Phone {
     this.terminalRows = page.getByTestId('terminal-row');
   }
 
-  async launch(): Promise<void> {
+  async launchApp(): Promise<void> {
     await this.page.goto(`${this.previewUrl}/phone.html`);
   }
 
@@ -35,7 +35,7 @@ export class Phone {
       },
       [FAKE_TOKENS_KEY, JSON.stringify({ accountId, accessToken, refreshToken })] as const,
     );
-    await this.launch();
+    await this.launchApp();
   }
 
   /** A string matches the whole label. */

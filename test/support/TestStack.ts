@@ -83,7 +83,7 @@ export class TestStack {
 
   async createAccount(): Promise<TestAccount> {
     const body = { email: `user-${createHexString(4)}@example.com`, password: createHexString(8) };
-    const tokens = await this.relay.request<Omit<TestAccount, keyof Credentials>>(
+    const tokens = await this.relay.sendRequest<Omit<TestAccount, keyof Credentials>>(
       'POST',
       '/auth/signup',
       { body },

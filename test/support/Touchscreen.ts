@@ -8,7 +8,7 @@ const DRAG_STEP_COUNT = 12;
 export class Touchscreen {
   private constructor(private readonly session: CDPSession) {}
 
-  static async attach(page: Page): Promise<Touchscreen> {
+  static async attachToPage(page: Page): Promise<Touchscreen> {
     return new Touchscreen(await page.context().newCDPSession(page));
   }
 
@@ -16,13 +16,13 @@ export class Touchscreen {
   async dragFingers(startPoints: Point[], endPoints: Point[]): Promise<void> {
     await this.sendTouch('touchStart', startPoints);
     for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-      const interpolate = (start: number, end: number) =>
+      const interpolateCoordinate = (start: number, end: number) =>
         start + ((end - start) * step) / DRAG_STEP_COUNT;
       await this.sendTouch(
         'touchMove',
         startPoints.map(([x, y], index) => [
-          interpolate(x, endPoints[index]![0]),
-          interpolate(y, endPoints[index]![1]),
+          interpolateCoordinate(x, endPoints[index]![0]),
+          interpolateCoordinate(y, endPoints[index]![1]),
         ]),
       );
     }

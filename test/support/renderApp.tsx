@@ -56,11 +56,11 @@ export interface RenderedApp {
   api: FakeHttpApi;
   user: ReturnType<typeof userEvent.setup>;
   /** Sends a socket message to the app. */
-  send(message: RelayToPhoneMessage): Promise<void>;
+  sendMessage(message: RelayToPhoneMessage): Promise<void>;
   /** Presses the button of that accessible name, once it is there and enabled. */
-  press(name: string | RegExp, role?: 'button' | 'tab' | 'switch' | 'radio'): Promise<void>;
+  pressControl(name: string | RegExp, role?: 'button' | 'tab' | 'switch' | 'radio'): Promise<void>;
   /** Replaces the text of the field with that label. */
-  fill(label: string, text: string): Promise<void>;
+  fillField(label: string, text: string): Promise<void>;
   setPhase(phase: AppPhase): Promise<void>;
 }
 
@@ -117,10 +117,10 @@ export async function renderApp({
     relay,
     api,
     user,
-    send: message => act(async () => relay.send(message)),
-    press: async (name, role = 'button') =>
+    sendMessage: message => act(async () => relay.sendMessage(message)),
+    pressControl: async (name, role = 'button') =>
       user.press(await screen.findByRole(role, { name, disabled: false })),
-    async fill(label, text) {
+    async fillField(label, text) {
       const field = await screen.findByLabelText(label);
       await act(async () => fireEvent.changeText(field, text));
     },

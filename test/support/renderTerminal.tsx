@@ -28,6 +28,6 @@ export async function renderTerminal({
     typeDraft: (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text),
     getInputs: () => app.relay.getMessages('input').map(({ kind, data }) => ({ kind, data })),
     acknowledgeInput: () =>
-      app.send({ type: 'done', requestId: app.relay.getLastMessage('input').requestId! }),
+      app.sendMessage({ type: 'done', requestId: app.relay.getLastMessage('input').requestId! }),
   };
 }

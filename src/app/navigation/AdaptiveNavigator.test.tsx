@@ -25,9 +25,9 @@ test.each([
 );
 
 test('rotation keeps the open tab, in both directions', async () => {
-  const { press } = await renderApp({ tabs: [createTab()] });
-  await press(/^Studio/);
-  await press(/^bash/);
+  const { pressControl } = await renderApp({ tabs: [createTab()] });
+  await pressControl(/^Studio/);
+  await pressControl(/^bash/);
   for (const size of [TABLET_SIZE, PHONE_SIZE]) {
     setWindowSize(size);
     expect(await screen.findByTestId('terminal-pane')).toBeVisible();
@@ -35,38 +35,38 @@ test('rotation keeps the open tab, in both directions', async () => {
 });
 
 test('a large phone in landscape gives the terminal the whole width', async () => {
-  const { press } = await renderApp({
+  const { pressControl } = await renderApp({
     tabs: [createTab()],
     windowSize: { width: 932, height: 430 },
   });
-  await press(/^bash/);
+  await pressControl(/^bash/);
   expect(screen.queryByRole('heading', { name: 'Folders' })).toBeNull();
 });
 
 test('Full width hides the side columns until they are shown again', async () => {
-  const { press } = await renderApp({ tabs: [createTab()], windowSize: TABLET_SIZE });
-  await press(/^bash/);
+  const { pressControl } = await renderApp({ tabs: [createTab()], windowSize: TABLET_SIZE });
+  await pressControl(/^bash/);
 
-  await press('Full width');
+  await pressControl('Full width');
   expect(screen.queryByRole('heading', { name: 'Folders' })).toBeNull();
 
-  await press('Show Folders and Tabs');
+  await pressControl('Show Folders and Tabs');
   expect(screen.getByRole('heading', { name: 'Folders' })).toBeVisible();
 });
 
 test("the switcher shows another computer's tabs", async () => {
-  const { press } = await renderApp({
+  const { pressControl } = await renderApp({
     windowSize: TABLET_SIZE,
     computers: [createComputer(), createComputer({ id: OTHER_COMPUTER_ID, name: 'Laptop' })],
     tabs: [createTab({ id: OTHER_TAB_ID, computerId: OTHER_COMPUTER_ID, title: 'vim' })],
   });
-  await press('Switch computer');
-  await press(/^Laptop/);
+  await pressControl('Switch computer');
+  await pressControl(/^Laptop/);
   expect(await screen.findByText('vim')).toBeVisible();
 });
 
 test('the wide layout leads to Settings', async () => {
-  const { press } = await renderApp({ windowSize: TABLET_SIZE });
-  await press('Settings');
+  const { pressControl } = await renderApp({ windowSize: TABLET_SIZE });
+  await pressControl('Settings');
   expect(await screen.findByText('dev@example.test')).toBeVisible();
 });

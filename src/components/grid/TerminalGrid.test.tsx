@@ -98,7 +98,7 @@ test('output causes no React render', async () => {
   const { source, onRender } = await renderLoadedGrid('');
   onRender.mockClear();
   for (let frameIndex = 0; frameIndex < 30; frameIndex++) {
-    await act(async () => source.write(`frame ${frameIndex}\n`));
+    await act(async () => source.writeOutput(`frame ${frameIndex}\n`));
   }
   expect(onRender).not.toHaveBeenCalled();
 });

@@ -6,10 +6,10 @@ import { renderApp, TOKENS } from '../../../test/support/renderApp';
 const renderSignIn = (routes?, options?) => renderApp({ isSignedIn: false, routes, ...options });
 const findComputersHeading = () => screen.findByRole('heading', { name: 'Computers' });
 
-async function signIn({ fill, press }, email = 'dev@example.test') {
-  await fill('E-mail', email);
-  await fill('Password', 'correct horse');
-  await press('Sign in');
+async function signIn({ fillField, pressControl }, email = 'dev@example.test') {
+  await fillField('E-mail', email);
+  await fillField('Password', 'correct horse');
+  await pressControl('Sign in');
 }
 
 test('signing in leads to Computers', async () => {
@@ -42,24 +42,24 @@ test.each([
 });
 
 test("sign-up applies the relay's minimum password length", async () => {
-  const { fill, press } = await renderSignIn();
-  await press('Create account');
-  await fill('Password', 'short');
-  await press('Create account');
+  const { fillField, pressControl } = await renderSignIn();
+  await pressControl('Create account');
+  await fillField('Password', 'short');
+  await pressControl('Create account');
   expect(await screen.findByText('Use at least 8 characters.')).toBeVisible();
 });
 
 test('a reset code and a new password sign the user in', async () => {
-  const { api, fill, press } = await renderSignIn({
+  const { api, fillField, pressControl } = await renderSignIn({
     'POST /auth/reset': () => null,
     'POST /auth/reset/confirm': () => TOKENS,
   });
-  await fill('E-mail', 'dev@example.test');
-  await press('Forgot password?');
-  await press('Send code');
-  await fill('Code', '123 456');
-  await fill('New password', 'a new password');
-  await press('Set new password');
+  await fillField('E-mail', 'dev@example.test');
+  await pressControl('Forgot password?');
+  await pressControl('Send code');
+  await fillField('Code', '123 456');
+  await fillField('New password', 'a new password');
+  await pressControl('Set new password');
   await findComputersHeading();
   expect(api.getBodies('POST /auth/reset/confirm')).toMatchObject([
     { email: 'dev@example.test', code: '123456', password: 'a new password' },
@@ -67,13 +67,13 @@ test('a reset code and a new password sign the user in', async () => {
 });
 
 test("Apple's credential is exchanged for a session", async () => {
-  const { api, device, press } = await renderSignIn({ 'POST /auth/apple': () => TOKENS });
+  const { api, device, pressControl } = await renderSignIn({ 'POST /auth/apple': () => TOKENS });
   device.appleSignIn.credential = {
     identityToken: 'token',
     authorizationCode: 'code',
     nonce: 'nonce',
   };
-  await press('Sign in with Apple');
+  await pressControl('Sign in with Apple');
   await findComputersHeading();
   expect(api.getBodies('POST /auth/apple')).toMatchObject([device.appleSignIn.credential]);
 });
@@ -84,8 +84,8 @@ test('a device without Sign in with Apple has no such button', async () => {
 });
 
 test('a revoked phone is told why it is back at Sign-in', async () => {
-  const { send } = await renderApp();
-  await send({ type: 'revoked', reason: 'signed_out' });
+  const { sendMessage } = await renderApp();
+  await sendMessage({ type: 'revoked', reason: 'signed_out' });
   expect(await screen.findByText(/This phone was signed out/)).toBeVisible();
 });
 

@@ -23,25 +23,28 @@ test('an account without computers gets the install hint', async () => {
 });
 
 test("the hint's login command names this app's relay", async () => {
-  const { device, press } = await renderApp({ computers: [] });
-  await press(/Copy roamtab login/);
+  const { device, pressControl } = await renderApp({ computers: [] });
+  await pressControl(/Copy roamtab login/);
   expect(device.clipboard.text).toBe('roamtab login --relay https://relay.example.test');
 });
 
 test('a failed list loads on Retry', async () => {
-  const { api, press } = await renderApp({
+  const { api, pressControl } = await renderApp({
     routes: { 'GET /computers': () => Promise.reject(createNetworkError()) },
   });
   await screen.findByText("Couldn't load your computers");
   api.routes['GET /computers'] = () => [createComputer()];
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('Studio')).toBeVisible();
 });
 
 test('a computer that goes offline shows when it was last seen', async () => {
-  const { send } = await renderApp();
+  const { sendMessage } = await renderApp();
   const lastSeenAt = new Date(Date.now() - 3.5 * 3_600_000).toISOString();
-  await send({ type: 'computers', computers: [createComputer({ online: false, lastSeenAt })] });
+  await sendMessage({
+    type: 'computers',
+    computers: [createComputer({ online: false, lastSeenAt })],
+  });
   expect(await screen.findByText(/Last seen 3 h ago/)).toBeVisible();
 });
 
@@ -64,18 +67,18 @@ test('a dropped socket shows the banner', async () => {
 });
 
 test('a computer is named before its code is approved', async () => {
-  const { api, fill, press } = await renderApp({
+  const { api, fillField, pressControl } = await renderApp({
     routes: {
       'POST /auth/device/lookup': () => ({ name: 'build-server', os: 'linux' }),
       'POST /auth/device/approve': () => null,
     },
   });
-  await press('Add a computer');
-  await fill('Code', 'BCDF-GHJK');
-  await press('Continue');
+  await pressControl('Add a computer');
+  await fillField('Code', 'BCDF-GHJK');
+  await pressControl('Continue');
   await screen.findByText('build-server');
   expect(api.getBodies('POST /auth/device/approve')).toEqual([]);
-  await press('Add this computer');
+  await pressControl('Add this computer');
   await screen.findByText('build-server is signing in');
   expect(api.getBodies('POST /auth/device/approve')).toEqual([{ userCode: 'BCDF-GHJK' }]);
 });
@@ -110,18 +113,18 @@ describe('a waiting tab', () => {
   });
 
   test("is answered in one tap, with its prompt's id", async () => {
-    const { relay, press } = await renderApp({ tabs: [waitingTab] });
-    await press('No');
+    const { relay, pressControl } = await renderApp({ tabs: [waitingTab] });
+    await pressControl('No');
     expect(relay.getMessages('answer')).toMatchObject([
       { tabId: TAB_ID, expectedPromptId: PROMPT_ID, optionIndex: 1 },
     ]);
   });
 
   test('explains a refused late answer', async () => {
-    const { relay, press, send } = await renderApp({ tabs: [waitingTab] });
-    await press('Yes');
+    const { relay, pressControl, sendMessage } = await renderApp({ tabs: [waitingTab] });
+    await pressControl('Yes');
     const { requestId } = relay.getLastMessage('answer');
-    await send({ type: 'error', code: 'prompt_changed', message: 'Changed', requestId });
+    await sendMessage({ type: 'error', code: 'prompt_changed', message: 'Changed', requestId });
     expect(await screen.findByText(/has changed or was already answered/)).toBeVisible();
   });
 
@@ -148,10 +151,10 @@ describe('a waiting tab', () => {
       ...createTabWithPrompt({ id: OTHER_TAB_ID, options: ['Keep'] }),
       id: OTHER_TAB_ID,
     };
-    const { send } = await renderApp({ tabs: [otherTab, waitingTab] });
+    const { sendMessage } = await renderApp({ tabs: [otherTab, waitingTab] });
     await screen.findByRole('button', { name: 'Yes', disabled: false });
 
-    await send({ tabId: TAB_ID, ...message });
+    await sendMessage({ tabId: TAB_ID, ...message });
     await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(screen.getByRole('button', { name: 'Yes' })).toBeDisabled();
@@ -159,27 +162,27 @@ describe('a waiting tab', () => {
   });
 
   test('reveals the rest of a long command on request', async () => {
-    const { press } = await renderApp({
+    const { pressControl } = await renderApp({
       tabs: [createTabWithPrompt({ contextLines: ['1', '2', '3', '4', '5', 'rm -rf build'] })],
     });
     await screen.findByText('Run this command?');
     expect(screen.queryByText(/rm -rf build/)).toBeNull();
-    await press('Show all');
+    await pressControl('Show all');
     expect(screen.getByText(/rm -rf build/)).toBeVisible();
   });
 
   test('without readable options offers Open', async () => {
-    const { press } = await renderApp({ tabs: [createTabWithPrompt({ options: [] })] });
-    await press('Open');
+    const { pressControl } = await renderApp({ tabs: [createTabWithPrompt({ options: [] })] });
+    await pressControl('Open');
     expect(await screen.findByTestId('terminal-pane')).toBeVisible();
   });
 
   test('can be muted', async () => {
-    const { api, press } = await renderApp({
+    const { api, pressControl } = await renderApp({
       tabs: [waitingTab],
       routes: { [`PATCH /tabs/${TAB_ID}`]: () => null },
     });
-    await press('Mute notifications');
+    await pressControl('Mute notifications');
     await screen.findByRole('button', { name: 'Unmute notifications' });
     expect(api.getBodies(`PATCH /tabs/${TAB_ID}`)).toEqual([{ isMuted: true }]);
   });

@@ -15,14 +15,14 @@ const rejectRequest = () => Promise.reject(createNetworkError());
 
 async function renderDirectories(options?) {
   const app = await renderApp({ savedDirectories: [shop], ...options });
-  await app.press('Folders', 'tab');
+  await app.pressControl('Folders', 'tab');
   return app;
 }
 
 describe('opening an entry', () => {
   test('sends its path and its command', async () => {
-    const { relay, press } = await renderDirectories();
-    await press(/^Shop/);
+    const { relay, pressControl } = await renderDirectories();
+    await pressControl(/^Shop/);
     expect(relay.getMessages('open_tab')).toMatchObject([
       { computerId: COMPUTER_ID, cwd: '~/shop', command: 'ls' },
     ]);
@@ -37,20 +37,20 @@ describe('opening an entry', () => {
   });
 
   test('asks for the computer if several fit', async () => {
-    const { relay, press } = await renderDirectories({
+    const { relay, pressControl } = await renderDirectories({
       computers: [createComputer(), createComputer({ id: OTHER_COMPUTER_ID, name: 'Laptop' })],
       savedDirectories: [{ ...shop, computerId: null }],
     });
-    await press(/^Shop/);
-    await press(/^Laptop/);
+    await pressControl(/^Shop/);
+    await pressControl(/^Laptop/);
     expect(relay.getMessages('open_tab')).toMatchObject([{ computerId: OTHER_COMPUTER_ID }]);
   });
 
   test('reports a missing path', async () => {
-    const { relay, press, send } = await renderDirectories();
-    await press(/^Shop/);
+    const { relay, pressControl, sendMessage } = await renderDirectories();
+    await pressControl(/^Shop/);
     const { requestId } = relay.getLastMessage('open_tab');
-    await send({
+    await sendMessage({
       type: 'error',
       code: 'directory_not_found',
       message: 'Folder not found on Studio',
@@ -67,15 +67,15 @@ describe('opening an entry', () => {
 
 describe('the form', () => {
   test('saves trimmed values, and the list shows the entry', async () => {
-    const { api, fill, press } = await renderDirectories({
+    const { api, fillField, pressControl } = await renderDirectories({
       routes: { 'POST /saved-directories': () => null },
     });
-    await press('Add folder');
-    await fill('Label', ' Docs ');
-    await fill('Path', ' ~/docs ');
-    await press('Studio', 'radio');
+    await pressControl('Add folder');
+    await fillField('Label', ' Docs ');
+    await fillField('Path', ' ~/docs ');
+    await pressControl('Studio', 'radio');
     api.routes['GET /saved-directories'] = () => [shop, docs];
-    await press('Save');
+    await pressControl('Save');
     await screen.findByRole('button', { name: /^Docs/ });
     expect(api.getBodies('POST /saved-directories')).toEqual([
       { computerId: COMPUTER_ID, label: 'Docs', path: '~/docs', command: null },
@@ -89,50 +89,50 @@ describe('the form', () => {
     ['Command', 'x'.repeat(501), 'Use at most 500 characters.'],
     ['Command', 'ls\nrm', 'Remove line breaks and control characters.'],
   ])('refuses an invalid %s (%#)', async (label, text, expectedError) => {
-    const { fill, press } = await renderDirectories();
-    await press('Edit Shop');
-    await fill(label, text);
-    await press('Save');
+    const { fillField, pressControl } = await renderDirectories();
+    await pressControl('Edit Shop');
+    await fillField(label, text);
+    await pressControl('Save');
     expect(await screen.findByRole('alert', { name: expectedError })).toBeVisible();
   });
 
   test('focuses its first invalid field', async () => {
-    const { fill, press } = await renderDirectories();
-    await press('Add folder');
-    await fill('Label', 'Docs');
-    await fill('Command', 'ls\nrm');
+    const { fillField, pressControl } = await renderDirectories();
+    await pressControl('Add folder');
+    await fillField('Label', 'Docs');
+    await fillField('Command', 'ls\nrm');
     const focus = jest.mocked(TextInput.prototype.focus).mockClear();
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('This is required.');
     expect(focus.mock.contexts).toMatchObject([{ props: { 'aria-label': 'Path' } }]);
   });
 
   test('keeps its text after a failed save', async () => {
-    const { fill, press } = await renderDirectories({
+    const { fillField, pressControl } = await renderDirectories({
       routes: { [`PUT /saved-directories/${shop.id}`]: rejectRequest },
     });
-    await press('Edit Shop');
-    await fill('Label', 'Store');
-    await press('Save');
+    await pressControl('Edit Shop');
+    await fillField('Label', 'Store');
+    await pressControl('Save');
     await screen.findByText(/Can't reach the server/);
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Store');
   });
 
   test('asks before it discards typed text', async () => {
-    const { fill, press } = await renderDirectories();
-    await press('Add folder');
-    await fill('Label', 'Draft');
-    await press('Close');
-    await press('Keep editing');
+    const { fillField, pressControl } = await renderDirectories();
+    await pressControl('Add folder');
+    await fillField('Label', 'Draft');
+    await pressControl('Close');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Draft');
   });
 
   test('takes its path and label from the browser', async () => {
-    const { relay, press, send } = await renderDirectories();
-    await press('Add folder');
-    await press('Browse Studio');
+    const { relay, pressControl, sendMessage } = await renderDirectories();
+    await pressControl('Add folder');
+    await pressControl('Browse Studio');
     const { requestId } = relay.getLastMessage('list_directory');
-    await send({
+    await sendMessage({
       type: 'directory_listing',
       requestId,
       path: '/home/dev/api',
@@ -140,19 +140,19 @@ describe('the form', () => {
       names: [],
       isTruncated: false,
     });
-    await press('Use this folder');
+    await pressControl('Use this folder');
     expect(screen.getByLabelText('Path')).toHaveDisplayValue('~/api');
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('api');
   });
 
   test('deletes its entry after confirmation', async () => {
-    const { api, press } = await renderDirectories({
+    const { api, pressControl } = await renderDirectories({
       routes: { [`DELETE /saved-directories/${shop.id}`]: () => null },
     });
-    await press('Edit Shop');
-    await press('Delete from Folders');
+    await pressControl('Edit Shop');
+    await pressControl('Delete from Folders');
     api.routes['GET /saved-directories'] = () => [];
-    await press('Delete');
+    await pressControl('Delete');
     expect(await screen.findByText('No folders yet')).toBeVisible();
   });
 });
@@ -165,8 +165,8 @@ describe('reordering', () => {
       savedDirectories: [shop, docs],
       routes: { [route]: handler },
     });
-    await app.press('Reorder');
-    await app.press('Move Docs up');
+    await app.pressControl('Reorder');
+    await app.pressControl('Move Docs up');
     return app;
   }
 

@@ -5,7 +5,7 @@ import { renderApp } from '../../../test/support/renderApp';
 
 async function renderSettings(options?) {
   const app = await renderApp(options);
-  await app.press('Settings', 'tab');
+  await app.pressControl('Settings', 'tab');
   return app;
 }
 
@@ -16,9 +16,9 @@ test.each([
   ['failure', true],
   ['error', true],
 ])("after a prompt's %s, the lock switch's checked state is %s", async (result, expected) => {
-  const { device, press } = await renderSettings({ settings: { lockEnabled: true } });
+  const { device, pressControl } = await renderSettings({ settings: { lockEnabled: true } });
   device.biometrics.result = result;
-  await press('Biometric lock', 'switch');
+  await pressControl('Biometric lock', 'switch');
   await screen.findByRole('switch', { name: 'Biometric lock', checked: expected });
   expect(device.biometrics.prompts.at(-1).title).toBe('Turn off the Roamtab lock');
 });
@@ -33,8 +33,8 @@ test('the lock is unavailable on a device without a passcode', async () => {
 });
 
 test('the font size stops at its maximum', async () => {
-  const { press } = await renderSettings({ settings: { fontSize: 21 } });
-  await press('Larger text');
+  const { pressControl } = await renderSettings({ settings: { fontSize: 21 } });
+  await pressControl('Larger text');
   expect(screen.getByLabelText('Sample at size 22')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Larger text' })).toBeDisabled();
 });
@@ -42,9 +42,9 @@ test('the font size stops at its maximum', async () => {
 test('refused notifications link to the system settings', async () => {
   const device = createFakeDeviceServices();
   device.pushGateway.permissionAnswer = 'denied';
-  const { press } = await renderSettings({ device });
+  const { pressControl } = await renderSettings({ device });
   await screen.findByText('Off in system settings');
-  await press('Open Settings');
+  await pressControl('Open Settings');
   expect(device.systemLinks.openSettingsCount).toBe(1);
 });
 
@@ -59,8 +59,8 @@ test('a permission granted in the system settings shows on return', async () => 
 });
 
 test('the privacy policy opens in the browser', async () => {
-  const { device, press } = await renderSettings();
-  await press('Privacy policy');
+  const { device, pressControl } = await renderSettings();
+  await pressControl('Privacy policy');
   expect(device.systemLinks.openedUrls).toEqual(['https://example.com/privacy']);
 });
 
@@ -71,41 +71,45 @@ test('another phone can be signed out', async () => {
     lastSeenAt: '2027-01-01T12:00:00Z',
     isCurrent: false,
   };
-  const { api, press } = await renderSettings({
+  const { api, pressControl } = await renderSettings({
     routes: { 'GET /sessions': () => [phone], 'DELETE /sessions/lost': () => null },
   });
-  await press('Sign out Old phone');
+  await pressControl('Sign out Old phone');
   api.routes['GET /sessions'] = () => [];
-  await press('Sign out');
+  await pressControl('Sign out');
   await screen.findByText('No other phone is signed in');
   expect(api.getBodies('DELETE /sessions/lost')).toHaveLength(1);
 });
 
 test('signing out removes the tokens and stops the background connection', async () => {
-  const { device, press } = await renderSettings({ routes: { 'POST /auth/logout': () => null } });
-  await press('Sign out');
-  await press('Sign out');
+  const { device, pressControl } = await renderSettings({
+    routes: { 'POST /auth/logout': () => null },
+  });
+  await pressControl('Sign out');
+  await pressControl('Sign out');
   await findSignInHeading();
   expect(await device.tokenStorage.loadTokens()).toBeNull();
   expect(device.pushGateway.isBackgroundConnectionStarted).toBe(false);
 });
 
 test('an unreachable relay leaves the choice to sign out anyway', async () => {
-  const { press } = await renderSettings({
+  const { pressControl } = await renderSettings({
     routes: { 'POST /auth/logout': () => Promise.reject(createNetworkError()) },
   });
-  await press('Sign out');
-  await press('Sign out');
-  await press('Sign out anyway');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
+  await pressControl('Sign out anyway');
   expect(await findSignInHeading()).toBeVisible();
 });
 
 test('deleting the account takes the typed word DELETE', async () => {
-  const { fill, press } = await renderSettings({ routes: { 'DELETE /account': () => null } });
-  await press('Delete account');
-  await fill('Type “DELETE” to confirm', 'DELET');
+  const { fillField, pressControl } = await renderSettings({
+    routes: { 'DELETE /account': () => null },
+  });
+  await pressControl('Delete account');
+  await fillField('Type “DELETE” to confirm', 'DELET');
   expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
-  await fill('Type “DELETE” to confirm', 'DELETE ');
-  await press('Delete forever');
+  await fillField('Type “DELETE” to confirm', 'DELETE ');
+  await pressControl('Delete forever');
   expect(await findSignInHeading()).toBeVisible();
 });

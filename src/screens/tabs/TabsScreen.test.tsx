@@ -12,7 +12,7 @@ import { renderApp } from '../../../test/support/renderApp';
 
 async function renderTabs(options?) {
   const app = await renderApp({ tabs: [createTab()], ...options });
-  await app.press(/^Studio/);
+  await app.pressControl(/^Studio/);
   return app;
 }
 
@@ -22,24 +22,24 @@ test('a shell with nothing running reads as idle, in its directory', async () =>
 });
 
 test('a tab is closed only after confirmation', async () => {
-  const { relay, press } = await renderTabs();
-  await press('Options for bash');
-  await press('Close tab');
+  const { relay, pressControl } = await renderTabs();
+  await pressControl('Options for bash');
+  await pressControl('Close tab');
   await screen.findByText('Close “bash”?');
   expect(relay.getMessages('close_tab')).toEqual([]);
-  await press('Close tab');
+  await pressControl('Close tab');
   expect(relay.getMessages('close_tab')).toMatchObject([{ tabId: TAB_ID }]);
 });
 
 test("a pending close does not block another tab's confirmation", async () => {
-  const { relay, press } = await renderTabs({
+  const { relay, pressControl } = await renderTabs({
     tabs: [createTab(), createTab({ id: OTHER_TAB_ID, title: 'vim' })],
   });
   for (const title of ['bash', 'vim']) {
-    await press(`Options for ${title}`);
-    await press('Close tab');
-    await press('Close tab');
-    await press('Cancel');
+    await pressControl(`Options for ${title}`);
+    await pressControl('Close tab');
+    await pressControl('Close tab');
+    await pressControl('Cancel');
   }
   expect(relay.getMessages('close_tab')).toMatchObject([
     { tabId: TAB_ID },
@@ -55,12 +55,12 @@ test("an offline computer's tabs are listed without controls", async () => {
 });
 
 test('the picker opens a tab in the home directory', async () => {
-  const { relay, press, send } = await renderTabs();
-  await press('New tab');
-  await press(/Home folder/);
+  const { relay, pressControl, sendMessage } = await renderTabs();
+  await pressControl('New tab');
+  await pressControl(/Home folder/);
   const request = relay.getLastMessage('open_tab');
   expect(request).toMatchObject({ computerId: COMPUTER_ID, cwd: '~' });
-  await send({ type: 'tab_opened', tabId: TAB_ID, requestId: request.requestId });
+  await sendMessage({ type: 'tab_opened', tabId: TAB_ID, requestId: request.requestId });
   expect(await screen.findByTestId('terminal-pane')).toBeVisible();
 });
 
@@ -69,19 +69,19 @@ test("the picker leaves out another computer's directories", async () => {
     createSavedDirectory({ label: 'Anywhere', computerId: null }),
     createSavedDirectory({ label: 'Elsewhere', computerId: OTHER_COMPUTER_ID }),
   ];
-  const { press } = await renderTabs({ savedDirectories });
-  await press('New tab');
+  const { pressControl } = await renderTabs({ savedDirectories });
+  await pressControl('New tab');
   expect(await screen.findByText('Anywhere')).toBeVisible();
   expect(screen.queryByText('Elsewhere')).toBeNull();
 });
 
 test("a tab's directory is saved without its launch command", async () => {
-  const { api, press } = await renderTabs({
+  const { api, pressControl } = await renderTabs({
     tabs: [createTab({ launchCommand: 'TOKEN=secret deploy' })],
     routes: { 'POST /saved-directories': () => null },
   });
-  await press('Options for bash');
-  await press(/Save to Folders/);
+  await pressControl('Options for bash');
+  await pressControl(/Save to Folders/);
   await screen.findByText('Saved to Folders');
   expect(api.getBodies('POST /saved-directories')).toEqual([
     { computerId: COMPUTER_ID, label: 'shop', path: '~/shop' },
@@ -89,40 +89,40 @@ test("a tab's directory is saved without its launch command", async () => {
 });
 
 test('a directory is not saved twice', async () => {
-  const { press } = await renderTabs({ savedDirectories: [createSavedDirectory()] });
-  await press('Options for bash');
-  await press(/Save to Folders/);
+  const { pressControl } = await renderTabs({ savedDirectories: [createSavedDirectory()] });
+  await pressControl('Options for bash');
+  await pressControl(/Save to Folders/);
   expect(await screen.findByText('Already in Folders')).toBeVisible();
 });
 
 test('a renamed computer shows its new name', async () => {
   const computers = [createComputer()];
   const renameComputer = ({ name }) => (computers[0] = createComputer({ name }));
-  const { fill, press } = await renderTabs({
+  const { fillField, pressControl } = await renderTabs({
     routes: {
       'GET /computers': () => [...computers],
       [`PATCH /computers/${COMPUTER_ID}`]: renameComputer,
     },
   });
-  await press('Computer options');
-  await fill('Name', ' Laptop ');
-  await press('Rename');
+  await pressControl('Computer options');
+  await fillField('Name', ' Laptop ');
+  await pressControl('Rename');
   expect(await screen.findByRole('heading', { name: 'Laptop' })).toBeVisible();
 });
 
 test('removing the computer returns to Computers', async () => {
-  const { api, press } = await renderTabs({
+  const { api, pressControl } = await renderTabs({
     routes: { [`DELETE /computers/${COMPUTER_ID}`]: () => null },
   });
-  await press('Computer options');
-  await press('Remove computer');
+  await pressControl('Computer options');
+  await pressControl('Remove computer');
   api.routes['GET /computers'] = () => [];
-  await press('Remove');
+  await pressControl('Remove');
   expect(await screen.findByText('Connect your first computer')).toBeVisible();
 });
 
 test('a computer that is removed elsewhere says so', async () => {
-  const { send } = await renderTabs();
-  await send({ type: 'computers', computers: [] });
+  const { sendMessage } = await renderTabs();
+  await sendMessage({ type: 'computers', computers: [] });
   expect(await screen.findByText('This computer was removed')).toBeVisible();
 });

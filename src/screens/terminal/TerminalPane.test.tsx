@@ -60,18 +60,18 @@ test('returning to the foreground resumes by seq, under the banner', async () =>
 });
 
 test('a computer that goes offline disables the input and says so', async () => {
-  const { send } = await renderTerminal();
+  const { sendMessage } = await renderTerminal();
 
-  await send({ type: 'computers', computers: [createComputer({ online: false })] });
+  await sendMessage({ type: 'computers', computers: [createComputer({ online: false })] });
 
   expect(await screen.findByText('Studio is offline')).toBeOnTheScreen();
   expect(screen.getByLabelText('Enter')).toBeDisabled();
 });
 
 test('a tab that closes has its own state', async () => {
-  const { send } = await renderTerminal();
+  const { sendMessage } = await renderTerminal();
 
-  await send({ type: 'tab_closed', tabId: TAB_ID });
+  await sendMessage({ type: 'tab_closed', tabId: TAB_ID });
 
   expect(await screen.findByText('This tab was closed')).toBeOnTheScreen();
 });
@@ -98,9 +98,9 @@ test('no answer is offered over a stale screen', async () => {
 });
 
 test("a prompt's option is answered with the prompt's id", async () => {
-  const { relay, press } = await renderTerminal({ tabs: [createWaitingTab()] });
+  const { relay, pressControl } = await renderTerminal({ tabs: [createWaitingTab()] });
 
-  await press('No');
+  await pressControl('No');
 
   expect(relay.getLastMessage('answer')).toMatchObject({
     expectedPromptId: PROMPT_ID,
@@ -109,30 +109,32 @@ test("a prompt's option is answered with the prompt's id", async () => {
 });
 
 test('the header switches to another tab that waits', async () => {
-  const { press } = await renderTerminal({
+  const { pressControl } = await renderTerminal({
     tabs: [createTab(), createWaitingTab({ id: OTHER_TAB_ID, title: 'Review' })],
   });
 
-  await press('Switch tab, 1 waiting');
-  await press(/Review/);
+  await pressControl('Switch tab, 1 waiting');
+  await pressControl(/Review/);
 
   expect(await screen.findByRole('heading', { name: 'Review' })).toBeOnTheScreen();
 });
 
 test('"Fit to phone" takes the size of a desktop-sized tab', async () => {
-  const { relay, press } = await renderTerminal({ screenFields: { cols: 160 } });
+  const { relay, pressControl } = await renderTerminal({ screenFields: { cols: 160 } });
 
-  await press('Fit to phone');
+  await pressControl('Fit to phone');
 
   expect(relay.getLastMessage('resize').shouldTakeSize).toBe(true);
 });
 
 test('a refused "Fit to phone" names the cause', async () => {
-  const { relay, press, send } = await renderTerminal({ screenFields: { cols: 160 } });
-  await press('Fit to phone');
+  const { relay, pressControl, sendMessage } = await renderTerminal({
+    screenFields: { cols: 160 },
+  });
+  await pressControl('Fit to phone');
 
   const { requestId } = relay.getLastMessage('resize');
-  await send({ type: 'error', code: 'desktop_active', message: 'Refused.', requestId });
+  await sendMessage({ type: 'error', code: 'desktop_active', message: 'Refused.', requestId });
 
   expect(await screen.findByText(/^The desktop keeps its size/)).toBeOnTheScreen();
 });
@@ -140,19 +142,19 @@ test('a refused "Fit to phone" names the cause', async () => {
 test('an option that does not fit above the keypad is answered from the sheet', async () => {
   const tab = createWaitingTab();
   tab.prompt!.options = ['Allow once', 'Allow always', 'Modify', 'No'];
-  const { relay, press } = await renderTerminal({ tabs: [tab] });
+  const { relay, pressControl } = await renderTerminal({ tabs: [tab] });
   expect(screen.getByRole('button', { name: 'No' })).toBeOnTheScreen();
 
-  await press('All 4 options');
-  await press('Modify');
+  await pressControl('All 4 options');
+  await pressControl('Modify');
 
   expect(relay.getLastMessage('answer')).toMatchObject({ optionIndex: 2 });
 });
 
 test('the tab switcher does not repeat the prompt of the tab on screen', async () => {
-  const { press } = await renderTerminal({ tabs: [createWaitingTab()] });
+  const { pressControl } = await renderTerminal({ tabs: [createWaitingTab()] });
 
-  await press('Switch tab');
+  await pressControl('Switch tab');
 
   await screen.findByText('Your tabs');
   expect(screen.queryByText('Run this command?')).toBeNull();

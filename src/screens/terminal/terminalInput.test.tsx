@@ -44,8 +44,8 @@ describe('keypad', () => {
   ])('the sheet sends %s', async (label, data) => {
     const terminal = await renderTerminal();
 
-    await terminal.press('More keys');
-    await terminal.press(label);
+    await terminal.pressControl('More keys');
+    await terminal.pressControl(label);
 
     expect(terminal.getInputs()).toEqual([{ kind: 'raw', data }]);
   });
@@ -55,7 +55,7 @@ describe('keypad', () => {
     terminal.relay.isReachable = false;
     act(() => terminal.relay.dropSocket());
 
-    await terminal.press('Enter');
+    await terminal.pressControl('Enter');
 
     expect(screen.getByText('Not connected')).toBeOnTheScreen();
     expect(terminal.getInputs()).toEqual([]);
@@ -70,7 +70,7 @@ describe('keypad', () => {
   test('Launch cmd inserts the command without Enter', async () => {
     const terminal = await renderTerminal({ tabs: [createTab({ launchCommand: 'codex' })] });
 
-    await terminal.press('Launch cmd');
+    await terminal.pressControl('Launch cmd');
 
     expect(terminal.getInputs()).toEqual([{ kind: 'text', data: 'codex' }]);
   });
@@ -81,7 +81,7 @@ describe('text field', () => {
     const terminal = await renderTerminal();
 
     ['n', 'ni h', 'ni hao', '你好'].forEach(terminal.typeDraft);
-    await terminal.press('Send');
+    await terminal.pressControl('Send');
 
     expect(terminal.getInputs()).toEqual([{ kind: 'text', data: '你好' }]);
   });
@@ -101,7 +101,7 @@ describe('text field', () => {
     const terminal = await renderTerminal();
     terminal.typeDraft('git status');
 
-    await terminal.press('Send');
+    await terminal.pressControl('Send');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('git status');
     await terminal.acknowledgeInput();
 
@@ -111,7 +111,7 @@ describe('text field', () => {
   test('text typed during a send is kept', async () => {
     const terminal = await renderTerminal();
     terminal.typeDraft('git');
-    await terminal.press('Send');
+    await terminal.pressControl('Send');
 
     terminal.typeDraft('git status');
     await terminal.acknowledgeInput();
@@ -122,12 +122,12 @@ describe('text field', () => {
   test('a draft that is sent again after a reconnect keeps its inputId', async () => {
     const terminal = await renderTerminal();
     terminal.typeDraft('deploy');
-    await terminal.press('Send');
+    await terminal.pressControl('Send');
     await act(async () => terminal.relay.dropSocket());
     await terminal.setPhase('inactive');
     await terminal.setPhase('active');
 
-    await terminal.press('Send');
+    await terminal.pressControl('Send');
 
     const [firstInput, secondInput] = terminal.relay.getMessages('input');
     expect(secondInput).toMatchObject({ data: 'deploy', inputId: firstInput.inputId });
@@ -139,7 +139,7 @@ describe('paste', () => {
     const terminal = await renderTerminal();
     terminal.device.clipboard.setText('one\ntwo');
 
-    await terminal.press('Paste');
+    await terminal.pressControl('Paste');
 
     expect(terminal.getInputs()).toEqual([{ kind: 'paste', data: 'one\ntwo' }]);
   });
@@ -148,10 +148,10 @@ describe('paste', () => {
     const terminal = await renderTerminal();
     terminal.device.clipboard.setText('x'.repeat(150 * 1024));
 
-    await terminal.press('Paste');
+    await terminal.pressControl('Paste');
     expect(await screen.findByText('Send 150 KB of text?')).toBeOnTheScreen();
     expect(terminal.getInputs()).toEqual([]);
-    await terminal.press('Send it all');
+    await terminal.pressControl('Send it all');
 
     expect(terminal.getInputs()).toHaveLength(1);
   });
@@ -160,7 +160,7 @@ describe('paste', () => {
     const terminal = await renderTerminal({ screenFields: { isBracketedPaste: false } });
     terminal.device.clipboard.setText('one\ntwo');
 
-    await terminal.press('Paste');
+    await terminal.pressControl('Paste');
 
     expect(await screen.findByText('Send text with line breaks?')).toBeOnTheScreen();
     expect(terminal.getInputs()).toEqual([]);
@@ -172,8 +172,8 @@ describe('images', () => {
     const terminal = await renderTerminal();
     terminal.device.imagePicker.isDenied = true;
 
-    await terminal.press('Attach images');
-    await terminal.press('Open Settings');
+    await terminal.pressControl('Attach images');
+    await terminal.pressControl('Open Settings');
 
     expect(terminal.device.systemLinks.openSettingsCount).toBe(1);
   });
@@ -181,7 +181,7 @@ describe('images', () => {
   test('an upload that loses its connection says that it was not sent', async () => {
     const terminal = await renderTerminal();
     terminal.device.imagePicker.setSelection([{ fileName: 'a.jpg', bytes: createJpeg(1000) }]);
-    await terminal.press('Attach images');
+    await terminal.pressControl('Attach images');
     await screen.findByText(/^Sending/);
 
     act(() => terminal.relay.dropSocket());
@@ -193,7 +193,7 @@ describe('images', () => {
     const terminal = await renderTerminal();
     terminal.device.imagePicker.setSelection([{ fileName: 'a.gif', bytes: Buffer.from('GIF89a') }]);
 
-    await terminal.press('Attach images');
+    await terminal.pressControl('Attach images');
 
     expect(await screen.findByText(/^Only JPEG, PNG, HEIC and WebP/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Retry')).not.toBeOnTheScreen();

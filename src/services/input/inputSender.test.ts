@@ -30,7 +30,7 @@ test('the input after a reported gap starts a new run', async () => {
   const { sender, fakeRelay } = await createSender();
   sender.sendKeystroke(TAB_ID, enter);
 
-  fakeRelay.send({ type: 'error', code: 'input_gap', message: 'Input 0 is missing.' });
+  fakeRelay.sendMessage({ type: 'error', code: 'input_gap', message: 'Input 0 is missing.' });
   sender.sendKeystroke(TAB_ID, enter);
 
   expect(fakeRelay.getLastMessage('input').isRunStart).toBe(true);

@@ -13,7 +13,7 @@ test('a compressed list keeps text of any script', async () => {
   client.on('message', listener);
   const message = { type: 'computers', computers: [createComputer({ name: '工作室 🖥️' })] };
 
-  fakeRelay.send(message);
+  fakeRelay.sendMessage(message);
 
   expect(listener).toHaveBeenCalledWith(message);
 });
@@ -40,7 +40,7 @@ test("a request rejects with its error's code", async () => {
 
   const reply = client.sendRequest(closeTab);
   const { requestId } = fakeRelay.getLastMessage('close_tab');
-  fakeRelay.send({ type: 'error', requestId, code: 'not_found', message: 'No such tab.' });
+  fakeRelay.sendMessage({ type: 'error', requestId, code: 'not_found', message: 'No such tab.' });
 
   await expect(reply).rejects.toMatchObject({ code: 'not_found' });
 });

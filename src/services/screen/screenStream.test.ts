@@ -145,7 +145,7 @@ test('the heartbeat reveals a lost last frame', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   const { streamId } = fakeRelay.getLastMessage('stream_ping');
-  fakeRelay.send({ type: 'stream_pong', streamId, nextFrameIndex: 2 });
+  fakeRelay.sendMessage({ type: 'stream_pong', streamId, nextFrameIndex: 2 });
   await jest.advanceTimersByTimeAsync(0);
 
   expect(fakeRelay.getMessages('resume')).toHaveLength(2);

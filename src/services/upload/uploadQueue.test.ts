@@ -28,7 +28,7 @@ async function startUpload(...files) {
     return Buffer.concat(frames.map(frame => frame.body));
   }
   async function sendMessage(message) {
-    fakeRelay.send(message);
+    fakeRelay.sendMessage(message);
     await jest.advanceTimersByTimeAsync(0);
   }
   function sendReply(requestType, message, requestIndex = 0) {

@@ -43,7 +43,7 @@ describe('drawing', () => {
   test('records only the row that changed', () => {
     const { source } = startPresenter(createNumberedLines(10) + '\x1b[?25l');
     const drawRow = jest.spyOn(RowPainter.prototype, 'drawRow');
-    source.write('typed');
+    source.writeOutput('typed');
     expect(drawRow.mock.calls.map(([, row]) => getRowText(row))).toEqual(['typed']);
   });
 
@@ -84,7 +84,7 @@ describe('scrollback', () => {
     const { source, scrollUp, getLineText } = startPresenter(output, { cols: 100, isWrapToFit });
     const top = scrollUp(300);
     const text = getLineText(top);
-    source.write(createNumberedLines(700, LONG_SUFFIX));
+    source.writeOutput(createNumberedLines(700, LONG_SUFFIX));
     source.deliverHistory();
     expect([text, getLineText(top)]).toEqual([expect.stringMatching(/^line/), text]);
   });
@@ -102,7 +102,7 @@ describe('scrollback', () => {
   test('keeps its position through a resize', () => {
     const { source, scrollUp, getLineText } = startPresenter(createNumberedLines(500));
     const top = scrollUp(200);
-    source.resize(30, 20);
+    source.resizeScreen(30, 20);
     source.deliverHistory();
     expect(getLineText(top)).toBe('line 281');
   });
@@ -110,7 +110,7 @@ describe('scrollback', () => {
   test('returns to live for a full-screen program', () => {
     const { source, scenes, scrollUp } = startPresenter(createNumberedLines(500));
     scrollUp(200);
-    source.write('\x1b[?1049h');
+    source.writeOutput('\x1b[?1049h');
     expect(scenes.at(-1).scrollTarget).toBe('live');
   });
 });
@@ -131,7 +131,7 @@ describe('a desktop-sized screen', () => {
   test('keeps its zoom under new output', () => {
     const { source, presenter, getLayout } = startPresenter('', { cols: 120 });
     presenter.setZoom(12);
-    source.write('more');
+    source.writeOutput('more');
     expect(getLayout().metrics.fontSize).toBe(12);
   });
 
@@ -172,7 +172,7 @@ describe('selection', () => {
 
   test('has no text until its rows are fetched', () => {
     const { selection, source } = selectSecondWord();
-    source.write(createNumberedLines(100));
+    source.writeOutput(createNumberedLines(100));
     expect(selection.getText()).toBeNull();
     source.deliverHistory();
     expect(selection.getText()).toBe('beta');
@@ -180,7 +180,7 @@ describe('selection', () => {
 
   test('ends when a resize renumbers the rows', () => {
     const { selection, source } = selectSecondWord();
-    source.resize(8, 20);
+    source.resizeScreen(8, 20);
     expect(selection.selection).toBeNull();
   });
 });
