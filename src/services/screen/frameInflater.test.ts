@@ -1,4 +1,6 @@
-import { FrameKind } from '@roamtab/protocol';
+import { FrameKind, MAX_BODY_BYTE_COUNT } from '@roamtab/protocol';
+import range from 'lodash/range';
+import zlib from 'react-zlib-js';
 import { FakeScreenStream } from '../../../test/fakeRelay/FakeScreenStream';
 import { FrameInflater } from './frameInflater';
 
@@ -20,4 +22,25 @@ test.each([
   const bytes = await Promise.race([new FrameInflater().inflateBody(body), runMicrotasks()]);
 
   expect(bytes).toEqual(Uint8Array.from(Buffer.from(text)));
+});
+
+test('a body of several slices is inflated whole', async () => {
+  const text = range(5000).map(Math.sin).join('\n');
+  const { body } = new FakeScreenStream(1).createFrame(FrameKind.delta, text);
+
+  expect(Buffer.from(await new FrameInflater().inflateBody(body)).toString()).toBe(text);
+});
+
+test('an oversized body is rejected without being inflated to its end', async () => {
+  const text = 'x'.repeat(4 * MAX_BODY_BYTE_COUNT);
+  const { body } = new FakeScreenStream(1).createFrame(FrameKind.delta, text);
+  const stream = zlib.createInflateRaw();
+  jest.spyOn(zlib, 'createInflateRaw').mockReturnValueOnce(stream);
+  let inflatedByteCount = 0;
+  stream.on('data', chunk => (inflatedByteCount += chunk.length));
+
+  await expect(new FrameInflater().inflateBody(body)).rejects.toThrow('inflates past');
+  await runMicrotasks();
+
+  expect(inflatedByteCount).toBeLessThan(text.length);
 });

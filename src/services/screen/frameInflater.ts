@@ -2,6 +2,9 @@ import { DEFLATE_FLUSH_TRAILER, MAX_BODY_BYTE_COUNT, ScreenDecodeError } from '@
 import zlib from 'react-zlib-js';
 import Buffer from 'react-zlib-js/buffer';
 
+/** A write cannot be stopped, and this much input inflates to at most about 4 MiB. */
+const SLICE_BYTE_COUNT = 4096;
+
 /** The library's `Buffer.concat` copies byte by byte, which takes Hermes milliseconds for a page. */
 function concatBytes(chunks: readonly ArrayLike<number>[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
@@ -34,17 +37,24 @@ export class FrameInflater {
   }
 
   /** Waits for no timer: the library's patch in `patches/` makes it continue in a microtask. */
-  inflateBody(body: Uint8Array): Promise<Uint8Array> {
+  async inflateBody(body: Uint8Array): Promise<Uint8Array> {
+    this.chunks = [];
+    this.byteCount = 0;
+    const input = concatBytes([body, DEFLATE_FLUSH_TRAILER]);
+    for (let offset = 0; offset < input.length; offset += SLICE_BYTE_COUNT) {
+      await this.inflateSlice(input.subarray(offset, offset + SLICE_BYTE_COUNT));
+    }
+    return concatBytes(this.chunks);
+  }
+
+  private inflateSlice({ buffer, byteOffset, length }: Uint8Array): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.chunks = [];
-      this.byteCount = 0;
       this.reject = reject;
-      const input = concatBytes([body, DEFLATE_FLUSH_TRAILER]);
-      this.stream.write(Buffer.from(input.buffer, 0, input.length), () => {
+      this.stream.write(Buffer.from(buffer, byteOffset, length), () => {
         while (this.stream.read() !== null) {
           // Each read passes a chunk that the stream still held to the `data` listener.
         }
-        resolve(concatBytes(this.chunks));
+        resolve();
       });
     });
   }
