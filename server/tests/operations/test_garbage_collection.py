@@ -1,4 +1,5 @@
 import gc
+import math
 import weakref
 from unittest.mock import Mock
 
@@ -42,13 +43,24 @@ async def test_full_collection_follows_growth_of_the_heap(
 
     for block_count in block_counts:
         count_blocks.return_value = block_count
-        await monitor.collect_if_grown()
+        await monitor.collect_if_due()
 
     assert fake_gc.collect.call_count == expected_collection_count
 
 
+@pytest.mark.usefixtures("count_blocks")
+async def test_steady_heap_is_collected_once_an_hour(fake_gc):
+    monitor = HeapMonitor()
+
+    for _minute in range(150):
+        await monitor.collect_if_due()
+
+    assert fake_gc.collect.call_count == 2
+
+
 async def test_running_relay_checks_its_heap(start_relay, fake_gc, count_blocks, monkeypatch):
     monkeypatch.setattr(garbage_collection, "HEAP_CHECK_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(garbage_collection, "MAX_CHECK_COUNT", math.inf)
     await start_relay()
 
     count_blocks.return_value = 2000
