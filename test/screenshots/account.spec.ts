@@ -66,10 +66,10 @@ test('settings', async ({ phone, page, stack, account, driver }) => {
     body: { email, password, deviceName: 'iPad Air' },
   });
   // The test account's address is random.
-  await page.route('**/relay/account', async route => {
-    const response = await route.fetch();
-    await route.fulfill({ json: { ...(await response.json()), email: 'dev@example.com' } });
-  });
+  const json = await stack.relay.sendRequest<object>('GET', '/account', account);
+  await page.route('**/relay/account', route =>
+    route.fulfill({ json: { ...json, email: 'dev@example.com' } }),
+  );
   await phone.launchSignedIn(account);
   await driver.openSection('settings');
   await expect(phone.getText('iPad Air')).toBeVisible();
