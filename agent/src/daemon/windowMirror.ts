@@ -48,10 +48,11 @@ export class WindowMirror {
     const scrolledLineCount = countScrolledLines(this.shownScreen, screen);
     this.pendingRowCount += scrolledLineCount;
     let lineCount = 0;
-    if (includesScrollback || (scrolledLineCount > 0 && this.pendingRowCount > 0)) {
-      lineCount = includesScrollback
-        ? Infinity
-        : Math.min(this.pendingRowCount, MAX_SCROLLED_LINE_COUNT);
+    if (includesScrollback) {
+      lineCount = Infinity;
+      this.pendingRowCount = 0;
+    } else if (scrolledLineCount > 0 && this.pendingRowCount > 0) {
+      lineCount = Math.min(this.pendingRowCount, MAX_SCROLLED_LINE_COUNT);
       this.pendingRowCount = 0;
     }
     this.shownScreen = screen;
