@@ -29,7 +29,7 @@ export class FakePushGateway implements PushGateway {
     this.events.emit('waiting', target);
   }
 
-  async registerDevice(): Promise<string | null> {
+  async register(): Promise<string | null> {
     if (this.permission === 'undetermined') {
       this.permission = this.permissionAnswer;
     }

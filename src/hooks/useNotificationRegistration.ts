@@ -16,7 +16,7 @@ function usePushToken(isEnabled: boolean | undefined): void {
   const { mutate: syncToken } = useMutation({
     scope: { id: 'pushToken' },
     async mutationFn(shouldRegister: boolean) {
-      const pushToken = shouldRegister ? await device.pushGateway.registerDevice() : null;
+      const pushToken = shouldRegister ? await device.pushGateway.register() : null;
       if (pushToken) {
         await sendPushToken(session, pushToken, i18n.language);
       } else if (!shouldRegister && useSettingsStore.getState().pushToken) {
@@ -61,7 +61,7 @@ export function useNotificationRegistration(canPrompt: boolean): void {
 
   useEffect(() => {
     if (canPrompt && notifyWaiting && permission === 'undetermined') {
-      void pushGateway.registerDevice().then(() => refetch());
+      void pushGateway.register().then(() => refetch());
     }
   }, [canPrompt, notifyWaiting, permission, pushGateway, refetch]);
 

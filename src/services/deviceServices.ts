@@ -72,7 +72,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PushGateway {
   /** Asks for permission. Resolves the device token, or null if refused or the platform has none. */
-  registerDevice(): Promise<string | null>;
+  register(): Promise<string | null>;
   /** Reports a tapped notification, including the one that launched the app. */
   onWaiting(listener: (target: NotificationTarget) => void): Unsubscribe;
   getPermission(): Promise<NotificationPermission>;

@@ -39,23 +39,23 @@ afterEach(() => jest.useRealTimers());
 
 describe('registration', () => {
   test('returns the APNs token on iOS', async () => {
-    expect(await createGateway('ios').registerDevice()).toBe('device-token');
+    expect(await createGateway('ios').register()).toBe('device-token');
   });
 
   test('returns no token after a refusal, although iOS would issue one', async () => {
-    expect(await createGateway('ios', AuthorizationStatus.DENIED).registerDevice()).toBeNull();
+    expect(await createGateway('ios', AuthorizationStatus.DENIED).register()).toBeNull();
   });
 
   test('returns no token when APNs never answers', async () => {
     jest.useFakeTimers();
     PushNotificationIOS.addEventListener.mockImplementation(() => {});
-    const token = createGateway('ios').registerDevice();
+    const token = createGateway('ios').register();
     await jest.runAllTimersAsync();
     expect(await token).toBeNull();
   });
 
   test('returns no token on Android', async () => {
-    expect(await createGateway('android').registerDevice()).toBeNull();
+    expect(await createGateway('android').register()).toBeNull();
   });
 });
 
@@ -63,7 +63,7 @@ describe('permission on Android 13 and later', () => {
   test('is undetermined until the user has been asked', async () => {
     const gateway = createGateway('android', AuthorizationStatus.DENIED);
     expect(await gateway.getPermission()).toBe('undetermined');
-    await gateway.registerDevice();
+    await gateway.register();
     expect(await gateway.getPermission()).toBe('denied');
   });
 

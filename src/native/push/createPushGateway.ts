@@ -36,7 +36,7 @@ export function createPushGateway(): PushGateway {
     getPermission,
     onWaiting: listenForTaps(),
 
-    async registerDevice() {
+    async register() {
       await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
       canDenialBeUndetermined = false;
       // iOS would issue a device token after a refusal too.
